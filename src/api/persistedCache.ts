@@ -1,0 +1,44 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { Query } from '@tanstack/react-query';
+import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
+import Constants from 'expo-constants';
+
+const MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
+
+function getStorageKey(userId: string): string {
+  return `query-cache:${userId}`;
+}
+
+/** A query whose last refetch failed still has data worth keeping. */
+function shouldPersistQuery({ meta, state }: Query): boolean {
+  const isRecent = Date.now() - state.dataUpdatedAt < MAX_AGE_MS;
+  return meta?.persist === true && state.data !== undefined && isRecent;
+}
+
+/** Returns the options that keep one account's `meta.persist` queries in AsyncStorage. */
+export function createPersistOptions(
+  userId: string,
+  isSignedIn: () => boolean,
+): PersistQueryClientProviderProps['persistOptions'] {
+  const persister = createAsyncStoragePersister({
+    key: getStorageKey(userId),
+    storage: {
+      getItem: (key) => AsyncStorage.getItem(key),
+      removeItem: (key) => AsyncStorage.removeItem(key),
+      // Writes are throttled, so one can be due after sign-out has removed the cache.
+      setItem: (key, value) => (isSignedIn() ? AsyncStorage.setItem(key, value) : undefined),
+    },
+  });
+  return {
+    persister,
+    maxAge: MAX_AGE_MS,
+    // Response shapes can change between app versions.
+    buster: Constants.expoConfig?.version,
+    dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
+  };
+}
+
+export function removePersistedCache(userId: string): Promise<void> {
+  return AsyncStorage.removeItem(getStorageKey(userId));
+}

@@ -1,0 +1,27 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { useServices } from '@/services/ServicesContext';
+
+/** Tracks a system permission. It is read again when the user returns from Settings. */
+export function usePermission(serviceName: 'location' | 'pushGateway') {
+  const { permission } = useServices()[serviceName];
+  const queryClient = useQueryClient();
+  const queryKey = ['permission', serviceName];
+
+  const { data: status } = useQuery({
+    queryKey,
+    queryFn: () => permission.getStatus(),
+    networkMode: 'always',
+    staleTime: 0,
+    meta: { deviceData: true },
+  });
+
+  async function request() {
+    const newStatus = await permission.request();
+    await queryClient.cancelQueries({ queryKey });
+    queryClient.setQueryData(queryKey, newStatus);
+    return newStatus;
+  }
+
+  return { status, request };
+}

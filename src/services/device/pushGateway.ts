@@ -1,0 +1,42 @@
+import * as Notifications from 'expo-notifications';
+
+import { sendRequest } from '@/api/client';
+
+import type { PushGateway } from '../types';
+import { CHANNEL_ID, ensureNotificationChannel } from './notificationChannel';
+
+export function createDevicePushGateway(): PushGateway {
+  // Without a handler, a notification is not shown while the app is in the foreground.
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
+
+  return {
+    permission: {
+      getStatus: async () => (await Notifications.getPermissionsAsync()).status,
+      async request() {
+        await ensureNotificationChannel();
+        return (await Notifications.requestPermissionsAsync()).status;
+      },
+    },
+    // Android issues a token only to builds that include a vendor's push configuration.
+    getToken: () =>
+      Notifications.getDevicePushTokenAsync().then(
+        ({ data }) => String(data),
+        () => null,
+      ),
+    register: (token) => sendRequest({ method: 'PUT', url: '/me/push-token', data: { token } }),
+    async send(userId, kind, body, path) {
+      await ensureNotificationChannel();
+      await Notifications.scheduleNotificationAsync({
+        content: { title: 'Dinkline', body, sound: true, data: { userId, kind, path } },
+        trigger: { channelId: CHANNEL_ID },
+      });
+    },
+  };
+}

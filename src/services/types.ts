@@ -1,0 +1,115 @@
+export type Unsubscribe = () => void;
+
+export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
+
+export interface Permission {
+  getStatus(): Promise<PermissionStatus>;
+  /** Shows the system prompt, if the system still allows one. */
+  request(): Promise<PermissionStatus>;
+}
+
+export interface Credentials {
+  token: string;
+  userId: string;
+}
+
+export interface TokenStore {
+  load(): Promise<Credentials | null>;
+  save(credentials: Credentials): Promise<void>;
+  clear(): Promise<void>;
+}
+
+export interface Coordinates {
+  lat: number;
+  lng: number;
+}
+
+export interface LocationProvider {
+  permission: Permission;
+  /** Rejects when the phone has no position, for example with location services switched off. */
+  getPosition(): Promise<Coordinates>;
+}
+
+export interface NetworkStatus {
+  subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
+}
+
+export interface PushGateway {
+  permission: Permission;
+  /** Returns the system's push token, or null if this build has none. */
+  getToken(): Promise<string | null>;
+  /** Associates the push token with the signed-in user. */
+  register(token: string): Promise<void>;
+  /** Presents a system notification that opens the deep link `path` when tapped. */
+  send(userId: string, kind: string, body: string, path?: string): Promise<void>;
+}
+
+export interface Reminder {
+  id: string;
+  title: string;
+  body: string;
+  /** The deep link path that a tap opens. */
+  path: string;
+  triggerAt: Date;
+}
+
+export interface ReminderScheduler {
+  /** Makes `reminders` the only scheduled reminders of `group`. */
+  replaceGroup(group: string, reminders: Reminder[]): Promise<void>;
+  /** Removes every scheduled and presented notification. */
+  clear(): Promise<void>;
+}
+
+export interface CalendarEvent {
+  title: string;
+  /** RFC 3339. */
+  start: string;
+  /** RFC 3339. */
+  end: string;
+  location: string;
+}
+
+export interface Calendar {
+  /** Opens the system's event form. Resolves to true if the system reports that it was saved. */
+  addEvent(event: CalendarEvent): Promise<boolean>;
+}
+
+/** Deep links that open the app, from another app or from a tapped notification. */
+export interface LinkSource {
+  getLaunchUrl(): Promise<string | null>;
+  subscribe(listener: (url: string) => void): Unsubscribe;
+}
+
+export interface Destination extends Coordinates {
+  name: string;
+}
+
+export interface SystemApps {
+  openDirections(destination: Destination): Promise<void>;
+  openSettings(): Promise<void>;
+}
+
+export interface TextFile {
+  name: string;
+  mimeType: string;
+  content: string;
+}
+
+export interface ShareSheet {
+  shareText(text: string): Promise<void>;
+  shareFile(file: TextFile): Promise<void>;
+}
+
+/** Everything that the app needs from the phone. Each entry point hands in one implementation. */
+export interface Services {
+  apiBaseUrl: string;
+  tokenStore: TokenStore;
+  location: LocationProvider;
+  networkStatus: NetworkStatus;
+  pushGateway: PushGateway;
+  reminderScheduler: ReminderScheduler;
+  calendar: Calendar;
+  linkSource: LinkSource;
+  systemApps: SystemApps;
+  shareSheet: ShareSheet;
+}
