@@ -1,0 +1,75 @@
+import { StyleSheet, View } from 'react-native';
+
+import { avatarColors } from '@/constants/colors';
+import { radius } from '@/constants/layout';
+import { selectByKey } from '@/shared/helpers/selectByKey';
+import { formatNameList, getInitials } from '@/shared/helpers/text';
+import { useAppTheme } from '@/shared/hooks/useAppTheme';
+
+import { Text } from './Text';
+
+const DEFAULT_SIZE = 36;
+
+type CircleProps = { text: string; size: number; backgroundColor: string };
+
+function AvatarCircle({ text, size, backgroundColor }: CircleProps) {
+  const { colors } = useAppTheme();
+  const fontSize = Math.round(size / 3);
+  return (
+    <View
+      aria-hidden
+      style={[
+        styles.circle,
+        { width: size, height: size, backgroundColor, borderColor: colors.surface },
+      ]}
+    >
+      <Text
+        variant="title"
+        color="onAccent"
+        allowFontScaling={false}
+        style={{ fontSize, lineHeight: fontSize * 1.3 }}
+      >
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+export function Avatar({ name, size = DEFAULT_SIZE }: { name: string; size?: number }) {
+  const backgroundColor = selectByKey(avatarColors, name);
+  return <AvatarCircle text={getInitials(name)} size={size} backgroundColor={backgroundColor} />;
+}
+
+type AvatarStackProps = { names: string[]; size?: number; maxCount?: number };
+
+export function AvatarStack({ names, size = DEFAULT_SIZE, maxCount = 5 }: AvatarStackProps) {
+  const visibleNames = names.length > maxCount ? names.slice(0, maxCount - 1) : names;
+  const hiddenCount = names.length - visibleNames.length;
+  const overlap = { marginLeft: -size / 5 };
+  if (names.length === 0) return null;
+
+  return (
+    <View accessible role="img" aria-label={formatNameList(names)} style={styles.stack}>
+      {visibleNames.map((name, index) => (
+        <View key={index} style={index > 0 && overlap}>
+          <Avatar name={name} size={size} />
+        </View>
+      ))}
+      {hiddenCount > 0 && (
+        <View style={overlap}>
+          <AvatarCircle text={`+${hiddenCount}`} size={size} backgroundColor={avatarColors[3]} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  circle: {
+    borderRadius: radius.full,
+    borderWidth: 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  stack: { flexDirection: 'row' },
+});

@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ColorName } from '@/constants/colors';
+import { sizes, spacing } from '@/constants/layout';
+
+import { Touchable } from '../controls/Touchable';
+import { Icon, type IconName, IconTile } from './Icon';
+import { Caption, Text } from './Text';
+import type { Tone } from './tones';
+
+export type ListRowProps = {
+  title: string;
+  subtitle?: string | null;
+  titleColor?: ColorName;
+  icon?: IconName;
+  iconTone?: Tone;
+  leading?: ReactNode;
+  /** Static content at the end of the row. A pressable row shows a chevron by default. */
+  trailing?: ReactNode;
+  /** A control at the end of the row, kept outside the row's own touch target. */
+  action?: ReactNode;
+  /** Extra content below the subtitle. */
+  children?: ReactNode;
+  /** Removes the vertical padding, for a row inside a padded `Card`. */
+  flush?: boolean;
+  onPress?: () => void;
+  disabled?: boolean;
+  'aria-label'?: string;
+};
+
+export function ListRow(props: ListRowProps) {
+  const { title, subtitle, icon, trailing, action, onPress, disabled } = props;
+  const rowStyle = [styles.row, !props.flush && styles.padded];
+  const hasChevron = onPress && trailing === undefined && !action;
+
+  const content = (
+    <>
+      {icon && <IconTile name={icon} tone={disabled ? 'neutral' : props.iconTone} />}
+      {props.leading}
+      <View style={styles.text}>
+        <Text variant="bodyStrong" color={disabled ? 'textDisabled' : props.titleColor}>
+          {title}
+        </Text>
+        {subtitle ? <Caption>{subtitle}</Caption> : null}
+        {props.children}
+      </View>
+      {trailing}
+      {hasChevron && <Icon name="chevron-right" size={20} color="textSecondary" />}
+    </>
+  );
+
+  return (
+    <View style={styles.container}>
+      {onPress ? (
+        <Touchable
+          aria-label={props['aria-label']}
+          onPress={onPress}
+          disabled={disabled}
+          style={rowStyle}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View style={rowStyle}>{content}</View>
+      )}
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+  },
+  padded: { paddingVertical: spacing.md },
+  text: { flex: 1, gap: spacing.xxs },
+});

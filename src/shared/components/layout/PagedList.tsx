@@ -1,0 +1,42 @@
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { Button } from '../controls/Button';
+import { QueryFallback } from '../feedback/QueryView';
+import { Spinner } from '../feedback/Skeleton';
+import { useReportUpdatedAt } from './screenContext';
+import { VirtualList, type VirtualListProps } from './VirtualList';
+
+type PagedListProps<Item> = Omit<VirtualListProps<Item>, 'items' | 'onEndReached'> & {
+  query: UseInfiniteQueryResult<{ pages: { items: Item[] }[] }, unknown>;
+};
+
+/** A `VirtualList` over an infinite query, with its loading, error and offline states. */
+export function PagedList<Item>({ query, empty, footer, ...listProps }: PagedListProps<Item>) {
+  const pages = query.data?.pages;
+  const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
+  useReportUpdatedAt(query.dataUpdatedAt);
+
+  const fetchNextPage = () => {
+    if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+  };
+
+  return (
+    <VirtualList
+      onRefresh={query.refetch}
+      {...listProps}
+      items={items}
+      empty={pages ? empty : <QueryFallback query={query} />}
+      onEndReached={query.isFetchNextPageError ? undefined : fetchNextPage}
+      footer={
+        <>
+          {query.isFetchingNextPage && <Spinner />}
+          {query.isFetchNextPageError && !query.isFetching && (
+            <Button variant="tonal" label="Couldn't load more. Retry" onPress={fetchNextPage} />
+          )}
+          {footer}
+        </>
+      }
+    />
+  );
+}
