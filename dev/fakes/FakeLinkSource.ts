@@ -4,6 +4,10 @@ export class FakeLinkSource implements LinkSource {
   launchUrl: string | null = null;
   private readonly listeners = new Set<(url: string) => void>();
 
+  createUrl(path: string) {
+    return `dinkline://${path}`;
+  }
+
   async getLaunchUrl() {
     return this.launchUrl;
   }

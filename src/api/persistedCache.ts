@@ -1,10 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { Query } from '@tanstack/react-query';
-import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
+import type { InfiniteData, Query } from '@tanstack/react-query';
+import type {
+  PersistedClient,
+  PersistQueryClientProviderProps,
+} from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 
 const MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
+/** Android cannot read an AsyncStorage value larger than 2 MB. */
+const MAX_PAGE_COUNT = 3;
 
 function getStorageKey(userId: string): string {
   return `query-cache:${userId}`;
@@ -16,6 +21,35 @@ function shouldPersistQuery({ meta, state }: Query): boolean {
   return meta?.persist === true && state.data !== undefined && isRecent;
 }
 
+function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === 'object' && data !== null && 'pageParams' in data;
+}
+
+function limitPages(data: unknown): unknown {
+  if (!isInfiniteData(data)) {
+    return data;
+  }
+  return {
+    pages: data.pages.slice(0, MAX_PAGE_COUNT),
+    pageParams: data.pageParams.slice(0, MAX_PAGE_COUNT),
+  };
+}
+
+/** Omits errors, because an axios error holds the request's auth token and coordinates. */
+function serializeClient(client: PersistedClient): string {
+  const queries = client.clientState.queries.map((query) => ({
+    ...query,
+    state: {
+      ...query.state,
+      data: limitPages(query.state.data),
+      status: 'success',
+      error: null,
+      fetchFailureReason: null,
+    },
+  }));
+  return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
+}
+
 /** Returns the options that keep one account's `meta.persist` queries in AsyncStorage. */
 export function createPersistOptions(
   userId: string,
@@ -23,6 +57,7 @@ export function createPersistOptions(
 ): PersistQueryClientProviderProps['persistOptions'] {
   const persister = createAsyncStoragePersister({
     key: getStorageKey(userId),
+    serialize: serializeClient,
     storage: {
       getItem: (key) => AsyncStorage.getItem(key),
       removeItem: (key) => AsyncStorage.removeItem(key),

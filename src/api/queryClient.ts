@@ -1,7 +1,7 @@
 import { MutationCache, QueryClient, type Query } from '@tanstack/react-query';
 import { isAxiosError } from 'axios';
 
-import { showErrorToast } from '@/services/toasts';
+import { showErrorToast } from '@/shared/helpers/toast';
 
 import { getErrorText } from './errorText';
 

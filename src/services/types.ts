@@ -76,6 +76,8 @@ export interface Calendar {
 
 /** Deep links that open the app, from another app or from a tapped notification. */
 export interface LinkSource {
+  /** Returns the URL that opens the deep link `path` in this app. */
+  createUrl(path: string): string;
   getLaunchUrl(): Promise<string | null>;
   subscribe(listener: (url: string) => void): Unsubscribe;
 }

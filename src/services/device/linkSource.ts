@@ -1,4 +1,3 @@
-import { createURL } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 
 import type { LinkSource } from '../types';
@@ -6,11 +5,12 @@ import { urlLinkSource } from './urlLinkSource';
 
 function getResponseUrl(response: Notifications.NotificationResponse | null): string | null {
   const path = response?.notification.request.content.data?.path;
-  return typeof path === 'string' ? createURL(path) : null;
+  return typeof path === 'string' ? urlLinkSource.createUrl(path) : null;
 }
 
 /** Links opened from other apps and from tapped notifications. */
 export const deviceLinkSource: LinkSource = {
+  createUrl: urlLinkSource.createUrl,
   async getLaunchUrl() {
     const notificationUrl = getResponseUrl(Notifications.getLastNotificationResponse());
     Notifications.clearLastNotificationResponse();

@@ -4,6 +4,7 @@ import type { LinkSource } from '../types';
 
 /** Links opened from other apps. */
 export const urlLinkSource: LinkSource = {
+  createUrl: (path) => Linking.createURL(path),
   getLaunchUrl: () => Linking.getInitialURL(),
   subscribe(listener) {
     const subscription = Linking.addEventListener('url', ({ url }) => listener(url));

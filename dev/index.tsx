@@ -1,0 +1,29 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+
+import { App } from '@/App';
+import { deviceLocation } from '@/services/device/location';
+import { createDeviceNetworkStatus } from '@/services/device/networkStatus';
+import { urlLinkSource } from '@/services/device/urlLinkSource';
+import type { Services } from '@/services/types';
+import { showInfoToast } from '@/shared/helpers/toast';
+
+import { createFakeServices } from './fakes/createFakeServices';
+
+// The API runs on the computer that serves this bundle.
+const host = Constants.expoConfig?.hostUri?.split(':')[0] ?? location.hostname;
+const apiBaseUrl = `http://${host}:${process.env.EXPO_PUBLIC_API_PORT}`;
+
+globalThis.fakeServices = createFakeServices(apiBaseUrl, (text) =>
+  showInfoToast('In a release build this opens:', text),
+);
+
+// These three work in Expo Go and in a browser, so they need no fake.
+const services: Services = {
+  ...globalThis.fakeServices,
+  location: deviceLocation,
+  networkStatus: createDeviceNetworkStatus(apiBaseUrl),
+  linkSource: urlLinkSource,
+};
+
+registerRootComponent(() => <App services={services} />);

@@ -1,0 +1,56 @@
+import { existsSync } from 'node:fs';
+import { defineConfig } from '@playwright/test';
+
+import {
+  API_URL,
+  E2E_API_PORT,
+  E2E_DATABASE_URL,
+  E2E_PREVIEW_PORT,
+  PREVIEW_URL,
+} from './e2e/support/environment';
+import { DEVELOPMENT_SERVER_ARGUMENTS } from './scripts/environment';
+
+const BUILD_TIMEOUT_MS = 15 * 60 * 1000;
+
+const CHROMIUM_PATHS = [
+  '/usr/bin/chromium',
+  '/usr/bin/chromium-browser',
+  '/Applications/Chromium.app/Contents/MacOS/Chromium',
+];
+
+export default defineConfig({
+  testDir: 'e2e',
+  // The tests share the server's clock and payment gateway.
+  workers: 1,
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: {
+    baseURL: PREVIEW_URL,
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    isMobile: true,
+    locale: 'en-US',
+    timezoneId: 'America/Chicago',
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? CHROMIUM_PATHS.find(existsSync) },
+  },
+  webServer: [
+    {
+      name: 'server',
+      command: `cargo ${DEVELOPMENT_SERVER_ARGUMENTS.join(' ')} -- --reset-database --no-demo-data`,
+      env: { DATABASE_URL: E2E_DATABASE_URL, PORT: String(E2E_API_PORT) },
+      url: `${API_URL}/health`,
+      timeout: BUILD_TIMEOUT_MS,
+    },
+    {
+      name: 'preview',
+      command: `expo start dev --go --no-dev --port ${E2E_PREVIEW_PORT}`,
+      env: { CI: '1', EXPO_PUBLIC_API_PORT: String(E2E_API_PORT) },
+      // Waiting for the bundle keeps its first build out of the first test's timeout.
+      url: `${PREVIEW_URL}/index.tsx.bundle?platform=web&dev=false`,
+      timeout: BUILD_TIMEOUT_MS,
+    },
+  ],
+});

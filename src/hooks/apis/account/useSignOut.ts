@@ -1,0 +1,16 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { clearAccount } from '@/store/authThunks';
+import { useAppDispatch } from '@/store/hooks';
+
+import { signOut } from './requests';
+
+/** Revokes the auth token. The phone forgets the account even if the server is unreachable. */
+export function useSignOut() {
+  const dispatch = useAppDispatch();
+  return useMutation({
+    mutationFn: () => signOut(),
+    onSettled: () => dispatch(clearAccount()),
+    meta: { errorToast: false, invalidate: false },
+  });
+}

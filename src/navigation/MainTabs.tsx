@@ -1,0 +1,52 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+
+import { useMe } from '@/hooks/apis/account/useMe';
+import { HomeScreen } from '@/screens/clubs/HomeScreen';
+import { ConsoleScreen } from '@/screens/console/ConsoleScreen';
+import { CrewsScreen } from '@/screens/crews/CrewsScreen';
+import { PlayScreen } from '@/screens/sessions/PlayScreen';
+import { Icon, TabBar, type IconName } from '@/shared/components';
+
+import { ActivityTabs } from './ActivityTabs';
+import type { MainTabParamList } from './types';
+
+const Tab = createBottomTabNavigator<MainTabParamList>();
+
+function createTabOptions(icon: IconName): BottomTabNavigationOptions {
+  return {
+    tabBarIcon: ({ focused, size }) => (
+      <Icon name={icon} size={size} color={focused ? 'primaryText' : 'textSecondary'} />
+    ),
+  };
+}
+
+export function MainTabs() {
+  const { data: me } = useMe();
+
+  return (
+    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Home" component={HomeScreen} options={createTabOptions('home')} />
+      <Tab.Screen name="Play" component={PlayScreen} options={createTabOptions('tennis-ball')} />
+      <Tab.Screen
+        name="Crews"
+        component={CrewsScreen}
+        options={createTabOptions('account-group')}
+      />
+      <Tab.Screen
+        name="Activity"
+        component={ActivityTabs}
+        options={createTabOptions('calendar-check')}
+      />
+      {me?.isStaff && (
+        <Tab.Screen
+          name="Console"
+          component={ConsoleScreen}
+          options={createTabOptions('view-dashboard')}
+        />
+      )}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,20 @@
+import { EditProfileScreen } from '@/screens/account/EditProfileScreen';
+import { ProfileScreen } from '@/screens/account/ProfileScreen';
+
+import type { StackRoutes } from '../types';
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      Profile: undefined;
+      EditProfile: undefined;
+      DeleteAccount: undefined;
+      Notifications: undefined;
+    }
+  }
+}
+
+export const accountRoutes: StackRoutes = {
+  Profile: { component: ProfileScreen, path: 'profile' },
+  EditProfile: { component: EditProfileScreen, path: 'profile/edit' },
+};

@@ -1,0 +1,12 @@
+import type { StackRoutes } from '../types';
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      CoachList: { clubId: string };
+      CoachInbox: undefined;
+    }
+  }
+}
+
+export const coachingRoutes: StackRoutes = {};

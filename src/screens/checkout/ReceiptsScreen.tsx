@@ -1,0 +1,5 @@
+import { EmptyState } from '@/shared/components';
+
+export function ReceiptsScreen() {
+  return <EmptyState title="No receipts yet" />;
+}

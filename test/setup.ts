@@ -1,0 +1,26 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
+
+import { fetchFromMockApi, mockApi } from './mockApi';
+
+// Native modules are replaced with the mocks that their packages publish.
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+globalThis.fetch = fetchFromMockApi;
+jest.mock('expo/fetch', () => ({ fetch: globalThis.fetch }));
+
+// The first render of a file loads React Native's modules, which takes seconds on a slow computer.
+configure({ asyncUtilTimeout: 10_000 });
+
+afterEach(async () => {
+  jest.useRealTimers();
+  mockApi.reset();
+  await AsyncStorage.clear();
+});
