@@ -1,0 +1,30 @@
+//! Demo data, relative to the current time. It is written through the domain modules, so it obeys
+//! the product's rules.
+
+mod clubs;
+mod context;
+mod users;
+
+use dinkline_server::clock::{Clock, SystemClock};
+use sqlx::PgPool;
+
+use self::context::Demo;
+pub use self::users::print_test_logins;
+
+pub async fn load_demo_data_if_empty(pool: &PgPool) -> anyhow::Result<()> {
+    if sqlx::query_scalar!(r#"SELECT EXISTS (SELECT FROM users) AS "exists!""#)
+        .fetch_one(pool)
+        .await?
+    {
+        return Ok(());
+    }
+    let now = SystemClock.now();
+    let mut connection = pool.acquire().await?;
+    let users = users::create_users(&mut connection, now).await?;
+    let clubs = clubs::create_clubs(&mut connection, &users, now).await?;
+    let demo = Demo { pool: pool.clone(), now, users, clubs };
+
+    // Fixed reservations come first; bookings then fill some of the slots that remain.
+    let _ = demo;
+    Ok(())
+}

@@ -1,0 +1,37 @@
+//! The HTTP layer: one module for each resource, with its handlers and its request and response
+//! types. A handler authorises the caller, opens the transaction and calls the domain modules.
+
+mod error_response;
+mod extract;
+mod middleware;
+mod openapi;
+mod refunds;
+
+mod checkout;
+mod health;
+mod receipts;
+
+use axum::Router;
+use utoipa_axum::router::OpenApiRouter;
+
+pub use self::openapi::render_openapi;
+use crate::state::AppState;
+
+/// Routes whose request body, if any, is JSON of at most 64 KB.
+fn create_json_routes() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new()
+        .merge(checkout::create_routes())
+        .merge(health::create_routes())
+        .merge(receipts::create_routes())
+}
+
+fn create_routes() -> OpenApiRouter<AppState> {
+    create_json_routes().layer(axum::middleware::from_fn(middleware::enforce_request_limits))
+}
+
+pub fn create_router(state: AppState) -> Router {
+    let router = Router::from(create_routes())
+        .fallback(error_response::handle_unknown_path)
+        .method_not_allowed_fallback(error_response::handle_unknown_method);
+    middleware::add_common_layers(router).with_state(state)
+}

@@ -1,0 +1,110 @@
+use jiff::Timestamp;
+use serde::Serialize;
+use sqlx::PgConnection;
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+use super::get_own_purchase;
+use crate::domain::clubs::{self, Club, Currency};
+use crate::domain::payments::{self, PurchaseState, ReceiptLine, SettlementMode, Target};
+use crate::domain::rewards;
+use crate::error::Result;
+use crate::time::ClubTime;
+
+#[derive(Debug, Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct Quote {
+    pub club_id: Uuid,
+    pub club_name: String,
+    pub club_address: String,
+    pub title: String,
+    pub start: ClubTime,
+    pub end: ClubTime,
+    /// Only `held` can be paid.
+    pub state: PurchaseState,
+    #[schema(required)]
+    pub expires_at: Option<ClubTime>,
+    pub cancel_deadline: ClubTime,
+    /// Whether the player could still cancel after paying now.
+    pub cancellable: bool,
+    pub lines: Vec<ReceiptLine>,
+    pub subtotal: i64,
+    pub currency: Currency,
+    pub settlement_mode: SettlementMode,
+    /// Null when the club has rewards off.
+    #[schema(required)]
+    pub reward_balance: Option<i64>,
+    pub max_redeemable_points: i64,
+    /// The price with no points redeemed.
+    pub full_price: PriceOption,
+    /// The price with `maxRedeemablePoints` redeemed.
+    pub discounted_price: PriceOption,
+    /// Set once the purchase has been paid.
+    #[schema(required)]
+    pub receipt_id: Option<Uuid>,
+}
+
+#[derive(Debug, Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct PriceOption {
+    pub discount: i64,
+    pub total: i64,
+    pub earned_points: i64,
+}
+
+pub async fn create_quote(
+    connection: &mut PgConnection,
+    target: Target,
+    user_id: Uuid,
+    settlement_mode: SettlementMode,
+    now: Timestamp,
+) -> Result<Quote> {
+    let purchase = get_own_purchase(connection, target, user_id, now).await?;
+    let club = clubs::get_club(connection, purchase.club_id).await?;
+    let balance = rewards::get_balance(connection, club.id, user_id).await?;
+    let receipt_id = match payments::find_latest_payment(connection, target).await? {
+        Some(payment) => payments::find_receipt_id(connection, payment.id).await?,
+        None => None,
+    };
+    let subtotal = purchase.calculate_subtotal();
+    let max_redeemable_points = get_max_redeemable_points(&club, subtotal, balance);
+    Ok(Quote {
+        club_id: club.id,
+        title: purchase.title,
+        start: club.timezone.to_club_time(purchase.period.start),
+        end: club.timezone.to_club_time(purchase.period.end),
+        state: purchase.state,
+        expires_at: purchase.expires_at.map(|time| club.timezone.to_club_time(time)),
+        cancel_deadline: club.timezone.to_club_time(purchase.cancel_deadline),
+        cancellable: PurchaseState::Confirmed.can_player_cancel(purchase.cancel_deadline, now),
+        lines: purchase.lines,
+        subtotal,
+        currency: club.currency,
+        settlement_mode,
+        reward_balance: club.features.rewards.then_some(balance),
+        max_redeemable_points,
+        full_price: create_price_option(&club, subtotal, 0),
+        discounted_price: create_price_option(&club, subtotal, max_redeemable_points),
+        receipt_id,
+        club_name: club.name,
+        club_address: club.address,
+    })
+}
+
+pub(super) fn get_max_redeemable_points(club: &Club, subtotal: i64, balance: i64) -> i64 {
+    if !club.features.rewards {
+        return 0;
+    }
+    rewards::calculate_max_redeemable_points(club.reward_rule, club.currency, subtotal, balance)
+}
+
+fn create_price_option(club: &Club, subtotal: i64, redeemed_points: i64) -> PriceOption {
+    let discount = rewards::calculate_discount(club.reward_rule, club.currency, redeemed_points);
+    let total = subtotal - discount;
+    let earned_points = if club.features.rewards {
+        rewards::calculate_earned_points(club.reward_rule, total)
+    } else {
+        0
+    };
+    PriceOption { discount, total, earned_points }
+}

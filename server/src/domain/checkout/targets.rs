@@ -1,0 +1,86 @@
+//! Dispatches on the target type.
+
+use jiff::Timestamp;
+use sqlx::PgConnection;
+use uuid::Uuid;
+
+use crate::domain::bookings;
+use crate::domain::clubs::{self, Club, ClubLock};
+use crate::domain::payments::{Purchase, Target, TargetType};
+use crate::error::{Error, ErrorCode, Result};
+
+pub async fn get_purchase(
+    connection: &mut PgConnection,
+    target: Target,
+    now: Timestamp,
+) -> Result<Purchase> {
+    match target.target_type {
+        TargetType::Booking => bookings::get_purchase(connection, target.id, now).await,
+
+        TargetType::Session => Err(Error::not_found("session entry", target.id)),
+
+        TargetType::Coaching => Err(Error::not_found("coach request", target.id)),
+    }
+}
+
+/// Another user's purchase is reported as missing.
+pub async fn get_own_purchase(
+    connection: &mut PgConnection,
+    target: Target,
+    user_id: Uuid,
+    now: Timestamp,
+) -> Result<Purchase> {
+    let purchase = get_purchase(connection, target, now).await?;
+    if purchase.user_id != Some(user_id) {
+        return Err(Error::new(ErrorCode::NotFound, format!("{target} does not exist")));
+    }
+    Ok(purchase)
+}
+
+/// Takes the shared club lock and the target's lock, then reads the purchase's current state.
+pub async fn lock_purchase(
+    connection: &mut PgConnection,
+    club_id: Uuid,
+    target: Target,
+    now: Timestamp,
+) -> Result<Purchase> {
+    clubs::lock_club(connection, club_id, ClubLock::Shared).await?;
+    match target.target_type {
+        TargetType::Booking => bookings::lock_booking(connection, target.id).await?,
+
+        TargetType::Session => {}
+
+        TargetType::Coaching => {}
+    }
+    get_purchase(connection, target, now).await
+}
+
+/// Rechecks what may have changed at the club since the hold was made.
+pub(super) async fn validate_checkout(
+    connection: &mut PgConnection,
+    club: &Club,
+    purchase: &Purchase,
+) -> Result<()> {
+    match purchase.target.target_type {
+        TargetType::Booking => bookings::validate_checkout(connection, club, purchase).await,
+
+        TargetType::Session => Ok(()),
+
+        TargetType::Coaching => Ok(()),
+    }
+}
+
+/// Confirms a locked, held purchase. Returns false if its court has been released.
+pub(super) async fn confirm_purchase(
+    connection: &mut PgConnection,
+    target: Target,
+    now: Timestamp,
+) -> Result<bool> {
+    match target.target_type {
+        TargetType::Booking => bookings::confirm_booking(connection, target.id, now).await,
+
+        TargetType::Session => Ok(false),
+
+        TargetType::Coaching => Ok(false),
+    }
+}

@@ -1,0 +1,13 @@
+//! Slots, their prices, and the allocations that reserve courts.
+
+mod allocations;
+mod pricing;
+mod slots;
+
+pub use allocations::{
+    Allocation, AllocationOwner, NewAllocation, confirm_allocation, delete_allocations,
+    delete_expired_allocations, insert_allocation, list_allocations, reserve_court,
+};
+pub use slots::{
+    SLOT_DURATION, Slot, find_opening_date, get_opening_period, list_slots, select_slots,
+};

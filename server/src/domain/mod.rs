@@ -1,0 +1,32 @@
+//! Business rules and SQL. Nothing here knows of HTTP.
+//!
+//! A module imports only modules declared above it.
+//!
+//! A transaction takes its locks in this order, skipping those that it does not need:
+//! 1. the club (`clubs::lock_club`),
+//! 2. the user (`users::lock_user`),
+//! 3. the booking, the session or the coach request,
+//! 4. the payment,
+//! 5. the reward balance.
+
+pub mod users;
+
+pub mod auth;
+
+pub mod notifications;
+
+pub mod clubs;
+
+pub mod courts;
+
+pub mod rewards;
+
+pub mod payments;
+
+pub mod bookings;
+
+// Workflows that span features.
+
+pub mod checkout;
+
+pub mod cancellations;

@@ -1,0 +1,74 @@
+//! Background jobs. Every instance runs all of them, so each is idempotent and safe to run twice
+//! at once. No read depends on a job having run.
+
+use std::sync::Arc;
+
+use tokio::sync::Mutex;
+use tokio_cron_scheduler::JobScheduler;
+
+use crate::domain::{bookings, checkout, payments};
+use crate::error::Result;
+use crate::state::AppState;
+
+/// Cron syntax with a leading seconds field.
+const SCHEDULE: &str = "*/5 * * * * *";
+
+#[derive(Clone, Copy, Debug)]
+enum Job {
+    ResolveStartedPayments,
+    ExpirePendingBookings,
+    SendRefunds,
+    RemoveUnusedEventChannels,
+}
+
+/// A job that writes to an outbox comes before the job that sends from it.
+const JOBS: &[Job] = &[
+    Job::ResolveStartedPayments,
+    Job::ExpirePendingBookings,
+    Job::SendRefunds,
+    Job::RemoveUnusedEventChannels,
+];
+
+async fn run_job(job: Job, state: &AppState) -> Result<()> {
+    let (pool, now) = (&state.pool, state.clock.now());
+    let gateway = state.payment_gateway.as_ref();
+    match job {
+        Job::ResolveStartedPayments => {
+            checkout::resolve_started_payments(pool, gateway, state.clock.as_ref()).await
+        }
+        Job::ExpirePendingBookings => bookings::expire_pending_bookings(pool, now).await,
+        Job::SendRefunds => payments::send_refunds(pool, gateway, now).await,
+        Job::RemoveUnusedEventChannels => {
+            state.event_hub.remove_unused_channels();
+            Ok(())
+        }
+    }
+}
+
+pub async fn run_all_jobs(state: &AppState) -> Result<()> {
+    for job in JOBS {
+        run_job(*job, state).await?;
+    }
+    Ok(())
+}
+
+/// Schedules each job separately, so a slow SMTP server or gateway delays only its own job.
+pub async fn start_scheduler(state: &AppState) -> anyhow::Result<JobScheduler> {
+    let scheduler = JobScheduler::new().await?;
+    for &job in JOBS {
+        let state = state.clone();
+        let running = Arc::new(Mutex::new(()));
+        let scheduled_job = tokio_cron_scheduler::Job::new_async(SCHEDULE, move |_, _| {
+            let (job_state, running) = (state.clone(), running.clone());
+            Box::pin(state.tasks.track_future(async move {
+                let Ok(_guard) = running.try_lock() else { return };
+                if let Err(error) = run_job(job, &job_state).await {
+                    tracing::warn!(?job, %error, "job failed");
+                }
+            }))
+        })?;
+        scheduler.add(scheduled_job).await?;
+    }
+    scheduler.start().await?;
+    Ok(scheduler)
+}

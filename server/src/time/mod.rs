@@ -1,0 +1,9 @@
+//! Periods, club timezones and the wire formats of dates and times.
+
+mod period;
+mod wire;
+mod zone;
+
+pub use period::Period;
+pub use wire::{ClubTime, LocalDate, LocalTime, RequestTime};
+pub use zone::ClubTimeZone;

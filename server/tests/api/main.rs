@@ -1,0 +1,6 @@
+//! Integration tests: HTTP requests against the production router and a real PostgreSQL database.
+
+mod support;
+
+mod openapi;
+mod requests;

@@ -1,0 +1,13 @@
+//! Test support. Each feature adds its builders to `TestApp` in a file of its own.
+#![allow(dead_code, unused_imports)]
+
+mod app;
+mod client;
+mod clubs;
+mod database;
+mod invariants;
+
+pub use app::{START_TIME, TestApp, parse_time};
+pub use client::{TestClient, TestResponse, get_id};
+pub use clubs::{TestClub, create_daily_hours};
+pub use database::TestDatabase;
