@@ -29,7 +29,8 @@ function createPaperTheme(base: MD3Theme, colors: Colors): MD3Theme {
       surface: colors.surface,
       onSurface: colors.text,
       surfaceVariant: colors.surfaceMuted,
-      onSurfaceVariant: colors.textSecondary,
+      // The calendar draws this colour at 70% opacity, where `textSecondary` lacks contrast.
+      onSurfaceVariant: colors.text,
       inverseSurface: colors.inverseSurface,
       inverseOnSurface: colors.onInverse,
       inversePrimary: colors.accent,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { type Role, ScrollView, StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/constants/layout';
+import { sizes, spacing } from '@/constants/layout';
 
 import type { IconName } from '../display/Icon';
 import { Chip } from './Chip';
@@ -14,14 +14,14 @@ export type ChipOption<Value> = {
   'aria-label'?: string;
 };
 
-/** `fill` gives equal widths on one line, `wrap` flows onto more lines, `scroll` pans sideways. */
+/** `fill` stretches the chips across the row, `wrap` keeps their widths, `scroll` pans sideways. */
 export type ChipLayout = 'fill' | 'wrap' | 'scroll';
 
 type ContainerProps = { role: Role; label: string; layout: ChipLayout; children: ReactNode };
 
 function ChipContainer({ role, label, layout, children }: ContainerProps) {
   const chips = (
-    <View role={role} aria-label={label} style={[styles.row, layout === 'wrap' && styles.wrap]}>
+    <View role={role} aria-label={label} style={[styles.row, layout !== 'scroll' && styles.wrap]}>
       {children}
     </View>
   );
@@ -105,7 +105,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
   wrap: { flexWrap: 'wrap' },
   cell: { maxWidth: '100%' },
-  equalCell: { flex: 1 },
+  equalCell: { flex: 1, minWidth: sizes.touchTarget },
   scroll: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
   scrollContent: { paddingHorizontal: spacing.lg },
 });

@@ -1,11 +1,5 @@
 import { useEffect, useRef } from 'react';
-import {
-  ScrollView,
-  type ScrollViewInstance,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { ScrollView, type ScrollViewInstance, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { spacing } from '@/constants/layout';
@@ -16,21 +10,20 @@ import { DateTile } from '../display/DateTile';
 import { Touchable } from './Touchable';
 
 const TILE_WIDTH = 50;
+const LEADING_TILE_COUNT = 3;
 
 type DateStripProps = { dates: string[]; value: string | null; onChange: (date: string) => void };
 
 /** A row of days that spans the screen's gutters and keeps the selected day in view. */
 export function DateStrip({ dates, value, onChange }: DateStripProps) {
   const scrollRef = useRef<ScrollViewInstance>(null);
-  const { width } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const selectedIndex = value === null ? 0 : dates.indexOf(value);
 
   useEffect(() => {
-    const tileCenter = spacing.lg + selectedIndex * (TILE_WIDTH + spacing.sm) + TILE_WIDTH / 2;
-    const x = Math.max(0, tileCenter - width / 2);
+    const x = Math.max(0, selectedIndex - LEADING_TILE_COUNT) * (TILE_WIDTH + spacing.sm);
     scrollRef.current?.scrollTo({ x, animated: !isMotionReduced });
-  }, [selectedIndex, width, isMotionReduced]);
+  }, [selectedIndex, isMotionReduced]);
 
   return (
     <ScrollView

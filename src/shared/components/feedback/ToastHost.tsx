@@ -18,7 +18,7 @@ function ToastCard({ text1, text2, icon, iconColor, isVisible }: ToastCardProps)
 
   const surface = {
     backgroundColor: colors.inverseSurface,
-    boxShadow: `0 4px 16px ${colors.shadow}`,
+    boxShadow: `0 4px 16px -4px ${colors.scrim}`,
   };
   return (
     <View accessible role="alert" style={[styles.toast, surface]}>

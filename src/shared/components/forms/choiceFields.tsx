@@ -46,7 +46,7 @@ const weekdayOptions = WEEKDAYS.map((weekday) => ({
 export function WeekdaysField<Values extends FieldValues, Output>(
   props: FormFieldProps<Values, Output>,
 ) {
-  return <MultiChipField {...props} options={weekdayOptions} />;
+  return <MultiChipField {...props} layout="fill" options={weekdayOptions} />;
 }
 
 export function SwitchField<Values extends FieldValues, Output>({

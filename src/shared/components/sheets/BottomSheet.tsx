@@ -102,7 +102,7 @@ function SheetPanel(props: Omit<BottomSheetProps, 'visible'>) {
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.container}>
       <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim, opacity }]}>
-        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.container} />
+        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.scrim} />
       </Animated.View>
       <Animated.View onAccessibilityEscape={onClose} style={[styles.panel, panelStyle]}>
         <View {...panHandlers}>
@@ -132,6 +132,7 @@ function SheetPanel(props: Omit<BottomSheetProps, 'visible'>) {
 
 const styles = StyleSheet.create({
   container: { flex: 1, justifyContent: 'flex-end' },
+  scrim: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
   panel: {
     flexShrink: 1,
     alignSelf: 'center',

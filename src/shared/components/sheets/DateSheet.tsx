@@ -1,10 +1,16 @@
-import { DatePickerModal, en, registerTranslation } from 'react-native-paper-dates';
+import { StyleSheet, View } from 'react-native';
+import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
 
+import { spacing } from '@/constants/layout';
 import { fromCalendarDate, toCalendarDate } from '@/shared/helpers/dates';
+import { playSelectionHaptic } from '@/shared/helpers/haptics';
 
-import type { SheetProps } from './BottomSheet';
+import { BottomSheet, type SheetProps } from './BottomSheet';
 
 registerTranslation('en', en);
+
+/** Fits the month header and six weeks. */
+const CALENDAR_HEIGHT = 430;
 
 export type DateBounds = { minDate?: string; maxDate?: string };
 
@@ -17,27 +23,31 @@ type DateSheetProps = SheetProps &
 
 const toOptionalCalendarDate = (date?: string) => (date ? toCalendarDate(date) : undefined);
 
-export function DateSheet(props: DateSheetProps) {
-  if (!props.visible) return null;
-
+export function DateSheet({ value, minDate, maxDate, onSelect, ...sheetProps }: DateSheetProps) {
   const selectDate = ({ date }: { date?: Date }) => {
-    props.onClose();
-    if (date) props.onSelect(fromCalendarDate(date));
+    playSelectionHaptic();
+    sheetProps.onClose();
+    if (date) onSelect(fromCalendarDate(date));
   };
 
   return (
-    <DatePickerModal
-      visible
-      mode="single"
-      locale="en"
-      label={props.title}
-      date={toOptionalCalendarDate(props.value)}
-      validRange={{
-        startDate: toOptionalCalendarDate(props.minDate),
-        endDate: toOptionalCalendarDate(props.maxDate),
-      }}
-      onDismiss={props.onClose}
-      onConfirm={selectDate}
-    />
+    <BottomSheet {...sheetProps}>
+      <View style={styles.calendar}>
+        <Calendar
+          mode="single"
+          locale="en"
+          date={toOptionalCalendarDate(value)}
+          validRange={{
+            startDate: toOptionalCalendarDate(minDate),
+            endDate: toOptionalCalendarDate(maxDate),
+          }}
+          onChange={selectDate}
+        />
+      </View>
+    </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  calendar: { height: CALENDAR_HEIGHT, marginHorizontal: -spacing.lg },
+});
