@@ -1,11 +1,17 @@
-import type { PushGateway } from '@/services/types';
+import type { PushGateway, PushOptions } from '@/services/types';
 
 import { FakePermission } from './FakePermission';
+
+interface SentMessage extends Partial<PushOptions> {
+  userId: string;
+  kind: string;
+  body: string;
+}
 
 export class FakePushGateway implements PushGateway {
   readonly permission = new FakePermission();
   readonly registeredTokens: string[] = [];
-  readonly sentMessages: { userId: string; kind: string; body: string; path?: string }[] = [];
+  readonly sentMessages: SentMessage[] = [];
   isRefusing = false;
 
   async getToken() {
@@ -17,9 +23,9 @@ export class FakePushGateway implements PushGateway {
     this.registeredTokens.push(token);
   }
 
-  async send(userId: string, kind: string, body: string, path?: string) {
+  async send(userId: string, kind: string, body: string, options?: PushOptions) {
     this.throwIfRefusing();
-    this.sentMessages.push({ userId, kind, body, path });
+    this.sentMessages.push({ userId, kind, body, ...options });
   }
 
   private throwIfRefusing() {

@@ -10,7 +10,11 @@ interface ApiClientOptions {
   onUnauthenticated: () => void;
 }
 
-const apiClient = axios.create({ timeout: REQUEST_TIMEOUT_MS });
+const apiClient = axios.create({
+  timeout: REQUEST_TIMEOUT_MS,
+  // Reports a timeout as ETIMEDOUT instead of as an aborted request.
+  transitional: { clarifyTimeoutError: true },
+});
 
 let authToken: string | null = null;
 let handleUnauthenticated: (() => void) | undefined;

@@ -34,14 +34,20 @@ export interface NetworkStatus {
   subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
 }
 
+export interface PushOptions {
+  title: string;
+  /** The deep link path that a tap opens. */
+  path: string;
+}
+
 export interface PushGateway {
   permission: Permission;
   /** Returns the system's push token, or null if this build has none. */
   getToken(): Promise<string | null>;
   /** Associates the push token with the signed-in user. */
   register(token: string): Promise<void>;
-  /** Presents a system notification that opens the deep link `path` when tapped. */
-  send(userId: string, kind: string, body: string, path?: string): Promise<void>;
+  /** Presents a system notification. */
+  send(userId: string, kind: string, body: string, options?: PushOptions): Promise<void>;
 }
 
 export interface Reminder {

@@ -5,6 +5,7 @@ declare global {
     interface RootParamList {
       CoachList: { clubId: string };
       CoachInbox: undefined;
+      CoachRequestDetail: { requestId: string };
     }
   }
 }

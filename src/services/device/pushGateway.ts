@@ -31,10 +31,15 @@ export function createDevicePushGateway(): PushGateway {
         () => null,
       ),
     register: (token) => sendRequest({ method: 'PUT', url: '/me/push-token', data: { token } }),
-    async send(userId, kind, body, path) {
+    async send(userId, kind, body, options) {
       await ensureNotificationChannel();
       await Notifications.scheduleNotificationAsync({
-        content: { title: 'Dinkline', body, sound: true, data: { userId, kind, path } },
+        content: {
+          title: options?.title,
+          body,
+          sound: true,
+          data: { userId, kind, path: options?.path },
+        },
         trigger: { channelId: CHANNEL_ID },
       });
     },

@@ -1,0 +1,81 @@
+import { formatCount } from '@/shared/helpers/text';
+
+import type { ErrorBody, ErrorCode } from './generated/api.schemas';
+import { getInvalidValueText } from './invalidValueText';
+
+export const UNEXPECTED_ERROR_TEXT = 'Something went wrong. Please try again.';
+
+/** Formats the numeric detail `name` with its unit, such as "4 bookings". */
+function formatDetail({ details }: ErrorBody, name: string, unit: string): string {
+  return formatCount(Number(details?.[name]), unit);
+}
+
+function formatRetryDelay({ details }: ErrorBody): string {
+  const seconds = Number(details?.retryAfterSeconds ?? 60);
+  if (seconds < 60) {
+    return formatCount(seconds, 'second');
+  }
+  const minutes = Math.ceil(seconds / 60);
+  return minutes <= 60
+    ? formatCount(minutes, 'minute')
+    : formatCount(Math.ceil(minutes / 60), 'hour');
+}
+
+/** The user's text for each error code. A code without text is a type error. */
+export const ERROR_CODE_TEXT: Record<ErrorCode, string | ((error: ErrorBody) => string)> = {
+  // Any request
+  malformed_request: getInvalidValueText,
+  unauthenticated: "You've been signed out. Please sign in again.",
+  forbidden: "You don't have permission to do that.",
+  not_found: "We couldn't find that. It may have been removed.",
+  method_not_allowed: UNEXPECTED_ERROR_TEXT,
+  invalid_state: 'That has changed since you opened it. Take another look and try again.',
+  payload_too_large: "That's too large to send. Choose something smaller.",
+  invalid_value: getInvalidValueText,
+  rate_limited: (error) => `Too many tries. Try again in ${formatRetryDelay(error)}.`,
+  internal: 'Something went wrong on our side. Please try again.',
+  unavailable: 'Dinkline is having trouble right now. Try again in a moment.',
+
+  // Accounts
+  invalid_code: 'That code is wrong or has expired. Try again, or ask for a new one.',
+  sign_in_locked: (error) => `Too many wrong codes. Try again in ${formatRetryDelay(error)}.`,
+
+  // Clubs
+  feature_disabled: 'This club has switched that off.',
+  member_suspended: 'Your membership at this club is suspended. Please talk to the front desk.',
+  last_staff_member: 'A club needs at least one staff member. Add another one first.',
+  confirmation_required: 'This affects existing bookings, so it needs your confirmation.',
+
+  // Bookings
+  slot_taken: 'Someone just took that time. Pick another.',
+  slot_in_past: 'That time has already started. Pick a later one.',
+  outside_opening_hours: 'The club is closed at that time.',
+  outside_booking_window: (error) =>
+    `This club takes bookings up to ${formatDetail(error, 'bookingWindowDays', 'day')} ahead.`,
+  court_unavailable: "That court isn't available. Pick another.",
+  booking_limit_reached: (error) =>
+    `You can have ${formatDetail(error, 'maxActiveBookings', 'upcoming booking')} at this club at a time.`,
+
+  // Checkout and cancellation
+  hold_expired: ({ details }) =>
+    details?.refunded
+      ? 'Your hold ran out while you were paying, so the payment is being refunded.'
+      : 'Your hold ran out. Nothing was charged.',
+  payment_refused: 'Your payment was declined. Nothing was charged, and you can try again.',
+  payment_in_progress: 'Your payment is still going through. Give it a moment.',
+  redemption_over_limit: (error) =>
+    `You can use up to ${formatDetail(error, 'max', 'point')} here.`,
+  cancel_deadline_passed: "It's too close to the start to cancel.",
+
+  // Sessions
+  session_closed: 'This session has ended or was cancelled.',
+
+  // Queue
+  stale_version: 'The queue just changed. Check it and try again.',
+
+  // Coaching
+  coach_unavailable: "The coach isn't available at that time.",
+
+  // Crews
+  invalid_score: 'The winner needs at least 11 points and a lead of 2.',
+};

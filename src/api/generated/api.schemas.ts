@@ -1,0 +1,249 @@
+/**
+ * Generated from server/openapi.json by `npm run generate:client`.
+ */
+/**
+ * An RFC 3339 instant with the club's UTC offset.
+ */
+export type ClubTime = string;
+
+export type TargetType = typeof TargetType[keyof typeof TargetType];
+
+
+export const TargetType = {
+  booking: 'booking',
+  session: 'session',
+  coaching: 'coaching',
+} as const;
+
+export interface CreateCheckoutBody {
+  redeemPoints?: number;
+  /** The ID of a booking, a session entry or a coach request. */
+  targetId: string;
+  targetType: TargetType;
+}
+
+/**
+ * An ISO 4217 code. Every amount is an integer in this currency's minor unit.
+ */
+export type Currency = string;
+
+/**
+ * Limits, counts and other values that a client needs for its text.
+ */
+export type ErrorBodyDetails = {[key: string]: unknown};
+
+export type ErrorCode = typeof ErrorCode[keyof typeof ErrorCode];
+
+
+export const ErrorCode = {
+  malformed_request: 'malformed_request',
+  unauthenticated: 'unauthenticated',
+  forbidden: 'forbidden',
+  not_found: 'not_found',
+  method_not_allowed: 'method_not_allowed',
+  invalid_state: 'invalid_state',
+  payload_too_large: 'payload_too_large',
+  invalid_value: 'invalid_value',
+  rate_limited: 'rate_limited',
+  internal: 'internal',
+  unavailable: 'unavailable',
+  invalid_code: 'invalid_code',
+  sign_in_locked: 'sign_in_locked',
+  feature_disabled: 'feature_disabled',
+  member_suspended: 'member_suspended',
+  last_staff_member: 'last_staff_member',
+  confirmation_required: 'confirmation_required',
+  slot_taken: 'slot_taken',
+  slot_in_past: 'slot_in_past',
+  outside_opening_hours: 'outside_opening_hours',
+  outside_booking_window: 'outside_booking_window',
+  court_unavailable: 'court_unavailable',
+  booking_limit_reached: 'booking_limit_reached',
+  hold_expired: 'hold_expired',
+  payment_refused: 'payment_refused',
+  payment_in_progress: 'payment_in_progress',
+  redemption_over_limit: 'redemption_over_limit',
+  cancel_deadline_passed: 'cancel_deadline_passed',
+  session_closed: 'session_closed',
+  stale_version: 'stale_version',
+  coach_unavailable: 'coach_unavailable',
+  invalid_score: 'invalid_score',
+} as const;
+
+/**
+ * Serialises as the body of an error response.
+ */
+export interface ErrorBody {
+  code: ErrorCode;
+  /** Limits, counts and other values that a client needs for its text. */
+  details?: ErrorBodyDetails;
+  /** The request field that caused the error. */
+  field?: string;
+  /** Technical English for developers. Clients choose their own text from `code`. */
+  message: string;
+}
+
+/**
+ * A date in the club's timezone.
+ */
+export type LocalDate = string;
+
+/**
+ * A time of day in the club's timezone, as `HH:MM`. `24:00` is read as `00:00`.
+ * @pattern ^\d{1,2}:\d{2}$
+ */
+export type LocalTime = string;
+
+/**
+ * A discount is a line with a negative amount. `description` never names a person.
+ */
+export interface ReceiptLine {
+  amount: number;
+  description: string;
+}
+
+/**
+ * Where the money is. A refund turns `due` and `writtenOff` into `voided`, and `collected` into
+ * `owed` at the club or `returned` through the gateway.
+ */
+export type Settlement = typeof Settlement[keyof typeof Settlement];
+
+
+export const Settlement = {
+  due: 'due',
+  collected: 'collected',
+  writtenOff: 'writtenOff',
+  voided: 'voided',
+  owed: 'owed',
+  returned: 'returned',
+} as const;
+
+export type SettlementMode = typeof SettlementMode[keyof typeof SettlementMode];
+
+
+export const SettlementMode = {
+  immediate: 'immediate',
+  atClub: 'atClub',
+} as const;
+
+export type ReceiptStatus = typeof ReceiptStatus[keyof typeof ReceiptStatus];
+
+
+export const ReceiptStatus = {
+  paid: 'paid',
+  due: 'due',
+  refunded: 'refunded',
+} as const;
+
+export interface Receipt {
+  clubId: string;
+  clubName: string;
+  currency: Currency;
+  /** Credited when the payment is collected. */
+  earnedPoints: number;
+  end: ClubTime;
+  id: string;
+  issuedAt: ClubTime;
+  /** The amounts add up to `total`. */
+  lines: ReceiptLine[];
+  paymentId: string;
+  redeemedPoints: number;
+  refundedAt: ClubTime | null;
+  settlement: Settlement;
+  settlementMode: SettlementMode;
+  start: ClubTime;
+  status: ReceiptStatus;
+  targetId: string;
+  targetType: TargetType;
+  title: string;
+  total: number;
+}
+
+export interface PageReceipt {
+  items: Receipt[];
+  /** @nullable */
+  nextCursor: string | null;
+}
+
+export interface PriceOption {
+  discount: number;
+  earnedPoints: number;
+  total: number;
+}
+
+export type PurchaseState = typeof PurchaseState[keyof typeof PurchaseState];
+
+
+export const PurchaseState = {
+  requested: 'requested',
+  held: 'held',
+  confirmed: 'confirmed',
+  expired: 'expired',
+  cancelled: 'cancelled',
+} as const;
+
+export interface Quote {
+  cancelDeadline: ClubTime;
+  /** Whether the player could still cancel after paying now. */
+  cancellable: boolean;
+  clubAddress: string;
+  clubId: string;
+  clubName: string;
+  currency: Currency;
+  /** The price with `maxRedeemablePoints` redeemed. */
+  discountedPrice: PriceOption;
+  end: ClubTime;
+  expiresAt: ClubTime | null;
+  /** The price with no points redeemed. */
+  fullPrice: PriceOption;
+  lines: ReceiptLine[];
+  maxRedeemablePoints: number;
+  /**
+     * Set once the purchase has been paid.
+     * @nullable
+     */
+  receiptId: string | null;
+  /**
+     * Null when the club has rewards off.
+     * @nullable
+     */
+  rewardBalance: number | null;
+  settlementMode: SettlementMode;
+  start: ClubTime;
+  /** Only `held` can be paid. */
+  state: PurchaseState;
+  subtotal: number;
+  title: string;
+}
+
+/**
+ * An RFC 3339 instant with any UTC offset.
+ */
+export type RequestTime = string;
+
+export type GetCheckoutQuoteParams = {
+  targetType: GetCheckoutQuoteTargetType;
+  /** The ID of a booking, a session entry or a coach request. */
+  targetId: string;
+};
+
+export type GetCheckoutQuoteTargetType = typeof GetCheckoutQuoteTargetType[keyof typeof GetCheckoutQuoteTargetType];
+
+
+export const GetCheckoutQuoteTargetType = {
+  booking: 'booking',
+  session: 'session',
+  coaching: 'coaching',
+} as const;
+
+export type ListMyReceiptsParams = {
+  /**
+   * Items per page, 50 by default.
+   * @minimum 1
+   * @maximum 100
+   */
+  limit?: number;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+};
+
