@@ -6,7 +6,7 @@ use std::sync::Arc;
 use tokio::sync::Mutex;
 use tokio_cron_scheduler::JobScheduler;
 
-use crate::domain::{bookings, checkout, payments};
+use crate::domain::{auth, bookings, checkout, notifications, payments, rate_limits};
 use crate::error::Result;
 use crate::state::AppState;
 
@@ -18,6 +18,9 @@ enum Job {
     ResolveStartedPayments,
     ExpirePendingBookings,
     SendRefunds,
+    SendNotificationEmails,
+    DeleteExpiredCredentials,
+    DeleteExpiredRateLimits,
     RemoveUnusedEventChannels,
 }
 
@@ -26,6 +29,9 @@ const JOBS: &[Job] = &[
     Job::ResolveStartedPayments,
     Job::ExpirePendingBookings,
     Job::SendRefunds,
+    Job::SendNotificationEmails,
+    Job::DeleteExpiredCredentials,
+    Job::DeleteExpiredRateLimits,
     Job::RemoveUnusedEventChannels,
 ];
 
@@ -38,6 +44,11 @@ async fn run_job(job: Job, state: &AppState) -> Result<()> {
         }
         Job::ExpirePendingBookings => bookings::expire_pending_bookings(pool, now).await,
         Job::SendRefunds => payments::send_refunds(pool, gateway, now).await,
+        Job::SendNotificationEmails => {
+            notifications::send_emails(pool, state.mailer.as_ref(), state.clock.as_ref()).await
+        }
+        Job::DeleteExpiredCredentials => auth::delete_expired_credentials(pool, now).await,
+        Job::DeleteExpiredRateLimits => rate_limits::delete_expired_counters(pool, now).await,
         Job::RemoveUnusedEventChannels => {
             state.event_hub.remove_unused_channels();
             Ok(())

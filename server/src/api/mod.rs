@@ -1,14 +1,19 @@
 //! The HTTP layer: one module for each resource, with its handlers and its request and response
 //! types. A handler authorises the caller, opens the transaction and calls the domain modules.
 
+mod client_ip;
 mod error_response;
 mod extract;
 mod middleware;
 mod openapi;
 mod refunds;
 
+mod auth;
 mod checkout;
+mod events;
 mod health;
+mod me;
+mod notifications;
 mod receipts;
 
 use axum::Router;
@@ -20,8 +25,12 @@ use crate::state::AppState;
 /// Routes whose request body, if any, is JSON of at most 64 KB.
 fn create_json_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
+        .merge(auth::create_routes())
         .merge(checkout::create_routes())
+        .merge(events::create_routes())
         .merge(health::create_routes())
+        .merge(me::create_routes())
+        .merge(notifications::create_routes())
         .merge(receipts::create_routes())
 }
 

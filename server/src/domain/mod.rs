@@ -9,6 +9,8 @@
 //! 4. the payment,
 //! 5. the reward balance.
 
+pub mod rate_limits;
+
 pub mod users;
 
 pub mod auth;
@@ -26,6 +28,8 @@ pub mod payments;
 pub mod bookings;
 
 // Workflows that span features.
+
+pub mod account_overview;
 
 pub mod checkout;
 

@@ -94,6 +94,103 @@ export type LocalDate = string;
  */
 export type LocalTime = string;
 
+export interface MyCoachRole {
+  clubId: string;
+  clubName: string;
+  /** The coach ID. */
+  id: string;
+  published: boolean;
+}
+
+export interface MyStaffClub {
+  id: string;
+  name: string;
+}
+
+/**
+ * The caller's own account, with the roles that decide which screens the app offers.
+ */
+export interface Me {
+  coachProfiles: MyCoachRole[];
+  createdAt: string;
+  /**
+     * Null until the user sets it.
+     * @nullable
+     */
+  displayName: string | null;
+  email: string;
+  id: string;
+  isCoach: boolean;
+  isStaff: boolean;
+  /** Future requests that wait for the caller's answer as a coach. */
+  pendingCoachRequestCount: number;
+  /** @nullable */
+  skill: number | null;
+  staffClubs: MyStaffClub[];
+}
+
+export type NotificationKind = typeof NotificationKind[keyof typeof NotificationKind];
+
+
+export const NotificationKind = {
+  booking: 'booking',
+  refund: 'refund',
+  rewards: 'rewards',
+  slotAlert: 'slotAlert',
+  session: 'session',
+  waitlist: 'waitlist',
+  queue: 'queue',
+  coaching: 'coaching',
+  crew: 'crew',
+  club: 'club',
+} as const;
+
+/**
+ * What a notification opens.
+ */
+export type NotificationSubject = {
+  id: string;
+  type: 'booking';
+} | {
+  id: string;
+  type: 'receipt';
+} | {
+  id: string;
+  type: 'session';
+} | {
+  id: string;
+  type: 'queue';
+} | {
+  id: string;
+  type: 'coachRequest';
+} | {
+  id: string;
+  type: 'crew';
+} | {
+  id: string;
+  type: 'club';
+} | {
+  date: string;
+  id: string;
+  type: 'availability';
+};
+
+export interface Notification {
+  body: string;
+  createdAt: string;
+  id: string;
+  kind: NotificationKind;
+  read: boolean;
+  subject: NotificationSubject;
+  title: string;
+}
+
+export interface PageNotification {
+  items: Notification[];
+  /** @nullable */
+  nextCursor: string | null;
+}
+
 /**
  * A discount is a line with a negative amount. `description` never names a person.
  */
@@ -165,6 +262,32 @@ export interface PageReceipt {
   nextCursor: string | null;
 }
 
+export type UpcomingType = typeof UpcomingType[keyof typeof UpcomingType];
+
+
+export const UpcomingType = {
+  booking: 'booking',
+  session: 'session',
+  lesson: 'lesson',
+} as const;
+
+export interface UpcomingItem {
+  clubId: string;
+  clubName: string;
+  end: ClubTime;
+  /** The ID of the booking, the session or the coach request. */
+  id: string;
+  start: ClubTime;
+  title: string;
+  type: UpcomingType;
+}
+
+export interface PageUpcomingItem {
+  items: UpcomingItem[];
+  /** @nullable */
+  nextCursor: string | null;
+}
+
 export interface PriceOption {
   discount: number;
   earnedPoints: number;
@@ -216,10 +339,43 @@ export interface Quote {
   title: string;
 }
 
+export interface RequestCodeBody {
+  email: string;
+}
+
 /**
  * An RFC 3339 instant with any UTC offset.
  */
 export type RequestTime = string;
+
+export interface SetPushTokenBody {
+  token: string;
+}
+
+export interface SignInResult {
+  token: string;
+  user: Me;
+}
+
+export interface UnreadCount {
+  count: number;
+}
+
+export interface UpdateMeBody {
+  /** @nullable */
+  displayName?: string | null;
+  /**
+     * @minimum 2
+     * @maximum 5.5
+     * @nullable
+     */
+  skill?: number | null;
+}
+
+export interface VerifyCodeBody {
+  code: string;
+  email: string;
+}
 
 export type GetCheckoutQuoteParams = {
   targetType: GetCheckoutQuoteTargetType;
@@ -236,7 +392,29 @@ export const GetCheckoutQuoteTargetType = {
   coaching: 'coaching',
 } as const;
 
+export type ListMyNotificationsParams = {
+  /**
+   * Items per page, 50 by default.
+   * @minimum 1
+   * @maximum 100
+   */
+  limit?: number;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+};
+
 export type ListMyReceiptsParams = {
+  /**
+   * Items per page, 50 by default.
+   * @minimum 1
+   * @maximum 100
+   */
+  limit?: number;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+};
+
+export type ListMyUpcomingParams = {
   /**
    * Items per page, 50 by default.
    * @minimum 1

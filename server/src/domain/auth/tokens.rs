@@ -1,10 +1,11 @@
 use jiff::{SignedDuration, Timestamp};
 use jiff_sqlx::ToSqlx;
 use sha2::{Digest, Sha256};
-use sqlx::PgConnection;
+use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;
 
 use crate::error::{Error, ErrorCode, Result};
+use crate::events::{Delivery, Event, publish_events};
 
 const IDLE_TIMEOUT: SignedDuration = SignedDuration::from_hours(90 * 24);
 /// `last_used_at` is written at most this often, so that most reads cause no write.
@@ -62,4 +63,38 @@ pub async fn authenticate_token(
         .await?;
     }
     Ok(row.user_id)
+}
+
+/// Deletes the token and ends its event streams on every instance.
+pub async fn revoke_token(
+    connection: &mut PgConnection,
+    user_id: Uuid,
+    digest: &TokenDigest,
+) -> Result<()> {
+    sqlx::query!("DELETE FROM auth_tokens WHERE digest = $1", &digest.0)
+        .execute(&mut *connection)
+        .await?;
+    publish_revocation(connection, user_id).await
+}
+
+pub async fn revoke_all_tokens(connection: &mut PgConnection, user_id: Uuid) -> Result<()> {
+    sqlx::query!("DELETE FROM auth_tokens WHERE user_id = $1", user_id)
+        .execute(&mut *connection)
+        .await?;
+    publish_revocation(connection, user_id).await
+}
+
+async fn publish_revocation(connection: &mut PgConnection, user_id: Uuid) -> Result<()> {
+    let delivery = Delivery { user_ids: vec![user_id], event: Event::AuthTokenRevoked };
+    publish_events(connection, &[delivery]).await
+}
+
+pub(super) async fn delete_expired_tokens(pool: &PgPool, now: Timestamp) -> Result<()> {
+    sqlx::query!(
+        "DELETE FROM auth_tokens WHERE last_used_at <= $1",
+        (now - IDLE_TIMEOUT).to_sqlx()
+    )
+    .execute(pool)
+    .await?;
+    Ok(())
 }

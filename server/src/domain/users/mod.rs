@@ -1,5 +1,7 @@
 //! Accounts and profiles.
 
+mod email;
+
 use jiff::Timestamp;
 use jiff_sqlx::ToSqlx;
 use serde::Serialize;
@@ -7,6 +9,7 @@ use sqlx::PgConnection;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+pub use self::email::validate_email;
 use crate::error::{Error, ErrorCode, Result};
 
 /// What other players may see of a user. `displayName` and `skill` are null until the user sets
@@ -62,6 +65,23 @@ pub async fn update_profile(
         user_id,
         display_name,
         skill,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+/// A push token identifies a phone, so the account that registered it before loses it.
+pub async fn set_push_token(
+    connection: &mut PgConnection,
+    user_id: Uuid,
+    push_token: Option<&str>,
+) -> Result<()> {
+    sqlx::query!(
+        "UPDATE users SET push_token = CASE WHEN id = $1 THEN $2 END
+         WHERE (id = $1 OR push_token = $2) AND deleted_at IS NULL",
+        user_id,
+        push_token,
     )
     .execute(connection)
     .await?;

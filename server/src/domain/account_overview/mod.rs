@@ -1,0 +1,7 @@
+//! Reads of one user's data across features.
+
+mod account;
+mod upcoming;
+
+pub use account::{Me, get_me};
+pub use upcoming::{UpcomingItem, UpcomingType, list_upcoming};
