@@ -44,6 +44,8 @@ CREATE TABLE payment_events (
     UNIQUE (payment_id, kind)
 );
 CREATE INDEX payment_events_club_id ON payment_events (club_id, created_at);
+CREATE INDEX payment_events_desk ON payment_events (club_id, created_at, id)
+    WHERE kind IN ('collected', 'written_off', 'returned') AND actor_id IS NOT NULL;
 
 CREATE TABLE receipts (
     id uuid PRIMARY KEY,
@@ -102,3 +104,15 @@ CREATE TRIGGER append_only BEFORE UPDATE OR DELETE ON receipts
 CREATE TRIGGER append_only
     BEFORE UPDATE OF club_id, user_id, points, reason, payment_id, actor_id, created_at OR DELETE
     ON reward_ledger FOR EACH ROW EXECUTE FUNCTION reject_modification();
+
+-- A charge that was refunded because its hold had ended has no receipt, and so no title.
+CREATE VIEW payment_details AS
+SELECT payments.*, receipts.title, receipts.start_at, receipts.end_at,
+    coalesce(users.display_name, bookings.guest_name) AS player_name
+FROM payments
+LEFT JOIN receipts ON receipts.payment_id = payments.id
+LEFT JOIN users ON users.id = payments.user_id
+LEFT JOIN bookings ON bookings.id = payments.target_id AND payments.user_id IS NULL;
+
+CREATE FUNCTION is_written_off(checked_id uuid) RETURNS boolean LANGUAGE sql STABLE
+RETURN EXISTS (SELECT FROM payment_events WHERE payment_id = checked_id AND kind = 'written_off');

@@ -60,6 +60,9 @@ pub enum ErrorCode {
 
     // Crews
     InvalidScore,
+
+    // Reports
+    ExportTooLarge,
 }
 
 /// Serialises as the body of an error response.

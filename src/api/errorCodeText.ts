@@ -78,4 +78,7 @@ export const ERROR_CODE_TEXT: Record<ErrorCode, string | ((error: ErrorBody) => 
 
   // Crews
   invalid_score: 'The winner needs at least 11 points and a lead of 2.',
+
+  // Reports
+  export_too_large: 'That is too many payments for one file. Pick a shorter period.',
 };

@@ -10,11 +10,14 @@ mod refunds;
 
 mod auth;
 mod checkout;
+mod desk;
 mod events;
 mod health;
 mod me;
 mod notifications;
 mod receipts;
+mod reports;
+mod rewards;
 
 use axum::Router;
 use utoipa_axum::router::OpenApiRouter;
@@ -27,11 +30,14 @@ fn create_json_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .merge(auth::create_routes())
         .merge(checkout::create_routes())
+        .merge(desk::create_routes())
         .merge(events::create_routes())
         .merge(health::create_routes())
         .merge(me::create_routes())
         .merge(notifications::create_routes())
         .merge(receipts::create_routes())
+        .merge(reports::create_routes())
+        .merge(rewards::create_routes())
 }
 
 fn create_routes() -> OpenApiRouter<AppState> {

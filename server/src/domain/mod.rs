@@ -34,3 +34,5 @@ pub mod account_overview;
 pub mod checkout;
 
 pub mod cancellations;
+
+pub mod reports;

@@ -6,6 +6,26 @@
  */
 export type ClubTime = string;
 
+export interface CourtUseCell {
+  availableMinutes: number;
+  /** 0 to 23, in the club's timezone. */
+  hour: number;
+  usedMinutes: number;
+  /** 0 is Sunday. */
+  weekday: number;
+}
+
+/**
+ * In court-minutes. Bookings, sessions and lessons use a court. A court is available during the
+ * club's current opening hours unless a closure covers it, and whenever it is used.
+ */
+export interface CourtUse {
+  availableMinutes: number;
+  /** Ordered by weekday and hour. An hour with no available court has no cell. */
+  cells: CourtUseCell[];
+  usedMinutes: number;
+}
+
 export type TargetType = typeof TargetType[keyof typeof TargetType];
 
 
@@ -26,6 +46,106 @@ export interface CreateCheckoutBody {
  * An ISO 4217 code. Every amount is an integer in this currency's minor unit.
  */
 export type Currency = string;
+
+/**
+ * A date in the club's timezone.
+ */
+export type LocalDate = string;
+
+/**
+ * `net` is `sales` less `discounts`, `refunds` and `writeOffs`. It includes what is still due.
+ */
+export interface RevenueTotals {
+  /** Money that came in, at the desk or through the gateway. */
+  collected: number;
+  discounts: number;
+  net: number;
+  /** Includes cancelled purchases that were never collected. */
+  refunds: number;
+  /** Money that went back to players. */
+  returned: number;
+  /** Before discounts. */
+  sales: number;
+  writeOffs: number;
+}
+
+export interface DailyRevenue {
+  date: LocalDate;
+  totals: RevenueTotals;
+}
+
+/**
+ * What staff record about a payment that is settled in person.
+ */
+export type DeskAction = typeof DeskAction[keyof typeof DeskAction];
+
+
+export const DeskAction = {
+  collect: 'collect',
+  writeOff: 'writeOff',
+  return: 'return',
+} as const;
+
+export interface DeskPayment {
+  amount: number;
+  id: string;
+  start: ClubTime;
+  targetType: TargetType;
+  title: string;
+}
+
+/**
+ * One player's open payments. Callers with no account are grouped by name.
+ */
+export interface DeskBalance {
+  /** Earliest start first. */
+  payments: DeskPayment[];
+  /** @nullable */
+  playerName: string | null;
+  total: number;
+  /**
+     * Null for a caller with no account.
+     * @nullable
+     */
+  userId: string | null;
+}
+
+export type PaymentEventKind = typeof PaymentEventKind[keyof typeof PaymentEventKind];
+
+
+export const PaymentEventKind = {
+  authorised: 'authorised',
+  collected: 'collected',
+  writtenOff: 'writtenOff',
+  refunded: 'refunded',
+  returned: 'returned',
+} as const;
+
+/**
+ * A payment that a staff member collected, wrote off or returned.
+ */
+export interface DeskEvent {
+  /**
+     * Null once the account is deleted.
+     * @nullable
+     */
+  actorName: string | null;
+  amount: number;
+  createdAt: ClubTime;
+  id: number;
+  kind: PaymentEventKind;
+  /**
+     * Null once the account is deleted.
+     * @nullable
+     */
+  playerName: string | null;
+  title: string;
+}
+
+export interface DeskTotals {
+  dueAmount: number;
+  owedAmount: number;
+}
 
 /**
  * Limits, counts and other values that a client needs for its text.
@@ -68,6 +188,7 @@ export const ErrorCode = {
   stale_version: 'stale_version',
   coach_unavailable: 'coach_unavailable',
   invalid_score: 'invalid_score',
+  export_too_large: 'export_too_large',
 } as const;
 
 /**
@@ -83,10 +204,10 @@ export interface ErrorBody {
   message: string;
 }
 
-/**
- * A date in the club's timezone.
- */
-export type LocalDate = string;
+export interface KindRevenue {
+  targetType: TargetType;
+  totals: RevenueTotals;
+}
 
 /**
  * A time of day in the club's timezone, as `HH:MM`. `24:00` is read as `00:00`.
@@ -185,6 +306,18 @@ export interface Notification {
   title: string;
 }
 
+export interface PageDeskBalance {
+  items: DeskBalance[];
+  /** @nullable */
+  nextCursor: string | null;
+}
+
+export interface PageDeskEvent {
+  items: DeskEvent[];
+  /** @nullable */
+  nextCursor: string | null;
+}
+
 export interface PageNotification {
   items: Notification[];
   /** @nullable */
@@ -262,6 +395,45 @@ export interface PageReceipt {
   nextCursor: string | null;
 }
 
+export type RewardReason = typeof RewardReason[keyof typeof RewardReason];
+
+
+export const RewardReason = {
+  earned: 'earned',
+  redeemed: 'redeemed',
+  reversed: 'reversed',
+  restored: 'restored',
+  adjusted: 'adjusted',
+} as const;
+
+export interface RewardEntry {
+  /**
+     * The staff member who made an adjustment.
+     * @nullable
+     */
+  actorName: string | null;
+  createdAt: ClubTime;
+  /**
+     * The receipt's title, or the reason that staff gave for an adjustment.
+     * @nullable
+     */
+  description: string | null;
+  id: string;
+  points: number;
+  reason: RewardReason;
+  /**
+     * Null for an adjustment, and for a payment that confirmed nothing.
+     * @nullable
+     */
+  receiptId: string | null;
+}
+
+export interface PageRewardEntry {
+  items: RewardEntry[];
+  /** @nullable */
+  nextCursor: string | null;
+}
+
 export type UpcomingType = typeof UpcomingType[keyof typeof UpcomingType];
 
 
@@ -311,6 +483,8 @@ export interface Quote {
   cancellable: boolean;
   clubAddress: string;
   clubId: string;
+  clubLat: number;
+  clubLng: number;
   clubName: string;
   currency: Currency;
   /** The price with `maxRedeemablePoints` redeemed. */
@@ -321,6 +495,8 @@ export interface Quote {
   fullPrice: PriceOption;
   lines: ReceiptLine[];
   maxRedeemablePoints: number;
+  /** True while the gateway's answer is awaited. Request the quote again for the outcome. */
+  paymentInProgress: boolean;
   /**
      * Set once the purchase has been paid.
      * @nullable
@@ -339,6 +515,20 @@ export interface Quote {
   title: string;
 }
 
+export interface Revenue {
+  /** Every day of the range, in order. */
+  days: DailyRevenue[];
+  /** Every target type. */
+  kinds: KindRevenue[];
+  totals: RevenueTotals;
+}
+
+export interface Report {
+  courtUse: CourtUse;
+  currency: Currency;
+  revenue: Revenue;
+}
+
 export interface RequestCodeBody {
   email: string;
 }
@@ -350,6 +540,15 @@ export type RequestTime = string;
 
 export interface SetPushTokenBody {
   token: string;
+}
+
+export interface SettlePaymentsBody {
+  action: DeskAction;
+  /**
+     * @minItems 1
+     * @maxItems 500
+     */
+  paymentIds: string[];
 }
 
 export interface SignInResult {
@@ -391,6 +590,65 @@ export const GetCheckoutQuoteTargetType = {
   session: 'session',
   coaching: 'coaching',
 } as const;
+
+export type ListDeskEventsParams = {
+  /**
+   * Items per page, 50 by default.
+   * @minimum 1
+   * @maximum 100
+   */
+  limit?: number;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+};
+
+export type ListDeskBalancesParams = {
+  /** A settlement that waits for staff: `due` from the player, or `owed` back to the player. */
+  settlement: ListDeskBalancesSettlement;
+  /** Any part of the player's name. Case and accents are ignored. */
+  search?: string;
+  /**
+   * Items per page, 50 by default.
+   * @minimum 1
+   * @maximum 100
+   */
+  limit?: number;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+};
+
+export type ListDeskBalancesSettlement = typeof ListDeskBalancesSettlement[keyof typeof ListDeskBalancesSettlement];
+
+
+export const ListDeskBalancesSettlement = {
+  due: 'due',
+  owed: 'owed',
+} as const;
+
+export type GetReportParams = {
+  /** The first day. */
+  from: LocalDate;
+  /** The last day. The range has at most 366 days. */
+  to: LocalDate;
+};
+
+export type ExportReportParams = {
+  /** The first day. */
+  from: LocalDate;
+  /** The last day. The range has at most 366 days. */
+  to: LocalDate;
+};
+
+export type ListMyRewardEntriesParams = {
+  /**
+   * Items per page, 50 by default.
+   * @minimum 1
+   * @maximum 100
+   */
+  limit?: number;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+};
 
 export type ListMyNotificationsParams = {
   /**

@@ -6,8 +6,10 @@ use uuid::Uuid;
 
 use super::get_own_purchase;
 use crate::domain::clubs::{self, Club, Currency};
-use crate::domain::payments::{self, PurchaseState, ReceiptLine, SettlementMode, Target};
-use crate::domain::rewards;
+use crate::domain::payments::{
+    self, PaymentStatus, PurchaseState, ReceiptLine, SettlementMode, Target,
+};
+use crate::domain::rewards::{self, PriceOption};
 use crate::error::Result;
 use crate::time::ClubTime;
 
@@ -17,6 +19,8 @@ pub struct Quote {
     pub club_id: Uuid,
     pub club_name: String,
     pub club_address: String,
+    pub club_lat: f64,
+    pub club_lng: f64,
     pub title: String,
     pub start: ClubTime,
     pub end: ClubTime,
@@ -39,17 +43,11 @@ pub struct Quote {
     pub full_price: PriceOption,
     /// The price with `maxRedeemablePoints` redeemed.
     pub discounted_price: PriceOption,
+    /// True while the gateway's answer is awaited. Request the quote again for the outcome.
+    pub payment_in_progress: bool,
     /// Set once the purchase has been paid.
     #[schema(required)]
     pub receipt_id: Option<Uuid>,
-}
-
-#[derive(Debug, Serialize, ToSchema)]
-#[serde(rename_all = "camelCase")]
-pub struct PriceOption {
-    pub discount: i64,
-    pub total: i64,
-    pub earned_points: i64,
 }
 
 pub async fn create_quote(
@@ -62,7 +60,8 @@ pub async fn create_quote(
     let purchase = get_own_purchase(connection, target, user_id, now).await?;
     let club = clubs::get_club(connection, purchase.club_id).await?;
     let balance = rewards::get_balance(connection, club.id, user_id).await?;
-    let receipt_id = match payments::find_latest_payment(connection, target).await? {
+    let payment = payments::find_latest_payment(connection, target).await?;
+    let receipt_id = match &payment {
         Some(payment) => payments::find_receipt_id(connection, payment.id).await?,
         None => None,
     };
@@ -83,9 +82,13 @@ pub async fn create_quote(
         settlement_mode,
         reward_balance: club.features.rewards.then_some(balance),
         max_redeemable_points,
-        full_price: create_price_option(&club, subtotal, 0),
-        discounted_price: create_price_option(&club, subtotal, max_redeemable_points),
+        full_price: rewards::calculate_price(&club, subtotal, 0),
+        discounted_price: rewards::calculate_price(&club, subtotal, max_redeemable_points),
+        payment_in_progress: payment
+            .is_some_and(|payment| payment.status == PaymentStatus::Started),
         receipt_id,
+        club_lat: club.lat,
+        club_lng: club.lng,
         club_name: club.name,
         club_address: club.address,
     })
@@ -96,15 +99,4 @@ pub(super) fn get_max_redeemable_points(club: &Club, subtotal: i64, balance: i64
         return 0;
     }
     rewards::calculate_max_redeemable_points(club.reward_rule, club.currency, subtotal, balance)
-}
-
-fn create_price_option(club: &Club, subtotal: i64, redeemed_points: i64) -> PriceOption {
-    let discount = rewards::calculate_discount(club.reward_rule, club.currency, redeemed_points);
-    let total = subtotal - discount;
-    let earned_points = if club.features.rewards {
-        rewards::calculate_earned_points(club.reward_rule, total)
-    } else {
-        0
-    };
-    PriceOption { discount, total, earned_points }
 }

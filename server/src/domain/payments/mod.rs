@@ -1,5 +1,7 @@
 //! Payments, their history, receipts and refunds.
 
+mod desk;
+mod desk_activity;
 mod gateway;
 mod model;
 mod purchase;
@@ -8,6 +10,10 @@ mod refund_outbox;
 mod store;
 mod transitions;
 
+pub use desk::{
+    DeskBalance, DeskTotals, OpenSettlement, get_desk_totals, list_desk_balances, settle_payments,
+};
+pub use desk_activity::{DeskEvent, list_desk_events};
 pub use gateway::{
     ChargeOutcome, GATEWAY_TIMEOUT, PayAtClubGateway, PaymentGateway, SettlementMode,
 };

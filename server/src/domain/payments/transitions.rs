@@ -32,24 +32,18 @@ pub async fn start_payment(
     settlement_mode: SettlementMode,
     now: Timestamp,
 ) -> Result<Payment> {
-    let discount = rewards::calculate_discount(club.reward_rule, club.currency, redeemed_points);
-    let amount = purchase.calculate_subtotal() - discount;
-    let earns_points = club.features.rewards && purchase.user_id.is_some();
+    let price = rewards::calculate_price(club, purchase.calculate_subtotal(), redeemed_points);
     let payment = Payment {
         id: Uuid::now_v7(),
         club_id: club.id,
         user_id: purchase.user_id,
         target_type: purchase.target.target_type,
         target_id: purchase.target.id,
-        amount,
-        discount,
+        amount: price.total,
+        discount: price.discount,
         currency: club.currency,
         redeemed_points,
-        earned_points: if earns_points {
-            rewards::calculate_earned_points(club.reward_rule, amount)
-        } else {
-            0
-        },
+        earned_points: if purchase.user_id.is_some() { price.earned_points } else { 0 },
         status: PaymentStatus::Started,
         settlement_mode,
         settlement: None,

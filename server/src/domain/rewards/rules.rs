@@ -1,7 +1,26 @@
-use crate::domain::clubs::{Currency, RewardRule};
+use serde::Serialize;
+use utoipa::ToSchema;
+
+use crate::domain::clubs::{Club, Currency, RewardRule};
+
+#[derive(Debug, Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct PriceOption {
+    pub discount: i64,
+    pub total: i64,
+    pub earned_points: i64,
+}
+
+pub fn calculate_price(club: &Club, subtotal: i64, redeemed_points: i64) -> PriceOption {
+    let discount = calculate_discount(club.reward_rule, club.currency, redeemed_points);
+    let total = subtotal - discount;
+    let earned_points =
+        if club.features.rewards { calculate_earned_points(club.reward_rule, total) } else { 0 };
+    PriceOption { discount, total, earned_points }
+}
 
 /// `total` is the amount charged, after the discount.
-pub fn calculate_earned_points(rule: RewardRule, total: i64) -> i64 {
+fn calculate_earned_points(rule: RewardRule, total: i64) -> i64 {
     total / 100 * i64::from(rule.points_per_unit)
 }
 
