@@ -26,3 +26,17 @@ CREATE TABLE bookings (
 CREATE INDEX bookings_user_id ON bookings (user_id, start_at, id);
 CREATE INDEX bookings_club_id ON bookings (club_id, start_at);
 CREATE UNIQUE INDEX bookings_one_pending ON bookings (user_id, club_id) WHERE status = 'pending';
+
+-- A row is deleted when its notification is created or its time starts.
+-- A null court_id watches every court of the club.
+CREATE TABLE slot_alerts (
+    id uuid PRIMARY KEY,
+    user_id uuid NOT NULL REFERENCES users,
+    club_id uuid NOT NULL REFERENCES clubs,
+    court_id uuid REFERENCES courts,
+    start_at timestamptz NOT NULL,
+    end_at timestamptz NOT NULL,
+    CHECK (start_at < end_at),
+    UNIQUE NULLS NOT DISTINCT (user_id, start_at, end_at, club_id, court_id)
+);
+CREATE INDEX slot_alerts_start_at ON slot_alerts (start_at);

@@ -9,6 +9,7 @@ mod openapi;
 mod refunds;
 
 mod auth;
+mod bookings;
 mod checkout;
 mod desk;
 mod events;
@@ -29,6 +30,7 @@ use crate::state::AppState;
 fn create_json_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .merge(auth::create_routes())
+        .merge(bookings::create_routes())
         .merge(checkout::create_routes())
         .merge(desk::create_routes())
         .merge(events::create_routes())

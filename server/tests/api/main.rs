@@ -2,5 +2,6 @@
 
 mod support;
 
+mod bookings;
 mod openapi;
 mod requests;

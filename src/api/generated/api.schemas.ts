@@ -6,6 +6,98 @@
  */
 export type ClubTime = string;
 
+/**
+ * An ISO 4217 code. Every amount is an integer in this currency's minor unit.
+ */
+export type Currency = string;
+
+export interface Rebooking {
+  end: ClubTime;
+  start: ClubTime;
+}
+
+/**
+ * Where the money is. A refund turns `due` and `writtenOff` into `voided`, and `collected` into
+ * `owed` at the club or `returned` through the gateway.
+ */
+export type Settlement = typeof Settlement[keyof typeof Settlement];
+
+
+export const Settlement = {
+  due: 'due',
+  collected: 'collected',
+  writtenOff: 'writtenOff',
+  voided: 'voided',
+  owed: 'owed',
+  returned: 'returned',
+} as const;
+
+export type SettlementMode = typeof SettlementMode[keyof typeof SettlementMode];
+
+
+export const SettlementMode = {
+  immediate: 'immediate',
+  atClub: 'atClub',
+} as const;
+
+export type ReceiptStatus = typeof ReceiptStatus[keyof typeof ReceiptStatus];
+
+
+export const ReceiptStatus = {
+  paid: 'paid',
+  due: 'due',
+  refunded: 'refunded',
+} as const;
+
+/**
+ * The part of a receipt that a booking shows.
+ */
+export interface BookingReceipt {
+  /** Credited when the payment is collected. */
+  earnedPoints: number;
+  id: string;
+  redeemedPoints: number;
+  settlement: Settlement;
+  settlementMode: SettlementMode;
+  status: ReceiptStatus;
+  total: number;
+}
+
+export type BookingStatus = typeof BookingStatus[keyof typeof BookingStatus];
+
+
+export const BookingStatus = {
+  pending: 'pending',
+  confirmed: 'confirmed',
+  cancelled: 'cancelled',
+  expired: 'expired',
+} as const;
+
+export interface Booking {
+  canCancel: boolean;
+  cancelDeadline: ClubTime;
+  clubAddress: string;
+  clubId: string;
+  clubLat: number;
+  clubLng: number;
+  clubName: string;
+  courtId: string;
+  courtLabel: string;
+  currency: Currency;
+  end: ClubTime;
+  expiresAt: ClubTime | null;
+  id: string;
+  indoor: boolean;
+  /** Before any discount. `receipt.total` is the amount charged. */
+  price: number;
+  rebooking: Rebooking | null;
+  receipt: BookingReceipt | null;
+  start: ClubTime;
+  status: BookingStatus;
+  /** True while the booking is pending or confirmed and has not ended. */
+  upcoming: boolean;
+}
+
 export interface CourtUseCell {
   availableMinutes: number;
   /** 0 to 23, in the club's timezone. */
@@ -26,6 +118,17 @@ export interface CourtUse {
   usedMinutes: number;
 }
 
+/**
+ * An RFC 3339 instant with any UTC offset.
+ */
+export type RequestTime = string;
+
+export interface CreateBookingBody {
+  courtId: string;
+  end: RequestTime;
+  start: RequestTime;
+}
+
 export type TargetType = typeof TargetType[keyof typeof TargetType];
 
 
@@ -41,11 +144,6 @@ export interface CreateCheckoutBody {
   targetId: string;
   targetType: TargetType;
 }
-
-/**
- * An ISO 4217 code. Every amount is an integer in this currency's minor unit.
- */
-export type Currency = string;
 
 /**
  * A date in the club's timezone.
@@ -306,6 +404,12 @@ export interface Notification {
   title: string;
 }
 
+export interface PageBooking {
+  items: Booking[];
+  /** @nullable */
+  nextCursor: string | null;
+}
+
 export interface PageDeskBalance {
   items: DeskBalance[];
   /** @nullable */
@@ -331,39 +435,6 @@ export interface ReceiptLine {
   amount: number;
   description: string;
 }
-
-/**
- * Where the money is. A refund turns `due` and `writtenOff` into `voided`, and `collected` into
- * `owed` at the club or `returned` through the gateway.
- */
-export type Settlement = typeof Settlement[keyof typeof Settlement];
-
-
-export const Settlement = {
-  due: 'due',
-  collected: 'collected',
-  writtenOff: 'writtenOff',
-  voided: 'voided',
-  owed: 'owed',
-  returned: 'returned',
-} as const;
-
-export type SettlementMode = typeof SettlementMode[keyof typeof SettlementMode];
-
-
-export const SettlementMode = {
-  immediate: 'immediate',
-  atClub: 'atClub',
-} as const;
-
-export type ReceiptStatus = typeof ReceiptStatus[keyof typeof ReceiptStatus];
-
-
-export const ReceiptStatus = {
-  paid: 'paid',
-  due: 'due',
-  refunded: 'refunded',
-} as const;
 
 export interface Receipt {
   clubId: string;
@@ -533,11 +604,6 @@ export interface RequestCodeBody {
   email: string;
 }
 
-/**
- * An RFC 3339 instant with any UTC offset.
- */
-export type RequestTime = string;
-
 export interface SetPushTokenBody {
   token: string;
 }
@@ -649,6 +715,27 @@ export type ListMyRewardEntriesParams = {
   /** The `nextCursor` of the previous page. */
   cursor?: string;
 };
+
+export type ListMyBookingsParams = {
+  /** `upcoming` is listed earliest first. `past` includes cancelled bookings. */
+  scope?: ListMyBookingsScope;
+  /**
+   * Items per page, 50 by default.
+   * @minimum 1
+   * @maximum 100
+   */
+  limit?: number;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+};
+
+export type ListMyBookingsScope = typeof ListMyBookingsScope[keyof typeof ListMyBookingsScope];
+
+
+export const ListMyBookingsScope = {
+  upcoming: 'upcoming',
+  past: 'past',
+} as const;
 
 export type ListMyNotificationsParams = {
   /**

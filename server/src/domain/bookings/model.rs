@@ -20,6 +20,10 @@ pub enum BookingStatus {
 }
 
 impl BookingStatus {
+    pub fn is_active(self) -> bool {
+        matches!(self, Self::Pending | Self::Confirmed)
+    }
+
     /// A pending booking is expired from its expiry instant, before the job stores that.
     pub fn apply_expiry(self, expires_at: Option<Timestamp>, now: Timestamp) -> Self {
         let is_expired = self == Self::Pending && expires_at.is_some_and(|expiry| expiry <= now);

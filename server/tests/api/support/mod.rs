@@ -2,12 +2,14 @@
 #![allow(dead_code, unused_imports)]
 
 mod app;
+mod bookings;
 mod client;
 mod clubs;
 mod database;
 mod invariants;
 
 pub use app::{START_TIME, TestApp, parse_time};
+pub use bookings::BOOKING_START;
 pub use client::{TestClient, TestResponse, get_id};
 pub use clubs::{TestClub, create_daily_hours};
 pub use database::TestDatabase;
