@@ -32,6 +32,7 @@ pub enum ErrorCode {
     FeatureDisabled,
     MemberSuspended,
     LastStaffMember,
+    CourtLabelTaken,
     ConfirmationRequired,
 
     // Bookings

@@ -11,12 +11,16 @@ mod refunds;
 mod auth;
 mod bookings;
 mod checkout;
+mod club_response;
+mod clubs;
+mod courts;
 mod desk;
 mod events;
 mod health;
 mod me;
 mod notifications;
 mod receipts;
+mod regions;
 mod reports;
 mod rewards;
 
@@ -32,12 +36,15 @@ fn create_json_routes() -> OpenApiRouter<AppState> {
         .merge(auth::create_routes())
         .merge(bookings::create_routes())
         .merge(checkout::create_routes())
+        .merge(clubs::create_routes())
+        .merge(courts::create_routes())
         .merge(desk::create_routes())
         .merge(events::create_routes())
         .merge(health::create_routes())
         .merge(me::create_routes())
         .merge(notifications::create_routes())
         .merge(receipts::create_routes())
+        .merge(regions::create_routes())
         .merge(reports::create_routes())
         .merge(rewards::create_routes())
 }

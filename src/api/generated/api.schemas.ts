@@ -270,6 +270,7 @@ export const ErrorCode = {
   feature_disabled: 'feature_disabled',
   member_suspended: 'member_suspended',
   last_staff_member: 'last_staff_member',
+  court_label_taken: 'court_label_taken',
   confirmation_required: 'confirmation_required',
   slot_taken: 'slot_taken',
   slot_in_past: 'slot_in_past',
@@ -642,6 +643,275 @@ export interface VerifyCodeBody {
   email: string;
 }
 
+export interface Features {
+  booking: boolean;
+  coaching: boolean;
+  openPlay: boolean;
+  queue: boolean;
+  rewards: boolean;
+}
+
+export type MembershipRole = typeof MembershipRole[keyof typeof MembershipRole];
+
+
+export const MembershipRole = {
+  member: 'member',
+  staff: 'staff',
+} as const;
+
+export interface ClubSummary {
+  city: string;
+  /**
+     * Active courts.
+     * @minimum 0
+     */
+  courtCount: number;
+  currency: Currency;
+  /**
+     * Null unless the request gave `lat` and `lng`.
+     * @nullable
+     */
+  distanceMeters: number | null;
+  features: Features;
+  id: string;
+  lowestHourlyPrice: number;
+  name: string;
+  /**
+     * A path on this server that needs no auth token.
+     * @nullable
+     */
+  photoUrl: string | null;
+  /**
+     * The caller's points. Null when rewards are off.
+     * @nullable
+     */
+  rewardBalance: number | null;
+  role: MembershipRole | null;
+}
+
+export interface ClubActivity {
+  /** Coaches with a published profile. */
+  coachCount: number;
+  /**
+     * Per hour. Null when `coachCount` is 0.
+     * @nullable
+     */
+  lowestCoachRate: number | null;
+  /** Sessions that have not ended and start today or in the next six days. */
+  weekSessionCount: number;
+}
+
+export interface OpeningStatus {
+  closesAt: ClubTime | null;
+  isOpen: boolean;
+  opensAt: ClubTime | null;
+}
+
+export interface Court {
+  active: boolean;
+  id: string;
+  indoor: boolean;
+  label: string;
+}
+
+/**
+ * `closes <= opens` means the next day.
+ */
+export interface OpeningHours {
+  closes: LocalTime;
+  opens: LocalTime;
+  /** 0 is Sunday. */
+  weekday: number;
+}
+
+/**
+ * The price of each slot that starts in this range. `endTime <= startTime` means the next day.
+ */
+export interface PriceRule {
+  endTime: LocalTime;
+  price: number;
+  startTime: LocalTime;
+  /** The days on which the range starts; 0 is Sunday. */
+  weekdays: number[];
+}
+
+export interface RewardRule {
+  /** Points earned for each 100 minor units charged. */
+  pointsPerUnit: number;
+  /** Points that pay for one unit of the currency. */
+  redeemRate: number;
+}
+
+export type Club = ClubSummary & ClubActivity & OpeningStatus & ({
+  address: string;
+  bookingWindowDays: number;
+  /** True when the caller is staff and `timezone` and `currency` can still be changed. */
+  canChangeRegion: boolean;
+  cancelHours: number;
+  /** Active courts, in display order. */
+  courts: Court[];
+  inactiveCourts: Court[];
+  lat: number;
+  lng: number;
+  maxActiveBookings: number;
+  now: ClubTime;
+  /** A weekday that is absent is closed. */
+  openingHours: OpeningHours[];
+  priceRules: PriceRule[];
+  rewardRule: RewardRule;
+  /**
+     * What `rewardBalance` is worth, in minor units.
+     * @nullable
+     */
+  rewardValue: number | null;
+  slotPrice: number;
+  /** True when the club has suspended the caller. */
+  suspended: boolean;
+  timezone: string;
+  today: LocalDate;
+});
+
+export interface CreateClubBody {
+  address: string;
+  city: string;
+  courtCount: number;
+  /** An ISO 4217 code. */
+  currency: string;
+  /**
+     * Client-generated. Repeating it returns the existing club.
+     * @nullable
+     */
+  id?: string | null;
+  lat: number;
+  lng: number;
+  name: string;
+  openingHours: OpeningHours[];
+  /** The price of 30 minutes, in minor units. */
+  slotPrice: number;
+  /** An IANA name, such as America/Chicago. */
+  timezone: string;
+}
+
+export interface CreateCourtBody {
+  /**
+     * Client-generated. Repeating it adds no second court.
+     * @nullable
+     */
+  id?: string | null;
+  indoor?: boolean;
+  label: string;
+}
+
+export interface CurrencyOption {
+  code: Currency;
+  /**
+     * The number of decimal digits in an amount.
+     * @minimum 0
+     */
+  exponent: number;
+  name: string;
+}
+
+/**
+ * Switching `openPlay` off also switches `queue` off.
+ */
+export interface FeatureChanges {
+  /** @nullable */
+  booking?: boolean | null;
+  /** @nullable */
+  coaching?: boolean | null;
+  /** @nullable */
+  openPlay?: boolean | null;
+  /** @nullable */
+  queue?: boolean | null;
+  /** @nullable */
+  rewards?: boolean | null;
+}
+
+export interface PageClubSummary {
+  items: ClubSummary[];
+  /** @nullable */
+  nextCursor: string | null;
+}
+
+export interface PageCurrencyOption {
+  items: CurrencyOption[];
+  /** @nullable */
+  nextCursor: string | null;
+}
+
+export interface TimezoneOption {
+  name: string;
+  /** The current offset, positive east of Greenwich. */
+  utcOffsetMinutes: number;
+}
+
+export interface PageTimezoneOption {
+  items: TimezoneOption[];
+  /** @nullable */
+  nextCursor: string | null;
+}
+
+export interface ReorderCourtsBody {
+  /** Courts that are not listed follow the listed ones. */
+  courtIds: string[];
+}
+
+export interface RewardRuleChanges {
+  /** @nullable */
+  pointsPerUnit?: number | null;
+  /** @nullable */
+  redeemRate?: number | null;
+}
+
+/**
+ * An absent field keeps its value.
+ */
+export interface UpdateClubBody {
+  /** @nullable */
+  address?: string | null;
+  /** @nullable */
+  bookingWindowDays?: number | null;
+  /** @nullable */
+  cancelHours?: number | null;
+  /** @nullable */
+  city?: string | null;
+  /**
+     * Immutable once the club has a booking, a session or a coach request.
+     * @nullable
+     */
+  currency?: string | null;
+  features?: FeatureChanges | null;
+  /** @nullable */
+  lat?: number | null;
+  /** @nullable */
+  lng?: number | null;
+  /** @nullable */
+  maxActiveBookings?: number | null;
+  /** @nullable */
+  name?: string | null;
+  /**
+     * Replaces every rule. Where rules overlap, the first applies.
+     * @nullable
+     */
+  priceRules?: PriceRule[] | null;
+  rewardRule?: RewardRuleChanges | null;
+  /** @nullable */
+  slotPrice?: number | null;
+  /**
+     * Immutable once the club has a booking, a session or a coach request.
+     * @nullable
+     */
+  timezone?: string | null;
+}
+
+export interface UpdateCourtBody {
+  /** @nullable */
+  indoor?: boolean | null;
+  /** @nullable */
+  label?: string | null;
+}
+
 export type GetCheckoutQuoteParams = {
   targetType: GetCheckoutQuoteTargetType;
   /** The ID of a booking, a session entry or a coach request. */
@@ -760,6 +1030,41 @@ export type ListMyReceiptsParams = {
 };
 
 export type ListMyUpcomingParams = {
+  /**
+   * Items per page, 50 by default.
+   * @minimum 1
+   * @maximum 100
+   */
+  limit?: number;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+};
+
+export type SearchClubsParams = {
+  /** Latitude to measure from. Requires `lng`. */
+  lat?: number;
+  /** Longitude to measure from. Requires `lat`. */
+  lng?: number;
+  /** The start of a city's name, ignoring case and accents. Overrides `lat` and `lng`. */
+  city?: string;
+  /**
+   * Items per page, 50 by default.
+   * @minimum 1
+   * @maximum 100
+   */
+  limit?: number;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+};
+
+export type GetClubParams = {
+  /** Latitude to measure `distanceMeters` from. */
+  lat?: number;
+  /** Longitude to measure `distanceMeters` from. */
+  lng?: number;
+};
+
+export type ListMyClubsParams = {
   /**
    * Items per page, 50 by default.
    * @minimum 1

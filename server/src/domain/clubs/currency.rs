@@ -1,3 +1,4 @@
+use iso_currency::IntoEnumIterator;
 use serde::{Serialize, Serializer};
 use sqlx::error::BoxDynError;
 use sqlx::postgres::{PgTypeInfo, PgValueRef};
@@ -18,6 +19,15 @@ impl Currency {
             .filter(|currency| currency.exponent().is_some() && currency.flags().is_empty())
             .map(Self)
             .ok_or_else(|| Error::invalid_value("currency", "must be a current ISO 4217 code"))
+    }
+
+    /// Yields every currency that `parse` accepts, ordered by code.
+    pub fn iter_current() -> impl Iterator<Item = Self> {
+        iso_currency::Currency::iter().filter_map(|currency| Self::parse(currency.code()).ok())
+    }
+
+    pub fn name(&self) -> &str {
+        self.0.name()
     }
 
     pub fn code(self) -> &'static str {

@@ -5,6 +5,7 @@ use sqlx::PgConnection;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use crate::domain::users::validate_email;
 use crate::error::{Error, ErrorCode, Result};
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type)]
@@ -83,4 +84,87 @@ pub async fn join_club(
     .execute(connection)
     .await?;
     Ok(())
+}
+
+/// Keeps the user's bookings, points and suspension. Requires `ClubLock::Exclusive`.
+pub async fn leave_club(
+    connection: &mut PgConnection,
+    club_id: Uuid,
+    user_id: Uuid,
+    now: Timestamp,
+) -> Result<()> {
+    require_other_staff(connection, club_id, user_id).await?;
+    sqlx::query!(
+        "UPDATE memberships SET left_at = $3, role = 'member'
+         WHERE club_id = $1 AND user_id = $2 AND left_at IS NULL",
+        club_id,
+        user_id,
+        now.to_sqlx(),
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+/// Fails if `user_id` is the club's only staff member.
+pub async fn require_other_staff(
+    connection: &mut PgConnection,
+    club_id: Uuid,
+    user_id: Uuid,
+) -> Result<()> {
+    if list_sole_staff_club_ids(connection, user_id).await?.contains(&club_id) {
+        let message = format!("user {user_id} is the last staff member of club {club_id}");
+        return Err(Error::new(ErrorCode::LastStaffMember, message));
+    }
+    Ok(())
+}
+
+/// Returns the clubs whose only staff member is `user_id`.
+pub async fn list_sole_staff_club_ids(
+    connection: &mut PgConnection,
+    user_id: Uuid,
+) -> Result<Vec<Uuid>> {
+    Ok(sqlx::query_scalar!(
+        "SELECT club_id FROM memberships AS own
+         WHERE user_id = $1 AND role = 'staff' AND NOT EXISTS (
+             SELECT FROM memberships WHERE club_id = own.club_id AND role = 'staff' AND user_id <> $1
+         )",
+        user_id,
+    )
+    .fetch_all(connection)
+    .await?)
+}
+
+/// Returns the user's current clubs, in joining order.
+pub async fn list_member_club_ids(
+    connection: &mut PgConnection,
+    user_id: Uuid,
+) -> Result<Vec<Uuid>> {
+    Ok(sqlx::query_scalar!(
+        "SELECT club_id FROM memberships WHERE user_id = $1 AND left_at IS NULL
+         ORDER BY joined_at, club_id",
+        user_id,
+    )
+    .fetch_all(connection)
+    .await?)
+}
+
+/// An unknown address and a non-member's get the same error, so it reveals no account.
+pub async fn find_member_id_by_email(
+    connection: &mut PgConnection,
+    club_id: Uuid,
+    email: &str,
+) -> Result<Uuid> {
+    sqlx::query_scalar!(
+        "SELECT user_id FROM memberships JOIN users ON users.id = user_id
+         WHERE club_id = $1 AND email = $2 AND left_at IS NULL",
+        club_id,
+        validate_email(email)?,
+    )
+    .fetch_optional(connection)
+    .await?
+    .ok_or_else(|| {
+        let message = format!("email does not belong to a member of club {club_id}");
+        Error::new(ErrorCode::NotFound, message).with_field("email")
+    })
 }

@@ -8,6 +8,9 @@ use super::Currency;
 use crate::error::{Error, ErrorCode, Result};
 use crate::time::{ClubTimeZone, LocalTime};
 
+/// The path under which the server publishes the upload directory.
+pub const PHOTO_URL_PREFIX: &str = "/photos";
+
 /// A club with everything that its rules need.
 #[derive(Clone, Debug)]
 pub struct Club {
@@ -110,11 +113,20 @@ impl Club {
         self.courts.iter().filter(|court| court.active)
     }
 
+    pub fn get_court(&self, court_id: Uuid) -> Result<&Court> {
+        let court = self.courts.iter().find(|court| court.id == court_id);
+        court.ok_or_else(|| Error::not_found("court", court_id))
+    }
+
     pub fn get_active_court(&self, court_id: Uuid) -> Result<&Court> {
         self.iter_active_courts().find(|court| court.id == court_id).ok_or_else(|| {
             let message = format!("court {court_id} is not an active court of club {}", self.id);
             Error::new(ErrorCode::CourtUnavailable, message)
         })
+    }
+
+    pub fn get_photo_url(&self) -> Option<String> {
+        self.photo_file_name.as_ref().map(|file_name| format!("{PHOTO_URL_PREFIX}/{file_name}"))
     }
 
     /// Elapsed hours, so a clock change moves the deadline's local time.

@@ -1,6 +1,7 @@
 //! Slots, their prices, and the allocations that reserve courts.
 
 mod allocations;
+mod opening_status;
 mod pricing;
 mod slots;
 
@@ -8,6 +9,7 @@ pub use allocations::{
     Allocation, AllocationOwner, NewAllocation, confirm_allocation, delete_allocations,
     delete_expired_allocations, insert_allocation, list_allocations, reserve_court,
 };
+pub use opening_status::{OpeningStatus, get_opening_status};
 pub use slots::{
     SLOT_DURATION, Slot, find_opening_date, get_opening_period, list_slots, select_slots,
 };
