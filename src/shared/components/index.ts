@@ -37,6 +37,7 @@ export {
   MultiChipField,
   StepperField,
   SwitchField,
+  weekdayOptions,
   WeekdaysField,
 } from './forms/choiceFields';
 export { Field } from './forms/Field';

@@ -36,7 +36,7 @@ export function MultiChipField<Values extends FieldValues, Output>(
   );
 }
 
-const weekdayOptions = WEEKDAYS.map((weekday) => ({
+export const weekdayOptions = WEEKDAYS.map((weekday) => ({
   value: weekday,
   label: getWeekdayName(weekday, 'short'),
   'aria-label': getWeekdayName(weekday),
