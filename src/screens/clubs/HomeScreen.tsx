@@ -1,12 +1,38 @@
+import { useQueryClient } from '@tanstack/react-query';
+
+import { invalidateServerQueries } from '@/api/queryClient';
 import { ProfileButton } from '@/components/account/ProfileButton';
+import { getGreeting } from '@/components/clubs/clubText';
+import { MyClubsSection } from '@/components/clubs/MyClubsSection';
+import { NearbyClubsSection } from '@/components/clubs/NearbyClubsSection';
 import { NotificationsButton } from '@/components/notifications/NotificationsButton';
-import { EmptyState, Screen } from '@/shared/components';
+import { useMe } from '@/hooks/apis/account/useMe';
+import { useMyClubs } from '@/hooks/apis/clubs/useMyClubs';
+import { Screen } from '@/shared/components';
+import { getFirstName } from '@/shared/helpers/text';
+import { useNow } from '@/shared/hooks/useNow';
+
+const GREETING_INTERVAL_MS = 10 * 60_000;
 
 export function HomeScreen() {
+  const queryClient = useQueryClient();
+  const { data: me } = useMe();
+  const myClubs = useMyClubs();
+  const now = useNow(GREETING_INTERVAL_MS);
+
+  // The club search reads the position, so the position is refreshed first.
+  const refresh = async () => {
+    await queryClient.refetchQueries({ queryKey: ['position'] });
+    await invalidateServerQueries(queryClient);
+  };
+
   return (
     <Screen
       header="large"
-      title="Home"
+      subtitle={getGreeting(new Date(now).getHours())}
+      title={getFirstName(me?.displayName ?? 'Welcome')}
+      query={myClubs}
+      onRefresh={refresh}
       trailing={
         <>
           <NotificationsButton />
@@ -14,7 +40,8 @@ export function HomeScreen() {
         </>
       }
     >
-      <EmptyState title="No clubs joined yet" />
+      <MyClubsSection renderShortcuts={() => null} />
+      <NearbyClubsSection />
     </Screen>
   );
 }

@@ -62,14 +62,18 @@ function getOffsetMinutes(timestamp: string): number {
   return (match[1] === '-' ? -1 : 1) * (Number(match[2]) * 60 + Number(match[3]));
 }
 
+/** "GMT", "GMT−7" or "GMT+5:30" */
+export function formatUtcOffset(offsetMinutes: number): string {
+  if (offsetMinutes === 0) return 'GMT';
+  const offset = fromMinuteOfDay(Math.abs(offsetMinutes)).replace(/^0|:00$/g, '');
+  return `GMT${offsetMinutes < 0 ? '−' : '+'}${offset}`;
+}
+
 /** "GMT+11" when the phone's offset at that instant differs from the timestamp's, else null. */
 export function getZoneLabel(timestamp: string): string | null {
   const offsetMinutes = getOffsetMinutes(timestamp);
-  if (offsetMinutes === -new Date(timestamp).getTimezoneOffset()) return null;
-  if (offsetMinutes === 0) return 'GMT';
-
-  const offset = fromMinuteOfDay(Math.abs(offsetMinutes)).replace(/^0|:00$/g, '');
-  return `GMT${offsetMinutes < 0 ? '−' : '+'}${offset}`;
+  const phoneOffsetMinutes = -new Date(timestamp).getTimezoneOffset();
+  return offsetMinutes === phoneOffsetMinutes ? null : formatUtcOffset(offsetMinutes);
 }
 
 export function appendZoneLabel(text: string, timestamp: string): string {
