@@ -25,6 +25,7 @@ CREATE INDEX sessions_series_id ON sessions (series_id) WHERE series_id IS NOT N
 CREATE INDEX sessions_open ON sessions (end_at) WHERE status IN ('scheduled', 'live');
 
 CREATE TYPE session_entry_status AS ENUM ('held', 'joined', 'waitlisted', 'cancelled');
+CREATE TYPE session_entry_cancel_reason AS ENUM ('requested', 'released', 'expired');
 
 CREATE TABLE session_entries (
     id uuid PRIMARY KEY,
@@ -35,10 +36,16 @@ CREATE TABLE session_entries (
     party_size integer NOT NULL CHECK (party_size BETWEEN 1 AND 4),
     guest_names text[] NOT NULL DEFAULT '{}',
     status session_entry_status NOT NULL,
+    cancel_reason session_entry_cancel_reason,
+    -- True once the entry has been promoted from the waitlist.
+    offered boolean NOT NULL DEFAULT false,
+    -- For the whole party.
     price bigint NOT NULL CHECK (price >= 0),
     expires_at timestamptz,
     cancel_deadline timestamptz NOT NULL,
     created_at timestamptz NOT NULL,
+    CHECK (cardinality(guest_names) < party_size),
+    CHECK (status = 'cancelled' OR cancel_reason IS NULL),
     CHECK (status <> 'held' OR expires_at IS NOT NULL)
 );
 CREATE UNIQUE INDEX session_entries_one_active ON session_entries (session_id, user_id)

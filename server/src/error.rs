@@ -52,6 +52,8 @@ pub enum ErrorCode {
 
     // Sessions
     SessionClosed,
+    AlreadyEntered,
+    CapacityBelowTakenSpots,
 
     // Queue
     StaleVersion,

@@ -6,7 +6,7 @@ use std::sync::Arc;
 use tokio::sync::Mutex;
 use tokio_cron_scheduler::JobScheduler;
 
-use crate::domain::{auth, bookings, checkout, notifications, payments, rate_limits};
+use crate::domain::{auth, bookings, checkout, notifications, payments, rate_limits, sessions};
 use crate::error::Result;
 use crate::state::AppState;
 
@@ -17,6 +17,7 @@ const SCHEDULE: &str = "*/5 * * * * *";
 enum Job {
     ResolveStartedPayments,
     ExpirePendingBookings,
+    ExpireHeldSessionEntries,
     SendRefunds,
     SendNotificationEmails,
     DeleteExpiredCredentials,
@@ -28,6 +29,7 @@ enum Job {
 const JOBS: &[Job] = &[
     Job::ResolveStartedPayments,
     Job::ExpirePendingBookings,
+    Job::ExpireHeldSessionEntries,
     Job::SendRefunds,
     Job::SendNotificationEmails,
     Job::DeleteExpiredCredentials,
@@ -43,6 +45,7 @@ async fn run_job(job: Job, state: &AppState) -> Result<()> {
             checkout::resolve_started_payments(pool, gateway, state.clock.as_ref()).await
         }
         Job::ExpirePendingBookings => bookings::expire_pending_bookings(pool, now).await,
+        Job::ExpireHeldSessionEntries => sessions::expire_held_entries(pool, now).await,
         Job::SendRefunds => payments::send_refunds(pool, gateway, now).await,
         Job::SendNotificationEmails => {
             notifications::send_emails(pool, state.mailer.as_ref(), state.clock.as_ref()).await

@@ -70,6 +70,9 @@ export const ERROR_CODE_TEXT: Record<ErrorCode, string | ((error: ErrorBody) => 
 
   // Sessions
   session_closed: 'This session has ended or was cancelled.',
+  already_entered: "You're already in this session. Leave it first to change your party.",
+  capacity_below_taken_spots: (error) =>
+    `This session already has ${formatDetail(error, 'min', 'player')}, so it needs at least that many spots.`,
 
   // Queue
   stale_version: 'The queue just changed. Check it and try again.',

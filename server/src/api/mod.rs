@@ -23,6 +23,7 @@ mod receipts;
 mod regions;
 mod reports;
 mod rewards;
+mod sessions;
 
 use axum::Router;
 use utoipa_axum::router::OpenApiRouter;
@@ -47,6 +48,7 @@ fn create_json_routes() -> OpenApiRouter<AppState> {
         .merge(regions::create_routes())
         .merge(reports::create_routes())
         .merge(rewards::create_routes())
+        .merge(sessions::create_routes())
 }
 
 fn create_routes() -> OpenApiRouter<AppState> {

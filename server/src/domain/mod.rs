@@ -27,6 +27,8 @@ pub mod payments;
 
 pub mod bookings;
 
+pub mod sessions;
+
 // Workflows that span features.
 
 pub mod account_overview;

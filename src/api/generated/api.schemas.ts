@@ -98,6 +98,152 @@ export interface Booking {
   upcoming: boolean;
 }
 
+export interface CancelSessionBody {
+  /** Also cancels the later sessions of the same weekly series. */
+  includeFollowing?: boolean;
+  /** Shown to the players. */
+  reason?: string;
+}
+
+export interface Features {
+  booking: boolean;
+  coaching: boolean;
+  openPlay: boolean;
+  queue: boolean;
+  rewards: boolean;
+}
+
+export type MembershipRole = typeof MembershipRole[keyof typeof MembershipRole];
+
+
+export const MembershipRole = {
+  member: 'member',
+  staff: 'staff',
+} as const;
+
+export interface ClubSummary {
+  city: string;
+  /**
+     * Active courts.
+     * @minimum 0
+     */
+  courtCount: number;
+  currency: Currency;
+  /**
+     * Null unless the request gave `lat` and `lng`.
+     * @nullable
+     */
+  distanceMeters: number | null;
+  features: Features;
+  id: string;
+  lowestHourlyPrice: number;
+  name: string;
+  /**
+     * A path on this server that needs no auth token.
+     * @nullable
+     */
+  photoUrl: string | null;
+  /**
+     * The caller's points. Null when rewards are off.
+     * @nullable
+     */
+  rewardBalance: number | null;
+  role: MembershipRole | null;
+}
+
+export interface ClubActivity {
+  /** Coaches with a published profile. */
+  coachCount: number;
+  /**
+     * Per hour. Null when `coachCount` is 0.
+     * @nullable
+     */
+  lowestCoachRate: number | null;
+  /** Sessions that have not ended and start today or in the next six days. */
+  weekSessionCount: number;
+}
+
+export interface OpeningStatus {
+  closesAt: ClubTime | null;
+  isOpen: boolean;
+  opensAt: ClubTime | null;
+}
+
+export interface Court {
+  active: boolean;
+  id: string;
+  indoor: boolean;
+  label: string;
+}
+
+/**
+ * A time of day in the club's timezone, as `HH:MM`. `24:00` is read as `00:00`.
+ * @pattern ^\d{1,2}:\d{2}$
+ */
+export type LocalTime = string;
+
+/**
+ * `closes <= opens` means the next day.
+ */
+export interface OpeningHours {
+  closes: LocalTime;
+  opens: LocalTime;
+  /** 0 is Sunday. */
+  weekday: number;
+}
+
+/**
+ * The price of each slot that starts in this range. `endTime <= startTime` means the next day.
+ */
+export interface PriceRule {
+  endTime: LocalTime;
+  price: number;
+  startTime: LocalTime;
+  /** The days on which the range starts; 0 is Sunday. */
+  weekdays: number[];
+}
+
+export interface RewardRule {
+  /** Points earned for each 100 minor units charged. */
+  pointsPerUnit: number;
+  /** Points that pay for one unit of the currency. */
+  redeemRate: number;
+}
+
+/**
+ * A date in the club's timezone.
+ */
+export type LocalDate = string;
+
+export type Club = ClubSummary & ClubActivity & OpeningStatus & ({
+  address: string;
+  bookingWindowDays: number;
+  /** True when the caller is staff and `timezone` and `currency` can still be changed. */
+  canChangeRegion: boolean;
+  cancelHours: number;
+  /** Active courts, in display order. */
+  courts: Court[];
+  inactiveCourts: Court[];
+  lat: number;
+  lng: number;
+  maxActiveBookings: number;
+  now: ClubTime;
+  /** A weekday that is absent is closed. */
+  openingHours: OpeningHours[];
+  priceRules: PriceRule[];
+  rewardRule: RewardRule;
+  /**
+     * What `rewardBalance` is worth, in minor units.
+     * @nullable
+     */
+  rewardValue: number | null;
+  slotPrice: number;
+  /** True when the club has suspended the caller. */
+  suspended: boolean;
+  timezone: string;
+  today: LocalDate;
+});
+
 export interface CourtUseCell {
   availableMinutes: number;
   /** 0 to 23, in the club's timezone. */
@@ -145,10 +291,99 @@ export interface CreateCheckoutBody {
   targetType: TargetType;
 }
 
+export interface CreateClubBody {
+  address: string;
+  city: string;
+  courtCount: number;
+  /** An ISO 4217 code. */
+  currency: string;
+  /**
+     * Client-generated. Repeating it returns the existing club.
+     * @nullable
+     */
+  id?: string | null;
+  lat: number;
+  lng: number;
+  name: string;
+  openingHours: OpeningHours[];
+  /** The price of 30 minutes, in minor units. */
+  slotPrice: number;
+  /** An IANA name, such as America/Chicago. */
+  timezone: string;
+}
+
+export interface CreateCourtBody {
+  /**
+     * Client-generated. Repeating it adds no second court.
+     * @nullable
+     */
+  id?: string | null;
+  indoor?: boolean;
+  label: string;
+}
+
 /**
- * A date in the club's timezone.
+ * How finished players rejoin the queue.
  */
-export type LocalDate = string;
+export type Rotation = typeof Rotation[keyof typeof Rotation];
+
+
+export const Rotation = {
+  fifo: 'fifo',
+  interleaved: 'interleaved',
+} as const;
+
+export interface CreateSessionBody {
+  capacity: number;
+  courtIds?: string[];
+  date: LocalDate;
+  /** At or before `startTime` means the next day. */
+  endTime: LocalTime;
+  /** A short label, such as "Doubles". */
+  format: string;
+  /**
+     * Makes a retry return the same session.
+     * @nullable
+     */
+  id?: string | null;
+  /** For one player. */
+  price: number;
+  rotation?: Rotation;
+  skillMax: number;
+  skillMin: number;
+  /** Leaves out the weeks in which a court is taken. */
+  skipConflicts?: boolean;
+  startTime: LocalTime;
+  title: string;
+  /**
+     * More than 1 repeats the session weekly at the same club-local time.
+     * @minimum 1
+     * @maximum 26
+     * @nullable
+     */
+  weekCount?: number | null;
+}
+
+export interface CreateSessionEntryBody {
+  /** At most `partySize - 1` names. Blank ones are ignored. */
+  guestNames?: string[];
+  /**
+     * The player and their guests.
+     * @minimum 1
+     * @maximum 4
+     */
+  partySize: number;
+}
+
+export interface CurrencyOption {
+  code: Currency;
+  /**
+     * The number of decimal digits in an amount.
+     * @minimum 0
+     */
+  exponent: number;
+  name: string;
+}
 
 /**
  * `net` is `sales` less `discounts`, `refunds` and `writeOffs`. It includes what is still due.
@@ -284,6 +519,8 @@ export const ErrorCode = {
   redemption_over_limit: 'redemption_over_limit',
   cancel_deadline_passed: 'cancel_deadline_passed',
   session_closed: 'session_closed',
+  already_entered: 'already_entered',
+  capacity_below_taken_spots: 'capacity_below_taken_spots',
   stale_version: 'stale_version',
   coach_unavailable: 'coach_unavailable',
   invalid_score: 'invalid_score',
@@ -303,16 +540,35 @@ export interface ErrorBody {
   message: string;
 }
 
+/**
+ * Switching `openPlay` off also switches `queue` off.
+ */
+export interface FeatureChanges {
+  /** @nullable */
+  booking?: boolean | null;
+  /** @nullable */
+  coaching?: boolean | null;
+  /** @nullable */
+  openPlay?: boolean | null;
+  /** @nullable */
+  queue?: boolean | null;
+  /** @nullable */
+  rewards?: boolean | null;
+}
+
+export type JoinRestriction = typeof JoinRestriction[keyof typeof JoinRestriction];
+
+
+export const JoinRestriction = {
+  sessionClosed: 'sessionClosed',
+  featureDisabled: 'featureDisabled',
+  memberSuspended: 'memberSuspended',
+} as const;
+
 export interface KindRevenue {
   targetType: TargetType;
   totals: RevenueTotals;
 }
-
-/**
- * A time of day in the club's timezone, as `HH:MM`. `24:00` is read as `00:00`.
- * @pattern ^\d{1,2}:\d{2}$
- */
-export type LocalTime = string;
 
 export interface MyCoachRole {
   clubId: string;
@@ -407,6 +663,18 @@ export interface Notification {
 
 export interface PageBooking {
   items: Booking[];
+  /** @nullable */
+  nextCursor: string | null;
+}
+
+export interface PageClubSummary {
+  items: ClubSummary[];
+  /** @nullable */
+  nextCursor: string | null;
+}
+
+export interface PageCurrencyOption {
+  items: CurrencyOption[];
   /** @nullable */
   nextCursor: string | null;
 }
@@ -506,6 +774,93 @@ export interface PageRewardEntry {
   nextCursor: string | null;
 }
 
+export type SessionEntryStatus = typeof SessionEntryStatus[keyof typeof SessionEntryStatus];
+
+
+export const SessionEntryStatus = {
+  held: 'held',
+  joined: 'joined',
+  waitlisted: 'waitlisted',
+  cancelled: 'cancelled',
+} as const;
+
+export interface SessionEntry {
+  /** Whether the player can cancel, with a refund of any payment. */
+  canCancel: boolean;
+  /** Whether the player can give the spots up with no refund. */
+  canRelease: boolean;
+  cancelDeadline: ClubTime;
+  expiresAt: ClubTime | null;
+  guestNames: string[];
+  id: string;
+  /** Whether the entry is held after a promotion from the waitlist. */
+  isOffer: boolean;
+  partySize: number;
+  /** For the whole party. */
+  price: number;
+  sessionId: string;
+  status: SessionEntryStatus;
+  /**
+     * Counts from 1. Null unless the entry is waitlisted.
+     * @minimum 0
+     * @nullable
+     */
+  waitlistPos: number | null;
+}
+
+export type SessionStatus = typeof SessionStatus[keyof typeof SessionStatus];
+
+
+export const SessionStatus = {
+  scheduled: 'scheduled',
+  live: 'live',
+  ended: 'ended',
+  cancelled: 'cancelled',
+} as const;
+
+export interface SessionSummary {
+  capacity: number;
+  clubId: string;
+  clubName: string;
+  currency: Currency;
+  end: ClubTime;
+  format: string;
+  id: string;
+  myEntry: SessionEntry | null;
+  /** For one player. */
+  price: number;
+  repeatsWeekly: boolean;
+  skillMax: number;
+  skillMin: number;
+  spotsLeft: number;
+  start: ClubTime;
+  status: SessionStatus;
+  title: string;
+  /**
+     * The number of parties on the waitlist.
+     * @minimum 0
+     */
+  waitlistCount: number;
+}
+
+export interface PageSessionSummary {
+  items: SessionSummary[];
+  /** @nullable */
+  nextCursor: string | null;
+}
+
+export interface TimezoneOption {
+  name: string;
+  /** The current offset, positive east of Greenwich. */
+  utcOffsetMinutes: number;
+}
+
+export interface PageTimezoneOption {
+  items: TimezoneOption[];
+  /** @nullable */
+  nextCursor: string | null;
+}
+
 export type UpcomingType = typeof UpcomingType[keyof typeof UpcomingType];
 
 
@@ -530,6 +885,18 @@ export interface PageUpcomingItem {
   items: UpcomingItem[];
   /** @nullable */
   nextCursor: string | null;
+}
+
+/**
+ * What other players may see of a user. `displayName` and `skill` are null until the user sets
+ * them, and after the account is deleted.
+ */
+export interface Player {
+  /** @nullable */
+  displayName: string | null;
+  id: string;
+  /** @nullable */
+  skill: number | null;
 }
 
 export interface PriceOption {
@@ -587,6 +954,11 @@ export interface Quote {
   title: string;
 }
 
+export interface ReorderCourtsBody {
+  /** Courts that are not listed follow the listed ones. */
+  courtIds: string[];
+}
+
 export interface Revenue {
   /** Every day of the range, in order. */
   days: DailyRevenue[];
@@ -604,6 +976,47 @@ export interface Report {
 export interface RequestCodeBody {
   email: string;
 }
+
+export interface RewardRuleChanges {
+  /** @nullable */
+  pointsPerUnit?: number | null;
+  /** @nullable */
+  redeemRate?: number | null;
+}
+
+export interface SessionParty {
+  entryId: string;
+  /** Empty unless the caller is staff or the party's player. */
+  guestNames: string[];
+  partySize: number;
+  player: Player;
+  status: SessionEntryStatus;
+}
+
+/**
+ * Where the caller's skill is, relative to the session's range.
+ */
+export type SkillMismatch = typeof SkillMismatch[keyof typeof SkillMismatch];
+
+
+export const SkillMismatch = {
+  below: 'below',
+  above: 'above',
+} as const;
+
+export type SessionDetail = SessionSummary & ({
+  cancelDeadline: ClubTime | null;
+  clubAddress: string;
+  courts: Court[];
+  isStaff: boolean;
+  joinRestriction: JoinRestriction | null;
+  /** In joining order. Only staff see the parties that are held or waitlisted. */
+  parties: SessionParty[];
+  /** Whether the club has a queue and the session is live or about to start. */
+  queueOpen: boolean;
+  rotation: Rotation;
+  skillMismatch: SkillMismatch | null;
+});
 
 export interface SetPushTokenBody {
   token: string;
@@ -625,243 +1038,6 @@ export interface SignInResult {
 
 export interface UnreadCount {
   count: number;
-}
-
-export interface UpdateMeBody {
-  /** @nullable */
-  displayName?: string | null;
-  /**
-     * @minimum 2
-     * @maximum 5.5
-     * @nullable
-     */
-  skill?: number | null;
-}
-
-export interface VerifyCodeBody {
-  code: string;
-  email: string;
-}
-
-export interface Features {
-  booking: boolean;
-  coaching: boolean;
-  openPlay: boolean;
-  queue: boolean;
-  rewards: boolean;
-}
-
-export type MembershipRole = typeof MembershipRole[keyof typeof MembershipRole];
-
-
-export const MembershipRole = {
-  member: 'member',
-  staff: 'staff',
-} as const;
-
-export interface ClubSummary {
-  city: string;
-  /**
-     * Active courts.
-     * @minimum 0
-     */
-  courtCount: number;
-  currency: Currency;
-  /**
-     * Null unless the request gave `lat` and `lng`.
-     * @nullable
-     */
-  distanceMeters: number | null;
-  features: Features;
-  id: string;
-  lowestHourlyPrice: number;
-  name: string;
-  /**
-     * A path on this server that needs no auth token.
-     * @nullable
-     */
-  photoUrl: string | null;
-  /**
-     * The caller's points. Null when rewards are off.
-     * @nullable
-     */
-  rewardBalance: number | null;
-  role: MembershipRole | null;
-}
-
-export interface ClubActivity {
-  /** Coaches with a published profile. */
-  coachCount: number;
-  /**
-     * Per hour. Null when `coachCount` is 0.
-     * @nullable
-     */
-  lowestCoachRate: number | null;
-  /** Sessions that have not ended and start today or in the next six days. */
-  weekSessionCount: number;
-}
-
-export interface OpeningStatus {
-  closesAt: ClubTime | null;
-  isOpen: boolean;
-  opensAt: ClubTime | null;
-}
-
-export interface Court {
-  active: boolean;
-  id: string;
-  indoor: boolean;
-  label: string;
-}
-
-/**
- * `closes <= opens` means the next day.
- */
-export interface OpeningHours {
-  closes: LocalTime;
-  opens: LocalTime;
-  /** 0 is Sunday. */
-  weekday: number;
-}
-
-/**
- * The price of each slot that starts in this range. `endTime <= startTime` means the next day.
- */
-export interface PriceRule {
-  endTime: LocalTime;
-  price: number;
-  startTime: LocalTime;
-  /** The days on which the range starts; 0 is Sunday. */
-  weekdays: number[];
-}
-
-export interface RewardRule {
-  /** Points earned for each 100 minor units charged. */
-  pointsPerUnit: number;
-  /** Points that pay for one unit of the currency. */
-  redeemRate: number;
-}
-
-export type Club = ClubSummary & ClubActivity & OpeningStatus & ({
-  address: string;
-  bookingWindowDays: number;
-  /** True when the caller is staff and `timezone` and `currency` can still be changed. */
-  canChangeRegion: boolean;
-  cancelHours: number;
-  /** Active courts, in display order. */
-  courts: Court[];
-  inactiveCourts: Court[];
-  lat: number;
-  lng: number;
-  maxActiveBookings: number;
-  now: ClubTime;
-  /** A weekday that is absent is closed. */
-  openingHours: OpeningHours[];
-  priceRules: PriceRule[];
-  rewardRule: RewardRule;
-  /**
-     * What `rewardBalance` is worth, in minor units.
-     * @nullable
-     */
-  rewardValue: number | null;
-  slotPrice: number;
-  /** True when the club has suspended the caller. */
-  suspended: boolean;
-  timezone: string;
-  today: LocalDate;
-});
-
-export interface CreateClubBody {
-  address: string;
-  city: string;
-  courtCount: number;
-  /** An ISO 4217 code. */
-  currency: string;
-  /**
-     * Client-generated. Repeating it returns the existing club.
-     * @nullable
-     */
-  id?: string | null;
-  lat: number;
-  lng: number;
-  name: string;
-  openingHours: OpeningHours[];
-  /** The price of 30 minutes, in minor units. */
-  slotPrice: number;
-  /** An IANA name, such as America/Chicago. */
-  timezone: string;
-}
-
-export interface CreateCourtBody {
-  /**
-     * Client-generated. Repeating it adds no second court.
-     * @nullable
-     */
-  id?: string | null;
-  indoor?: boolean;
-  label: string;
-}
-
-export interface CurrencyOption {
-  code: Currency;
-  /**
-     * The number of decimal digits in an amount.
-     * @minimum 0
-     */
-  exponent: number;
-  name: string;
-}
-
-/**
- * Switching `openPlay` off also switches `queue` off.
- */
-export interface FeatureChanges {
-  /** @nullable */
-  booking?: boolean | null;
-  /** @nullable */
-  coaching?: boolean | null;
-  /** @nullable */
-  openPlay?: boolean | null;
-  /** @nullable */
-  queue?: boolean | null;
-  /** @nullable */
-  rewards?: boolean | null;
-}
-
-export interface PageClubSummary {
-  items: ClubSummary[];
-  /** @nullable */
-  nextCursor: string | null;
-}
-
-export interface PageCurrencyOption {
-  items: CurrencyOption[];
-  /** @nullable */
-  nextCursor: string | null;
-}
-
-export interface TimezoneOption {
-  name: string;
-  /** The current offset, positive east of Greenwich. */
-  utcOffsetMinutes: number;
-}
-
-export interface PageTimezoneOption {
-  items: TimezoneOption[];
-  /** @nullable */
-  nextCursor: string | null;
-}
-
-export interface ReorderCourtsBody {
-  /** Courts that are not listed follow the listed ones. */
-  courtIds: string[];
-}
-
-export interface RewardRuleChanges {
-  /** @nullable */
-  pointsPerUnit?: number | null;
-  /** @nullable */
-  redeemRate?: number | null;
 }
 
 /**
@@ -912,6 +1088,46 @@ export interface UpdateCourtBody {
   label?: string | null;
 }
 
+export interface UpdateMeBody {
+  /** @nullable */
+  displayName?: string | null;
+  /**
+     * @minimum 2
+     * @maximum 5.5
+     * @nullable
+     */
+  skill?: number | null;
+}
+
+/**
+ * An absent field keeps its value.
+ */
+export interface UpdateSessionBody {
+  /** @nullable */
+  capacity?: number | null;
+  /** @nullable */
+  courtIds?: string[] | null;
+  date?: LocalDate | null;
+  endTime?: LocalTime | null;
+  /** @nullable */
+  format?: string | null;
+  /** @nullable */
+  price?: number | null;
+  rotation?: Rotation | null;
+  /** @nullable */
+  skillMax?: number | null;
+  /** @nullable */
+  skillMin?: number | null;
+  startTime?: LocalTime | null;
+  /** @nullable */
+  title?: string | null;
+}
+
+export interface VerifyCodeBody {
+  code: string;
+  email: string;
+}
+
 export type GetCheckoutQuoteParams = {
   targetType: GetCheckoutQuoteTargetType;
   /** The ID of a booking, a session entry or a coach request. */
@@ -926,6 +1142,30 @@ export const GetCheckoutQuoteTargetType = {
   session: 'session',
   coaching: 'coaching',
 } as const;
+
+export type SearchClubsParams = {
+  /** Latitude to measure from. Requires `lng`. */
+  lat?: number;
+  /** Longitude to measure from. Requires `lat`. */
+  lng?: number;
+  /** The start of a city's name, ignoring case and accents. Overrides `lat` and `lng`. */
+  city?: string;
+  /**
+   * Items per page, 50 by default.
+   * @minimum 1
+   * @maximum 100
+   */
+  limit?: number;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+};
+
+export type GetClubParams = {
+  /** Latitude to measure `distanceMeters` from. */
+  lat?: number;
+  /** Longitude to measure `distanceMeters` from. */
+  lng?: number;
+};
 
 export type ListDeskEventsParams = {
   /**
@@ -986,6 +1226,21 @@ export type ListMyRewardEntriesParams = {
   cursor?: string;
 };
 
+export type ListClubSessionsParams = {
+  /** Only sessions that start on this club-local date. */
+  date?: LocalDate;
+  /** Only sessions whose range includes this rating. */
+  skill?: number;
+  /**
+   * Items per page, 50 by default.
+   * @minimum 1
+   * @maximum 100
+   */
+  limit?: number;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+};
+
 export type ListMyBookingsParams = {
   /** `upcoming` is listed earliest first. `past` includes cancelled bookings. */
   scope?: ListMyBookingsScope;
@@ -1006,6 +1261,17 @@ export const ListMyBookingsScope = {
   upcoming: 'upcoming',
   past: 'past',
 } as const;
+
+export type ListMyClubsParams = {
+  /**
+   * Items per page, 50 by default.
+   * @minimum 1
+   * @maximum 100
+   */
+  limit?: number;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+};
 
 export type ListMyNotificationsParams = {
   /**
@@ -1029,6 +1295,17 @@ export type ListMyReceiptsParams = {
   cursor?: string;
 };
 
+export type ListMySessionsParams = {
+  /**
+   * Items per page, 50 by default.
+   * @minimum 1
+   * @maximum 100
+   */
+  limit?: number;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+};
+
 export type ListMyUpcomingParams = {
   /**
    * Items per page, 50 by default.
@@ -1040,31 +1317,17 @@ export type ListMyUpcomingParams = {
   cursor?: string;
 };
 
-export type SearchClubsParams = {
+export type SearchSessionsParams = {
   /** Latitude to measure from. Requires `lng`. */
   lat?: number;
   /** Longitude to measure from. Requires `lat`. */
   lng?: number;
   /** The start of a city's name, ignoring case and accents. Overrides `lat` and `lng`. */
   city?: string;
-  /**
-   * Items per page, 50 by default.
-   * @minimum 1
-   * @maximum 100
-   */
-  limit?: number;
-  /** The `nextCursor` of the previous page. */
-  cursor?: string;
-};
-
-export type GetClubParams = {
-  /** Latitude to measure `distanceMeters` from. */
-  lat?: number;
-  /** Longitude to measure `distanceMeters` from. */
-  lng?: number;
-};
-
-export type ListMyClubsParams = {
+  /** Only sessions that start on this club-local date. */
+  date?: LocalDate;
+  /** Only sessions whose range includes this rating. */
+  skill?: number;
   /**
    * Items per page, 50 by default.
    * @minimum 1

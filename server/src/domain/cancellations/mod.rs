@@ -1,5 +1,7 @@
 //! Cancellation with refund, for every kind of purchase.
 
 mod purchase;
+mod session;
 
 pub use purchase::{Cancellation, cancel_own_purchase, cancel_purchase};
+pub use session::{cancel_session, release_session_entry, remove_session_courts};

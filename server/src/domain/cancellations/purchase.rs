@@ -7,6 +7,7 @@ use crate::domain::notifications::{NewNotification, NotificationKind, create_not
 use crate::domain::payments::{
     self, Payment, PaymentStatus, Purchase, PurchaseState, Target, TargetType,
 };
+use crate::domain::sessions::{self, CancelReason};
 use crate::domain::{bookings, checkout};
 use crate::error::{Error, ErrorCode, Result};
 
@@ -16,6 +17,12 @@ pub struct Cancellation<'a> {
     pub actor_id: Uuid,
     /// Shown to the player, such as "Rain".
     pub reason: Option<&'a str>,
+}
+
+impl Cancellation<'_> {
+    pub(super) fn describe_reason(self) -> Option<String> {
+        self.reason.map(|reason| format!("Reason: {}.", reason.trim_end_matches('.')))
+    }
 }
 
 /// Cancels for the player, whom the deadline binds. Repeating it has no second effect.
@@ -72,7 +79,10 @@ async fn cancel_locked_purchase(
     match target.target_type {
         TargetType::Booking => bookings::cancel_booking(connection, target.id).await?,
 
-        TargetType::Session => {}
+        TargetType::Session => {
+            sessions::cancel_entry(connection, club, target.id, CancelReason::Requested, now)
+                .await?;
+        }
 
         TargetType::Coaching => {}
     }
@@ -110,12 +120,13 @@ fn create_cancellation_notification(
         purchase.user_id.filter(|user_id| *user_id != cancellation.actor_id || refund.is_some())?;
     let title = match purchase.target.target_type {
         TargetType::Booking => "Booking cancelled",
+        TargetType::Session if user_id == cancellation.actor_id => "You left open play",
         TargetType::Session => "Open play cancelled",
         TargetType::Coaching => "Lesson cancelled",
     };
     let sentences = [
         Some(checkout::describe_purchase(club, purchase)),
-        cancellation.reason.map(|reason| format!("Reason: {}.", reason.trim_end_matches('.'))),
+        cancellation.describe_reason(),
         refund.map(checkout::describe_refund),
     ];
     Some(NewNotification {

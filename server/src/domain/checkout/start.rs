@@ -46,7 +46,7 @@ pub async fn start_checkout(
     require_held(&purchase)?;
     let club = clubs::get_club(&mut transaction, club_id).await?;
     clubs::require_not_suspended(&mut transaction, club_id, user_id).await?;
-    validate_checkout(&mut transaction, &club, &purchase).await?;
+    validate_checkout(&mut transaction, &club, &purchase, now).await?;
     validate_redemption(&mut transaction, &club, &purchase, request).await?;
     let payment = payments::start_payment(
         &mut transaction,

@@ -7,6 +7,7 @@ use uuid::Uuid;
 use crate::domain::bookings;
 use crate::domain::clubs::{self, Club, ClubLock};
 use crate::domain::payments::{Purchase, Target, TargetType};
+use crate::domain::sessions;
 use crate::error::{Error, ErrorCode, Result};
 
 pub async fn get_purchase(
@@ -17,7 +18,7 @@ pub async fn get_purchase(
     match target.target_type {
         TargetType::Booking => bookings::get_purchase(connection, target.id, now).await,
 
-        TargetType::Session => Err(Error::not_found("session entry", target.id)),
+        TargetType::Session => sessions::get_purchase(connection, target.id, now).await,
 
         TargetType::Coaching => Err(Error::not_found("coach request", target.id)),
     }
@@ -48,7 +49,7 @@ pub async fn lock_purchase(
     match target.target_type {
         TargetType::Booking => bookings::lock_booking(connection, target.id).await?,
 
-        TargetType::Session => {}
+        TargetType::Session => sessions::lock_entry(connection, target.id, now).await?,
 
         TargetType::Coaching => {}
     }
@@ -60,11 +61,14 @@ pub(super) async fn validate_checkout(
     connection: &mut PgConnection,
     club: &Club,
     purchase: &Purchase,
+    now: Timestamp,
 ) -> Result<()> {
     match purchase.target.target_type {
         TargetType::Booking => bookings::validate_checkout(connection, club, purchase).await,
 
-        TargetType::Session => Ok(()),
+        TargetType::Session => {
+            sessions::validate_checkout(connection, club, purchase.target.id, now).await
+        }
 
         TargetType::Coaching => Ok(()),
     }
@@ -79,7 +83,7 @@ pub(super) async fn confirm_purchase(
     match target.target_type {
         TargetType::Booking => bookings::confirm_booking(connection, target.id, now).await,
 
-        TargetType::Session => Ok(false),
+        TargetType::Session => sessions::confirm_entry(connection, target.id).await.map(|()| true),
 
         TargetType::Coaching => Ok(false),
     }

@@ -7,9 +7,11 @@ mod client;
 mod clubs;
 mod database;
 mod invariants;
+mod sessions;
 
 pub use app::{START_TIME, TestApp, parse_time};
 pub use bookings::BOOKING_START;
 pub use client::{TestClient, TestResponse, get_id};
 pub use clubs::{TestClub, create_daily_hours};
 pub use database::TestDatabase;
+pub use sessions::create_session_body;
