@@ -3,5 +3,11 @@
 mod support;
 
 mod bookings;
+mod events;
+mod notifications;
 mod openapi;
+mod profile;
 mod requests;
+mod sign_in;
+mod sign_in_limits;
+mod smtp;

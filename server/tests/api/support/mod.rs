@@ -1,14 +1,17 @@
 //! Test support. Each feature adds its builders to `TestApp` in a file of its own.
 #![allow(dead_code, unused_imports)]
 
+mod accounts;
 mod app;
 mod bookings;
 mod client;
 mod clubs;
 mod database;
+mod events;
 mod invariants;
 mod sessions;
 
+pub use accounts::RESEND_INTERVAL;
 pub use app::{START_TIME, TestApp, parse_time};
 pub use bookings::BOOKING_START;
 pub use client::{TestClient, TestResponse, get_id};
