@@ -40,6 +40,7 @@ const config: ExpoConfig = {
       { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BRAND_DARK_COLOR },
     ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
+    ['expo-widgets', { enableAndroid: true }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-location',
@@ -48,6 +49,7 @@ const config: ExpoConfig = {
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         motionUsagePermission: false,
+        locationFullAccuracyPermission: false,
       },
     ],
     [

@@ -12,6 +12,11 @@ import { DEVELOPMENT_SERVER_ARGUMENTS } from './scripts/environment';
 
 const BUILD_TIMEOUT_MS = 15 * 60 * 1000;
 
+const databaseUrl = new URL(E2E_DATABASE_URL);
+const databaseName = databaseUrl.pathname.slice(1);
+databaseUrl.pathname = '/postgres';
+const DROP_DATABASE_COMMAND = `psql -q '${databaseUrl}' -c 'DROP DATABASE IF EXISTS ${databaseName} WITH (FORCE)'`;
+
 const CHROMIUM_PATHS = [
   '/usr/bin/chromium',
   '/usr/bin/chromium-browser',
@@ -39,8 +44,8 @@ export default defineConfig({
   webServer: [
     {
       name: 'server',
-      command: `cargo ${DEVELOPMENT_SERVER_ARGUMENTS.join(' ')} -- --reset-database --no-demo-data`,
-      env: { DATABASE_URL: E2E_DATABASE_URL, PORT: String(E2E_API_PORT) },
+      command: `${DROP_DATABASE_COMMAND} && cargo ${DEVELOPMENT_SERVER_ARGUMENTS.join(' ')} -- --no-demo-data --database-url '${E2E_DATABASE_URL}'`,
+      env: { PORT: String(E2E_API_PORT) },
       url: `${API_URL}/health`,
       timeout: BUILD_TIMEOUT_MS,
     },

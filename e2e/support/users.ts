@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { AxiosRequestConfig } from 'axios';
 
-import { sendRequest } from '@/api/client';
+import { updateMe } from '@/api/generated/account';
+import { requestCode, verifyCode } from '@/api/generated/auth';
 
 import { getSignInCode } from './devServer';
 import { API_URL } from './environment';
@@ -21,13 +22,9 @@ export function createEmailAddress(): string {
 export async function createUser(displayName = 'Maya Ortiz', skill = 3.5): Promise<TestUser> {
   const email = createEmailAddress();
   const anonymous = { baseURL: API_URL };
-  await sendRequest({ method: 'POST', url: '/auth/code', data: { email } }, anonymous);
-  const code = await getSignInCode(email);
-  const { token, user } = await sendRequest<{ token: string; user: { id: string } }>(
-    { method: 'POST', url: '/auth/verify', data: { email, code } },
-    anonymous,
-  );
+  await requestCode({ email }, anonymous);
+  const { token, user } = await verifyCode({ email, code: await getSignInCode(email) }, anonymous);
   const auth = { baseURL: API_URL, headers: { Authorization: `Bearer ${token}` } };
-  await sendRequest({ method: 'PATCH', url: '/me', data: { displayName, skill } }, auth);
+  await updateMe({ displayName, skill }, auth);
   return { id: user.id, email, token, auth };
 }

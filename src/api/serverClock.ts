@@ -8,6 +8,11 @@ export function getServerNow(): number {
   return Date.now() + offsetMs;
 }
 
+/** Converts a server instant to what the phone's clock will read at that moment. */
+export function toPhoneTime(serverTimeMs: number): Date {
+  return new Date(serverTimeMs - offsetMs);
+}
+
 /** Updates the offset from a response's `Date` header. Changes within the tolerance are noise. */
 export function synchronizeServerClock(dateHeader: string): void {
   const measuredOffsetMs = Date.parse(dateHeader) - Date.now();

@@ -4,7 +4,8 @@ import { useServices } from '@/services/ServicesContext';
 
 /** Tracks a system permission. It is read again when the user returns from Settings. */
 export function usePermission(serviceName: 'location' | 'pushGateway') {
-  const { permission } = useServices()[serviceName];
+  const services = useServices();
+  const { permission } = services[serviceName];
   const queryClient = useQueryClient();
   const queryKey = ['permission', serviceName];
 
@@ -23,5 +24,8 @@ export function usePermission(serviceName: 'location' | 'pushGateway') {
     return newStatus;
   }
 
-  return { status, request };
+  /** The system prompts only once; after that, only Settings can change the permission. */
+  const change = () => (status === 'undetermined' ? request() : services.systemApps.openSettings());
+
+  return { status, request, change };
 }

@@ -3,5 +3,5 @@ import type { NativeStackNavigationOptions } from '@react-navigation/native-stac
 /** Screens draw their own header. */
 export const stackOptions: NativeStackNavigationOptions = {
   headerShown: false,
-  orientation: 'portrait',
+  orientation: 'portrait_up',
 };

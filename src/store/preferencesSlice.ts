@@ -8,9 +8,14 @@ export interface Preferences {
   city: string | null;
   /** The club that the console shows to staff of several clubs. */
   consoleClubId: string | null;
+  hasAnsweredAlertsPrompt: boolean;
 }
 
-const initialState: Preferences = { city: null, consoleClubId: null };
+const initialState: Preferences = {
+  city: null,
+  consoleClubId: null,
+  hasAnsweredAlertsPrompt: false,
+};
 
 export const preferencesSlice = createSlice({
   name: 'preferences',

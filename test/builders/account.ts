@@ -1,4 +1,4 @@
-import type { Me } from '@/hooks/apis/account/requests';
+import type { Me } from '@/api/generated/api.schemas';
 
 import { TEST_USER_ID } from '../testServices';
 
@@ -10,6 +10,10 @@ export function buildMe(overrides: Partial<Me> = {}): Me {
     skill: 3.5,
     isStaff: false,
     isCoach: false,
+    staffClubs: [],
+    coachProfiles: [],
+    pendingCoachRequestCount: 0,
+    createdAt: '2027-01-04T15:00:00Z',
     ...overrides,
   };
 }

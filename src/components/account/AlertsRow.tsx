@@ -1,9 +1,7 @@
 import { usePermission } from '@/hooks/usePermission';
-import { useServices } from '@/services/ServicesContext';
 import { ListRow, Tag } from '@/shared/components';
 
 export function AlertsRow() {
-  const { systemApps } = useServices();
   const permission = usePermission('pushGateway');
   const isGranted = permission.status === 'granted';
 
@@ -13,9 +11,7 @@ export function AlertsRow() {
       title="Alerts and reminders"
       subtitle="Your turn in the queue, and an hour before you play"
       trailing={<Tag label={isGranted ? 'On' : 'Off'} tone={isGranted ? 'success' : 'neutral'} />}
-      onPress={() =>
-        permission.status === 'undetermined' ? permission.request() : systemApps.openSettings()
-      }
+      onPress={permission.change}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import type { Me } from '@/hooks/apis/account/requests';
+import type { Me } from '@/api/generated/api.schemas';
 import { Avatar, Button, Caption, Card, Row, Stack, Tag, Text } from '@/shared/components';
 import { formatSkill } from '@/shared/helpers/skill';
 import { joinDetails } from '@/shared/helpers/text';

@@ -12,7 +12,7 @@ export function SignOutRow() {
         visible={sheet.isOpen}
         title="Sign out?"
         message="Your bookings and sessions stay as they are. This phone stops reminding you of them."
-        confirmLabel="Sign out"
+        confirmLabel="Yes, sign out"
         requiresNetwork={false}
         loading={signOut.isPending}
         onConfirm={() => signOut.mutate()}

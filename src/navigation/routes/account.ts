@@ -1,5 +1,6 @@
 import { EditProfileScreen } from '@/screens/account/EditProfileScreen';
 import { ProfileScreen } from '@/screens/account/ProfileScreen';
+import { NotificationsScreen } from '@/screens/notifications/NotificationsScreen';
 
 import type { StackRoutes } from '../types';
 
@@ -17,4 +18,5 @@ declare global {
 export const accountRoutes: StackRoutes = {
   Profile: { component: ProfileScreen, path: 'profile' },
   EditProfile: { component: EditProfileScreen, path: 'profile/edit' },
+  Notifications: { component: NotificationsScreen, path: 'notifications' },
 };

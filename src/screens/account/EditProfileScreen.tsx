@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { ProfileFields, profileSchema } from '@/components/account/ProfileFields';
-import type { Me } from '@/hooks/apis/account/requests';
+import type { Me } from '@/api/generated/api.schemas';
 import { useMe } from '@/hooks/apis/account/useMe';
 import { useUpdateMe } from '@/hooks/apis/account/useUpdateMe';
 import { ActionBar, FormScreen, ScreenLoader } from '@/shared/components';

@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
 
-import { sendRequest } from '@/api/client';
+import { setPushToken } from '@/api/generated/account';
 
 import type { PushGateway } from '../types';
 import { CHANNEL_ID, ensureNotificationChannel } from './notificationChannel';
@@ -30,7 +30,7 @@ export function createDevicePushGateway(): PushGateway {
         ({ data }) => String(data),
         () => null,
       ),
-    register: (token) => sendRequest({ method: 'PUT', url: '/me/push-token', data: { token } }),
+    register: (token) => setPushToken({ token }),
     async send(userId, kind, body, options) {
       await ensureNotificationChannel();
       await Notifications.scheduleNotificationAsync({

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { getMe } from './requests';
+import { getMe } from '@/api/generated/account';
 
 export const ME_QUERY_KEY = ['me'];
 

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { requestCode } from './requests';
+import { requestCode } from '@/api/generated/auth';
 
 export function useRequestCode() {
   return useMutation({ mutationFn: (email: string) => requestCode({ email }) });

@@ -1,9 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 
+import { signOut } from '@/api/generated/auth';
 import { clearAccount } from '@/store/authThunks';
 import { useAppDispatch } from '@/store/hooks';
-
-import { signOut } from './requests';
 
 /** Revokes the auth token. The phone forgets the account even if the server is unreachable. */
 export function useSignOut() {

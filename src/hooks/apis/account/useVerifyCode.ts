@@ -1,9 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 
+import { verifyCode } from '@/api/generated/auth';
 import { activateAccount } from '@/store/authThunks';
 import { useAppDispatch } from '@/store/hooks';
-
-import { verifyCode } from './requests';
 
 /** Exchanges a code for an auth token and signs the user in. */
 export function useVerifyCode(email: string) {
