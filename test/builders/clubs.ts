@@ -35,6 +35,7 @@ export function buildClub(overrides: Partial<Club> = {}): Club {
     timezone: 'America/Chicago',
     now: '2027-06-01T07:00:00-05:00',
     today: '2027-06-01',
+    isOpen: true,
     opensAt: null,
     closesAt: '2027-06-01T22:00:00-05:00',
     courts: [
