@@ -887,6 +887,16 @@ export interface PageUpcomingItem {
   nextCursor: string | null;
 }
 
+export type PaymentStatus = typeof PaymentStatus[keyof typeof PaymentStatus];
+
+
+export const PaymentStatus = {
+  started: 'started',
+  authorised: 'authorised',
+  refused: 'refused',
+  refunded: 'refunded',
+} as const;
+
 /**
  * What other players may see of a user. `displayName` and `skill` are null until the user sets
  * them, and after the account is deleted.
@@ -934,8 +944,7 @@ export interface Quote {
   fullPrice: PriceOption;
   lines: ReceiptLine[];
   maxRedeemablePoints: number;
-  /** True while the gateway's answer is awaited. Request the quote again for the outcome. */
-  paymentInProgress: boolean;
+  paymentStatus: PaymentStatus | null;
   /**
      * Set once the purchase has been paid.
      * @nullable

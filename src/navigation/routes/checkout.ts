@@ -1,3 +1,6 @@
+import { CheckoutScreen } from '@/screens/checkout/CheckoutScreen';
+import { ReceiptDetailScreen } from '@/screens/checkout/ReceiptDetailScreen';
+
 import type { StackRoutes } from '../types';
 
 declare global {
@@ -6,8 +9,13 @@ declare global {
       Checkout: { targetType: 'booking' | 'session' | 'coaching'; targetId: string };
       ReceiptDetail: { receiptId: string };
       RewardHistory: { clubId: string };
+      ConsolePayments: { clubId: string };
+      ConsoleReports: { clubId: string };
     }
   }
 }
 
-export const checkoutRoutes: StackRoutes = {};
+export const checkoutRoutes: StackRoutes = {
+  Checkout: { component: CheckoutScreen, path: 'checkout/:targetType/:targetId' },
+  ReceiptDetail: { component: ReceiptDetailScreen, path: 'receipts/:receiptId' },
+};

@@ -43,8 +43,9 @@ pub struct Quote {
     pub full_price: PriceOption,
     /// The price with `maxRedeemablePoints` redeemed.
     pub discounted_price: PriceOption,
-    /// True while the gateway's answer is awaited. Request the quote again for the outcome.
-    pub payment_in_progress: bool,
+    /// The latest attempt to pay. While it is `started`, request the quote again for the outcome.
+    #[schema(required)]
+    pub payment_status: Option<PaymentStatus>,
     /// Set once the purchase has been paid.
     #[schema(required)]
     pub receipt_id: Option<Uuid>,
@@ -60,11 +61,7 @@ pub async fn create_quote(
     let purchase = get_own_purchase(connection, target, user_id, now).await?;
     let club = clubs::get_club(connection, purchase.club_id).await?;
     let balance = rewards::get_balance(connection, club.id, user_id).await?;
-    let payment = payments::find_latest_payment(connection, target).await?;
-    let receipt_id = match &payment {
-        Some(payment) => payments::find_receipt_id(connection, payment.id).await?,
-        None => None,
-    };
+    let attempt = payments::find_latest_attempt(connection, target).await?;
     let subtotal = purchase.calculate_subtotal();
     let max_redeemable_points = get_max_redeemable_points(&club, subtotal, balance);
     Ok(Quote {
@@ -84,9 +81,8 @@ pub async fn create_quote(
         max_redeemable_points,
         full_price: rewards::calculate_price(&club, subtotal, 0),
         discounted_price: rewards::calculate_price(&club, subtotal, max_redeemable_points),
-        payment_in_progress: payment
-            .is_some_and(|payment| payment.status == PaymentStatus::Started),
-        receipt_id,
+        payment_status: attempt.map(|attempt| attempt.status),
+        receipt_id: attempt.and_then(|attempt| attempt.receipt_id),
         club_lat: club.lat,
         club_lng: club.lng,
         club_name: club.name,

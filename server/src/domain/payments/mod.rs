@@ -23,7 +23,7 @@ pub use receipts::{
     Receipt, ReceiptStatus, create_receipt, find_receipt_id, get_receipt, list_receipts,
 };
 pub use refund_outbox::send_refunds;
-pub use store::{find_latest_payment, get_payment, lock_payment};
+pub use store::{find_latest_attempt, find_latest_payment, get_payment, lock_payment};
 pub use transitions::{
     DeskAction, authorise_payment, refund_late_payment, refund_payment, refuse_payment,
     settle_payment, start_payment,

@@ -5,7 +5,8 @@ use uuid::Uuid;
 use super::{SettlementMode, Target, TargetType};
 use crate::domain::clubs::Currency;
 
-#[derive(Clone, Copy, Debug, PartialEq, Eq, sqlx::Type)]
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, ToSchema, sqlx::Type)]
+#[serde(rename_all = "camelCase")]
 #[sqlx(type_name = "payment_status", rename_all = "snake_case")]
 pub enum PaymentStatus {
     Started,

@@ -52,6 +52,29 @@ pub async fn find_latest_payment(
     }
 }
 
+#[derive(Clone, Copy, Debug)]
+pub struct PaymentAttempt {
+    pub status: PaymentStatus,
+    pub receipt_id: Option<Uuid>,
+}
+
+/// Only a refused payment can be followed by another, so any other status is the latest.
+pub async fn find_latest_attempt(
+    connection: &mut PgConnection,
+    target: Target,
+) -> Result<Option<PaymentAttempt>> {
+    Ok(sqlx::query_as!(
+        PaymentAttempt,
+        r#"SELECT status AS "status: PaymentStatus", receipts.id AS "receipt_id?"
+           FROM payments LEFT JOIN receipts ON payment_id = payments.id
+           WHERE target_id = $1 AND target_type = $2 ORDER BY status = 'refused' LIMIT 1"#,
+        target.id,
+        target.target_type as TargetType,
+    )
+    .fetch_optional(connection)
+    .await?)
+}
+
 pub(super) async fn insert_payment(
     connection: &mut PgConnection,
     payment: &Payment,

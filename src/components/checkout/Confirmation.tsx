@@ -1,0 +1,77 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+
+import type { Quote } from '@/api/generated/api.schemas';
+import { useReceipt } from '@/hooks/apis/receipts/useReceipt';
+import { useAddToCalendar } from '@/hooks/useAddToCalendar';
+import { useOpenDirections } from '@/hooks/useOpenDirections';
+import {
+  ActionBar,
+  Caption,
+  Card,
+  ListCard,
+  ListRow,
+  Screen,
+  ScreenLoader,
+} from '@/shared/components';
+
+import { describeCancellation } from './cancellationText';
+import { ConfirmationBanner } from './ConfirmationBanner';
+import { PurchaseRow } from './PurchaseRow';
+
+type ConfirmationProps = { quote: Quote; receiptId: string };
+
+export function Confirmation({ quote, receiptId }: ConfirmationProps) {
+  const navigation = useNavigation();
+  const receiptQuery = useReceipt(receiptId);
+  // A session or a lesson returns to its own screen. A booking has no more use for the grid.
+  const close = () =>
+    receiptQuery.data?.targetType === 'booking'
+      ? navigation.dispatch(StackActions.popToTop())
+      : navigation.goBack();
+
+  return (
+    <ScreenLoader query={receiptQuery} title="Checkout">
+      {(receipt) => (
+        <Screen header="none" footer={<ActionBar action={{ label: 'Done', onPress: close }} />}>
+          <ConfirmationBanner receipt={receipt} />
+          <Card>
+            <PurchaseRow purchase={receipt} />
+            {quote.cancellable && <Caption>{describeCancellation(quote)}</Caption>}
+          </Card>
+          <ConfirmationActions quote={quote} receiptId={receiptId} />
+        </Screen>
+      )}
+    </ScreenLoader>
+  );
+}
+
+function ConfirmationActions({ quote, receiptId }: ConfirmationProps) {
+  const navigation = useNavigation();
+  const addToCalendar = useAddToCalendar();
+  const openDirections = useOpenDirections();
+  const { clubName, clubAddress, start, end } = quote;
+  const event = { title: `${quote.title} at ${clubName}`, start, end, location: clubAddress };
+
+  return (
+    <ListCard>
+      <ListRow
+        icon="calendar-plus"
+        title="Add to calendar"
+        onPress={() => void addToCalendar(event)}
+      />
+      <ListRow
+        icon="directions"
+        title="Directions"
+        subtitle={clubAddress}
+        onPress={() =>
+          void openDirections({ name: clubName, lat: quote.clubLat, lng: quote.clubLng })
+        }
+      />
+      <ListRow
+        icon="receipt-text-outline"
+        title="View receipt"
+        onPress={() => navigation.navigate('ReceiptDetail', { receiptId })}
+      />
+    </ListCard>
+  );
+}

@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+
+import type { Receipt } from '@/api/generated/api.schemas';
+import { ListRow, Stack, Text } from '@/shared/components';
+import { formatDate } from '@/shared/helpers/dates';
+import { formatMoney } from '@/shared/helpers/money';
+import { joinDetails } from '@/shared/helpers/text';
+import { SettlementTag } from '@/shared/payments/SettlementTag';
+import { TARGET_TYPES } from '@/shared/payments/targetTypes';
+
+export function ReceiptRow({ receipt }: { receipt: Receipt }) {
+  const navigation = useNavigation();
+  const isRefunded = receipt.status === 'refunded';
+  return (
+    <ListRow
+      icon={TARGET_TYPES[receipt.targetType].icon}
+      iconTone={isRefunded ? 'neutral' : 'primary'}
+      title={joinDetails(receipt.title, formatDate(receipt.start, 'MMM d'))}
+      subtitle={receipt.clubName}
+      onPress={() => navigation.navigate('ReceiptDetail', { receiptId: receipt.id })}
+      trailing={
+        <Stack gap="xs" align="flex-end">
+          <Text variant="bodyStrong" color={isRefunded ? 'textSecondary' : 'text'}>
+            {formatMoney(receipt.total, receipt.currency)}
+          </Text>
+          <SettlementTag settlement={receipt.settlement} total={receipt.total} />
+        </Stack>
+      }
+    />
+  );
+}
