@@ -33,6 +33,7 @@ pub enum ErrorCode {
     MemberSuspended,
     LastStaffMember,
     CourtLabelTaken,
+    InvalidImage,
     ConfirmationRequired,
 
     // Bookings

@@ -45,6 +45,7 @@ export const ERROR_CODE_TEXT: Record<ErrorCode, string | ((error: ErrorBody) => 
   member_suspended: 'Your membership at this club is suspended. Please talk to the front desk.',
   last_staff_member: 'A club needs at least one staff member. Add another one first.',
   court_label_taken: 'Another court already has that name.',
+  invalid_image: "That file isn't a photo we can use. Choose a JPEG, PNG or WebP image.",
   confirmation_required: 'This affects existing bookings, so it needs your confirmation.',
 
   // Bookings

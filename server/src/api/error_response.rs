@@ -16,8 +16,10 @@ fn get_status(code: ErrorCode) -> StatusCode {
         NotFound => StatusCode::NOT_FOUND,
         MethodNotAllowed => StatusCode::METHOD_NOT_ALLOWED,
         PayloadTooLarge => StatusCode::PAYLOAD_TOO_LARGE,
-        InvalidValue | ExportTooLarge | SlotInPast | OutsideOpeningHours | OutsideBookingWindow
-        | RedemptionOverLimit | InvalidScore => StatusCode::UNPROCESSABLE_ENTITY,
+        InvalidValue | InvalidImage | ExportTooLarge | SlotInPast | OutsideOpeningHours
+        | OutsideBookingWindow | RedemptionOverLimit | InvalidScore => {
+            StatusCode::UNPROCESSABLE_ENTITY
+        }
         RateLimited | SignInLocked => StatusCode::TOO_MANY_REQUESTS,
         Internal => StatusCode::INTERNAL_SERVER_ERROR,
         Unavailable => StatusCode::SERVICE_UNAVAILABLE,

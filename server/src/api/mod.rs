@@ -11,6 +11,7 @@ mod refunds;
 mod auth;
 mod bookings;
 mod checkout;
+mod club_photos;
 mod club_response;
 mod clubs;
 mod courts;
@@ -18,6 +19,7 @@ mod desk;
 mod events;
 mod health;
 mod me;
+mod members;
 mod notifications;
 mod receipts;
 mod regions;
@@ -43,6 +45,7 @@ fn create_json_routes() -> OpenApiRouter<AppState> {
         .merge(events::create_routes())
         .merge(health::create_routes())
         .merge(me::create_routes())
+        .merge(members::create_routes())
         .merge(notifications::create_routes())
         .merge(receipts::create_routes())
         .merge(regions::create_routes())
@@ -52,11 +55,14 @@ fn create_json_routes() -> OpenApiRouter<AppState> {
 }
 
 fn create_routes() -> OpenApiRouter<AppState> {
-    create_json_routes().layer(axum::middleware::from_fn(middleware::enforce_request_limits))
+    create_json_routes()
+        .layer(axum::middleware::from_fn(middleware::enforce_request_limits))
+        .merge(club_photos::create_routes())
 }
 
 pub fn create_router(state: AppState) -> Router {
     let router = Router::from(create_routes())
+        .merge(club_photos::create_file_router(&state.settings))
         .fallback(error_response::handle_unknown_path)
         .method_not_allowed_fallback(error_response::handle_unknown_method);
     middleware::add_common_layers(router).with_state(state)

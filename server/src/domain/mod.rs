@@ -19,11 +19,15 @@ pub mod notifications;
 
 pub mod clubs;
 
+pub mod club_photos;
+
 pub mod courts;
 
 pub mod rewards;
 
 pub mod payments;
+
+pub mod members;
 
 pub mod bookings;
 

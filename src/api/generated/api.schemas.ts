@@ -506,6 +506,7 @@ export const ErrorCode = {
   member_suspended: 'member_suspended',
   last_staff_member: 'last_staff_member',
   court_label_taken: 'court_label_taken',
+  invalid_image: 'invalid_image',
   confirmation_required: 'confirmation_required',
   slot_taken: 'slot_taken',
   slot_in_past: 'slot_in_past',
@@ -1137,6 +1138,109 @@ export interface VerifyCodeBody {
   email: string;
 }
 
+export interface AdjustPointsBody {
+  /**
+     * Client-generated. Repeating it has no second effect.
+     * @nullable
+     */
+  id?: string | null;
+  /** Negative to remove points. */
+  points: number;
+  /** Shown in the member's points history. */
+  reason: string;
+}
+
+export interface ClubPhoto {
+  /** @nullable */
+  photoUrl: string | null;
+}
+
+export interface MemberCoach {
+  id: string;
+  published: boolean;
+  ratePerHour: number;
+}
+
+export interface Member {
+  /** False after the user has left the club. */
+  active: boolean;
+  coach: MemberCoach | null;
+  /** @nullable */
+  displayName: string | null;
+  email: string;
+  joinedAt: ClubTime;
+  /**
+     * Null when rewards are off.
+     * @nullable
+     */
+  rewardBalance: number | null;
+  role: MembershipRole;
+  /** @nullable */
+  skill: number | null;
+  suspended: boolean;
+  userId: string;
+}
+
+export interface MemberCounts {
+  coachCount: number;
+  memberCount: number;
+  staffCount: number;
+}
+
+/**
+ * Amounts are in minor units.
+ */
+export interface MemberStatistics {
+  /** Confirmed court bookings, past and upcoming. */
+  bookingCount: number;
+  /** What the member has yet to pay at the desk. */
+  dueAmount: number;
+  noShowCount: number;
+  /** What the club has yet to return. */
+  owedAmount: number;
+  /** Collected and not refunded. */
+  paidAmount: number;
+}
+
+export type MemberDetail = Member & MemberStatistics;
+
+/**
+ * A booking, session entry or lesson that a member checked out.
+ */
+export interface MemberPurchase {
+  end: ClubTime;
+  noShow: boolean;
+  receiptId: string;
+  settlement: Settlement;
+  start: ClubTime;
+  targetType: TargetType;
+  title: string;
+  total: number;
+}
+
+export interface PageMember {
+  items: Member[];
+  /** @nullable */
+  nextCursor: string | null;
+}
+
+export interface PageMemberPurchase {
+  items: MemberPurchase[];
+  /** @nullable */
+  nextCursor: string | null;
+}
+
+/**
+ * A JPEG, PNG or WebP file of at most 8 MB and 40 megapixels.
+ */
+export type PhotoFile = Blob;
+
+export interface UpdateMemberBody {
+  role?: MembershipRole | null;
+  /** @nullable */
+  suspended?: boolean | null;
+}
+
 export type GetCheckoutQuoteParams = {
   targetType: GetCheckoutQuoteTargetType;
   /** The ID of a booking, a session entry or a coach request. */
@@ -1209,6 +1313,51 @@ export const ListDeskBalancesSettlement = {
   due: 'due',
   owed: 'owed',
 } as const;
+
+export type ListMembersParams = {
+  /** Part of a name, or the start of an email address. Ignores case and accents. */
+  search?: string;
+  filter?: ListMembersFilter;
+  /**
+   * Items per page, 50 by default.
+   * @minimum 1
+   * @maximum 100
+   */
+  limit?: number;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+};
+
+export type ListMembersFilter = typeof ListMembersFilter[keyof typeof ListMembersFilter];
+
+
+export const ListMembersFilter = {
+  staff: 'staff',
+  coaches: 'coaches',
+  suspended: 'suspended',
+} as const;
+
+export type ListMemberPurchasesParams = {
+  /**
+   * Items per page, 50 by default.
+   * @minimum 1
+   * @maximum 100
+   */
+  limit?: number;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+};
+
+export type ListMemberRewardEntriesParams = {
+  /**
+   * Items per page, 50 by default.
+   * @minimum 1
+   * @maximum 100
+   */
+  limit?: number;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+};
 
 export type GetReportParams = {
   /** The first day. */

@@ -3,6 +3,7 @@
  */
 import type {
   Club,
+  ClubPhoto,
   CreateClubBody,
   GetClubParams,
   ListMyClubsParams,
@@ -97,6 +98,31 @@ export const leaveClub = (
       options);
     }
   /**
+ * @summary Remove a club's photo
+ */
+export const deleteClubPhoto = (
+    id: string,
+ options?: SecondParameter<typeof sendRequest<void>>,) => {
+      return sendRequest<void>(
+      {url: `/clubs/${encodeURIComponent(String(id))}/photo`, method: 'DELETE'
+    },
+      options);
+    }
+  /**
+ * @summary Replace a club's photo
+ */
+export const uploadClubPhoto = (
+    id: string,
+    uploadClubPhotoBody: Blob,
+ options?: SecondParameter<typeof sendRequest<ClubPhoto>>,) => {
+      return sendRequest<ClubPhoto>(
+      {url: `/clubs/${encodeURIComponent(String(id))}/photo`, method: 'PUT',
+      headers: {'Content-Type': 'application/octet-stream', },
+      data: uploadClubPhotoBody
+    },
+      options);
+    }
+  /**
  * @summary List currencies by code, in one page
  */
 export const listCurrencies = (
@@ -136,6 +162,8 @@ export type GetClubResult = NonNullable<Awaited<ReturnType<typeof getClub>>>
 export type UpdateClubResult = NonNullable<Awaited<ReturnType<typeof updateClub>>>
 export type JoinClubResult = NonNullable<Awaited<ReturnType<typeof joinClub>>>
 export type LeaveClubResult = NonNullable<Awaited<ReturnType<typeof leaveClub>>>
+export type DeleteClubPhotoResult = NonNullable<Awaited<ReturnType<typeof deleteClubPhoto>>>
+export type UploadClubPhotoResult = NonNullable<Awaited<ReturnType<typeof uploadClubPhoto>>>
 export type ListCurrenciesResult = NonNullable<Awaited<ReturnType<typeof listCurrencies>>>
 export type ListMyClubsResult = NonNullable<Awaited<ReturnType<typeof listMyClubs>>>
 export type ListTimezonesResult = NonNullable<Awaited<ReturnType<typeof listTimezones>>>

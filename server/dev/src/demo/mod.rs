@@ -1,6 +1,7 @@
 //! Demo data, relative to the current time. It is written through the domain modules, so it obeys
 //! the product's rules.
 
+mod club_catalog;
 mod clubs;
 mod context;
 mod users;
