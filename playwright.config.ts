@@ -25,6 +25,7 @@ const CHROMIUM_PATHS = [
 
 export default defineConfig({
   testDir: 'e2e',
+  globalSetup: './e2e/support/buildPreview.ts',
   // The tests share the server's clock and payment gateway.
   workers: 1,
   timeout: 90_000,
@@ -53,8 +54,7 @@ export default defineConfig({
       name: 'preview',
       command: `expo start dev --go --no-dev --port ${E2E_PREVIEW_PORT}`,
       env: { CI: '1', EXPO_PUBLIC_API_PORT: String(E2E_API_PORT) },
-      // Waiting for the bundle keeps its first build out of the first test's timeout.
-      url: `${PREVIEW_URL}/index.tsx.bundle?platform=web&dev=false`,
+      url: `${PREVIEW_URL}/status`,
       timeout: BUILD_TIMEOUT_MS,
     },
   ],

@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { notifyManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
+import { act } from 'react';
 
 import { fetchFromMockApi, mockApi } from './mockApi';
 
@@ -18,6 +20,11 @@ jest.mock('expo/fetch', () => ({ fetch: globalThis.fetch }));
 
 // The first render of a file loads React Native's modules, which takes seconds on a slow computer.
 configure({ asyncUtilTimeout: 10_000 });
+
+// A response can arrive between two steps of a test, where React expects updates inside `act`.
+notifyManager.setNotifyFunction((notify) =>
+  Reflect.get(globalThis, 'IS_REACT_ACT_ENVIRONMENT') ? act(notify) : notify(),
+);
 
 afterEach(async () => {
   jest.useRealTimers();
