@@ -58,6 +58,9 @@ pub enum ErrorCode {
 
     // Queue
     StaleVersion,
+    SessionHasNoCourts,
+    CheckInNotOpen,
+    InvalidGroupSize,
 
     // Coaching
     CoachUnavailable,

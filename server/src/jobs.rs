@@ -6,7 +6,9 @@ use std::sync::Arc;
 use tokio::sync::Mutex;
 use tokio_cron_scheduler::JobScheduler;
 
-use crate::domain::{auth, bookings, checkout, notifications, payments, rate_limits, sessions};
+use crate::domain::{
+    auth, bookings, checkout, notifications, payments, queue, rate_limits, sessions,
+};
 use crate::error::Result;
 use crate::state::AppState;
 
@@ -18,6 +20,7 @@ enum Job {
     ResolveStartedPayments,
     ExpirePendingBookings,
     ExpireHeldSessionEntries,
+    EndForgottenSessions,
     SendRefunds,
     SendNotificationEmails,
     DeleteExpiredCredentials,
@@ -30,6 +33,7 @@ const JOBS: &[Job] = &[
     Job::ResolveStartedPayments,
     Job::ExpirePendingBookings,
     Job::ExpireHeldSessionEntries,
+    Job::EndForgottenSessions,
     Job::SendRefunds,
     Job::SendNotificationEmails,
     Job::DeleteExpiredCredentials,
@@ -46,6 +50,7 @@ async fn run_job(job: Job, state: &AppState) -> Result<()> {
         }
         Job::ExpirePendingBookings => bookings::expire_pending_bookings(pool, now).await,
         Job::ExpireHeldSessionEntries => sessions::expire_held_entries(pool, now).await,
+        Job::EndForgottenSessions => queue::end_forgotten_sessions(pool, now).await,
         Job::SendRefunds => payments::send_refunds(pool, gateway, now).await,
         Job::SendNotificationEmails => {
             notifications::send_emails(pool, state.mailer.as_ref(), state.clock.as_ref()).await

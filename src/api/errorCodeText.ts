@@ -77,6 +77,9 @@ export const ERROR_CODE_TEXT: Record<ErrorCode, string | ((error: ErrorBody) => 
 
   // Queue
   stale_version: 'The queue just changed. Check it and try again.',
+  session_has_no_courts: 'Add a court to this session before you start.',
+  check_in_not_open: 'Check-in opens an hour before play starts.',
+  invalid_group_size: 'A game needs two to four players, guests included.',
 
   // Coaching
   coach_unavailable: "The coach isn't available at that time.",

@@ -17,10 +17,12 @@ mod clubs;
 mod courts;
 mod desk;
 mod events;
+mod games;
 mod health;
 mod me;
 mod members;
 mod notifications;
+mod queue;
 mod receipts;
 mod regions;
 mod reports;
@@ -43,10 +45,12 @@ fn create_json_routes() -> OpenApiRouter<AppState> {
         .merge(courts::create_routes())
         .merge(desk::create_routes())
         .merge(events::create_routes())
+        .merge(games::create_routes())
         .merge(health::create_routes())
         .merge(me::create_routes())
         .merge(members::create_routes())
         .merge(notifications::create_routes())
+        .merge(queue::create_routes())
         .merge(receipts::create_routes())
         .merge(regions::create_routes())
         .merge(reports::create_routes())

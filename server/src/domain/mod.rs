@@ -33,6 +33,8 @@ pub mod bookings;
 
 pub mod sessions;
 
+pub mod queue;
+
 // Workflows that span features.
 
 pub mod account_overview;

@@ -7,6 +7,7 @@ mod events;
 mod notifications;
 mod openapi;
 mod profile;
+mod queue;
 mod requests;
 mod sign_in;
 mod sign_in_limits;

@@ -526,6 +526,9 @@ export const ErrorCode = {
   coach_unavailable: 'coach_unavailable',
   invalid_score: 'invalid_score',
   export_too_large: 'export_too_large',
+  session_has_no_courts: 'session_has_no_courts',
+  check_in_not_open: 'check_in_not_open',
+  invalid_group_size: 'invalid_group_size',
 } as const;
 
 /**
@@ -1241,6 +1244,296 @@ export interface UpdateMemberBody {
   suspended?: boolean | null;
 }
 
+export interface AbsentParty {
+  /** The party checked in earlier. */
+  hasLeft: boolean;
+  name: string;
+  /** @minimum 0 */
+  partySize: number;
+  sessionEntryId: string;
+}
+
+export type QueueAlertReason = typeof QueueAlertReason[keyof typeof QueueAlertReason];
+
+
+export const QueueAlertReason = {
+  courtIdle: 'courtIdle',
+  entrySkipped: 'entrySkipped',
+} as const;
+
+/**
+ * A situation that the automatic order cannot resolve, with the remedies that staff can choose.
+ */
+export interface QueueAlert {
+  entryId: string;
+  reason: QueueAlertReason;
+  /**
+     * The size of the short-handed game on offer; null below two players.
+     * @minimum 0
+     * @nullable
+     */
+  shortHandedPlayerCount: number | null;
+  /**
+     * The entry to offer to split; null if no split would make a four.
+     * @nullable
+     */
+  splitEntryId: string | null;
+}
+
+export type StaffCommandKind = typeof StaffCommandKind[keyof typeof StaffCommandKind];
+
+
+export const StaffCommandKind = {
+  start: 'start',
+  advance: 'advance',
+  assignCourt: 'assignCourt',
+  callShortHanded: 'callShortHanded',
+  reorder: 'reorder',
+  substitute: 'substitute',
+  remove: 'remove',
+  split: 'split',
+} as const;
+
+export type QueuePlayerKind = typeof QueuePlayerKind[keyof typeof QueuePlayerKind];
+
+
+export const QueuePlayerKind = {
+  member: 'member',
+  guest: 'guest',
+  unnamedGuest: 'unnamedGuest',
+  walkIn: 'walkIn',
+} as const;
+
+export interface QueuePlayer {
+  gameCount: number;
+  /**
+     * One-based, for a guest.
+     * @nullable
+     */
+  guestIndex: number | null;
+  id: string;
+  /** The player leaves when the current game ends. */
+  isLeaving: boolean;
+  isMe: boolean;
+  kind: QueuePlayerKind;
+  name: string;
+}
+
+export interface StaffCommand {
+  /** @nullable */
+  courtId: string | null;
+  kind: StaffCommandKind;
+  /** The players whom the command moved. */
+  players: QueuePlayer[];
+}
+
+export interface QueueConsole {
+  /** Joined parties with someone who is not in the queue, in joining order. */
+  absentParties: AbsentParty[];
+  alert: QueueAlert | null;
+  lastCommand: StaffCommand | null;
+}
+
+export interface QueueCourt {
+  gameStartedAt: ClubTime | null;
+  id: string;
+  label: string;
+}
+
+export type QueueEntryState = typeof QueueEntryState[keyof typeof QueueEntryState];
+
+
+export const QueueEntryState = {
+  waiting: 'waiting',
+  onDeck: 'onDeck',
+  onCourt: 'onCourt',
+  done: 'done',
+} as const;
+
+export interface QueueEntry {
+  /** @nullable */
+  courtId: string | null;
+  /** @nullable */
+  crewId: string | null;
+  /** @nullable */
+  crewName: string | null;
+  estimatedStart: ClubTime | null;
+  id: string;
+  /** On court, the break starts when the game ends. */
+  isOnBreak: boolean;
+  /** @minimum 0 */
+  playerCount: number;
+  players: QueuePlayer[];
+  /**
+     * One-based, in the stack. Null on court and when done.
+     * @minimum 0
+     * @nullable
+     */
+  position: number | null;
+  state: QueueEntryState;
+  /** The players who have an account. */
+  userIds: string[];
+  waitingSince: ClubTime;
+}
+
+/**
+ * The caller's last game, which a crew played and nobody has recorded as a match.
+ */
+export interface MatchOffer {
+  crewId: string;
+  crewName: string;
+  /** The crew's members in that game: at least two. */
+  userIds: string[];
+}
+
+export interface Queue {
+  canCheckIn: boolean;
+  checkInOpensAt: ClubTime | null;
+  clubId: string;
+  clubName: string;
+  console: QueueConsole | null;
+  courts: QueueCourt[];
+  end: ClubTime;
+  /** The entries on court, then the stack in position order. */
+  entries: QueueEntry[];
+  /**
+     * Finished games.
+     * @minimum 0
+     */
+  gameCount: number;
+  matchOffer: MatchOffer | null;
+  myEntry: QueueEntry | null;
+  sessionId: string;
+  start: ClubTime;
+  status: SessionStatus;
+  title: string;
+  version: number;
+}
+
+export interface ActiveQueue {
+  queue: Queue | null;
+}
+
+export interface AddWalkInBody {
+  /**
+     * Makes a retry safe.
+     * @nullable
+     */
+  id?: string | null;
+  name: string;
+}
+
+export interface AdvanceQueueBody {
+  courtId: string;
+  /** Stale only if this court's game changed after it. */
+  expectedVersion: number;
+}
+
+export interface AssignQueueCourtBody {
+  courtId: string;
+  /** Waiting entries that total two to four players. */
+  entryIds: string[];
+  expectedVersion: number;
+}
+
+export interface CheckInToQueueBody {
+  /**
+     * For staff: the party to check in. The caller's own by default.
+     * @nullable
+     */
+  sessionEntryId?: string | null;
+}
+
+export interface CombineCrewEntriesBody {
+  crewId: string;
+  /** The caller is always included, and every member brings their guests. */
+  userIds: string[];
+}
+
+export interface CrewMatchGame {
+  crewId: string;
+  crewName: string;
+  /** False after the user has left the crew. */
+  isMember: boolean;
+  opponentNames: string[];
+  opponentScore: number;
+  ownScore: number;
+  partnerNames: string[];
+}
+
+export interface OpenPlayGame {
+  clubName: string;
+  coPlayers: QueuePlayer[];
+  courtLabel: string;
+  minutes: number;
+  sessionId: string;
+  sessionTitle: string;
+  start: ClubTime;
+}
+
+/**
+ * Exactly one of `openPlay` and `crewMatch` is set.
+ */
+export interface Game {
+  crewMatch: CrewMatchGame | null;
+  id: string;
+  openPlay: OpenPlayGame | null;
+  playedAt: string;
+}
+
+export interface PageGame {
+  items: Game[];
+  /** @nullable */
+  nextCursor: string | null;
+}
+
+export interface QueueEntryBody {
+  entryId: string;
+}
+
+export interface RemoveQueuePlayersBody {
+  playerIds: string[];
+}
+
+export interface ReorderQueueEntryBody {
+  entryId: string;
+  /**
+     * One-based. A position past the end means the back.
+     * @minimum 1
+     * @maximum 65535
+     */
+  position: number;
+}
+
+export interface SetQueueBreakBody {
+  isOnBreak: boolean;
+  /**
+     * For staff: a player of the entry. The caller by default.
+     * @nullable
+     */
+  playerId?: string | null;
+}
+
+export interface StartQueueBody {
+  /** Also checks in every joined party, in joining order. */
+  checkInAll?: boolean;
+}
+
+export interface SubstituteQueuePlayerBody {
+  courtId: string;
+  incomingPlayerId: string;
+  /**
+     * Takes the incoming player's position. Omit it to fill a vacancy.
+     * @nullable
+     */
+  outgoingPlayerId?: string | null;
+}
+
+export interface UndoQueueCommandBody {
+  /** Stale only if another staff command came after it. */
+  expectedVersion: number;
+}
+
 export type GetCheckoutQuoteParams = {
   targetType: GetCheckoutQuoteTargetType;
   /** The ID of a booking, a session entry or a coach request. */
@@ -1486,6 +1779,17 @@ export type SearchSessionsParams = {
   date?: LocalDate;
   /** Only sessions whose range includes this rating. */
   skill?: number;
+  /**
+   * Items per page, 50 by default.
+   * @minimum 1
+   * @maximum 100
+   */
+  limit?: number;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+};
+
+export type ListMyGamesParams = {
   /**
    * Items per page, 50 by default.
    * @minimum 1

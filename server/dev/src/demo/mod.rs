@@ -4,6 +4,7 @@
 mod club_catalog;
 mod clubs;
 mod context;
+mod queue;
 mod users;
 
 use dinkline_server::clock::{Clock, SystemClock};
@@ -26,6 +27,6 @@ pub async fn load_demo_data_if_empty(pool: &PgPool) -> anyhow::Result<()> {
     let demo = Demo { pool: pool.clone(), now, users, clubs };
 
     // Fixed reservations come first; bookings then fill some of the slots that remain.
-    let _ = demo;
+    queue::load_queue(&demo).await?;
     Ok(())
 }

@@ -9,6 +9,7 @@ mod clubs;
 mod database;
 mod events;
 mod invariants;
+mod queue;
 mod sessions;
 
 pub use accounts::RESEND_INTERVAL;
@@ -17,4 +18,5 @@ pub use bookings::BOOKING_START;
 pub use client::{TestClient, TestResponse, get_id};
 pub use clubs::{TestClub, create_daily_hours};
 pub use database::TestDatabase;
+pub use queue::{TestQueue, list_queue_entries, list_queue_names};
 pub use sessions::create_session_body;

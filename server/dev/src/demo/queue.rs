@@ -1,0 +1,132 @@
+//! A session that has been live for an hour at Riverside, with the demo player waiting.
+
+use dinkline_server::domain::checkout::CheckoutRequest;
+use dinkline_server::domain::payments::{Target, TargetType};
+use dinkline_server::domain::queue::rules::Command;
+use dinkline_server::domain::queue::{self, SessionQueue};
+use dinkline_server::domain::sessions::{
+    self, JoinRequest, NewSessions, Rotation, SessionSettings,
+};
+use dinkline_server::error::Result;
+use jiff::{SignedDuration, Timestamp};
+use uuid::Uuid;
+
+use super::context::Demo;
+
+/// The minute, after the start, at which each game ended, and its court's index.
+const GAME_ENDS: [(i64, usize); 12] = [
+    (13, 0),
+    (15, 2),
+    (17, 1),
+    (18, 3),
+    (28, 0),
+    (31, 1),
+    (33, 2),
+    (37, 3),
+    (48, 0),
+    (54, 1),
+    (56, 2),
+    (59, 3),
+];
+/// Members who have joined the session but have not arrived.
+const ABSENT_COUNT: usize = 3;
+
+pub async fn load_queue(demo: &Demo) -> anyhow::Result<()> {
+    let started_at = demo.now - SignedDuration::from_hours(1);
+    let session_id = create_session(demo, started_at).await?;
+    let members = &demo.users.members;
+    let (crew_mates, others) = members[..26].split_at(2);
+    let (present, absent) = others.split_at(others.len() - ABSENT_COUNT);
+    for (index, &user_id) in present.iter().enumerate() {
+        let guest_names = if index == 6 { vec!["Marco".to_owned()] } else { Vec::new() };
+        join_session(demo, session_id, user_id, guest_names, started_at).await?;
+    }
+    run_command(demo, session_id, started_at, |state| state.create_start(true)).await?;
+
+    for (minute, court_index) in GAME_ENDS {
+        let time = started_at + SignedDuration::from_mins(minute);
+        if minute == 56 {
+            let name = "Frankie Dunn".to_owned();
+            run_command(demo, session_id, time, |state| state.create_walk_in(Uuid::new_v4(), name))
+                .await?;
+        }
+        run_command(demo, session_id, time, |state| {
+            Ok(Command::Advance {
+                court_id: state.session.court_ids[court_index],
+                expected_version: state.queue.version,
+            })
+        })
+        .await?;
+    }
+
+    let arrived_at = demo.now - SignedDuration::from_mins(1);
+    for &user_id in [demo.users.player].iter().chain(crew_mates) {
+        join_session(demo, session_id, user_id, Vec::new(), started_at).await?;
+        run_command(demo, session_id, arrived_at, |state| {
+            state.create_own_check_in(user_id, arrived_at)
+        })
+        .await?;
+    }
+    for &user_id in absent {
+        join_session(demo, session_id, user_id, Vec::new(), started_at).await?;
+    }
+    Ok(())
+}
+
+async fn create_session(demo: &Demo, started_at: Timestamp) -> anyhow::Result<Uuid> {
+    let club = &demo.clubs.riverside;
+    let half_hour = SignedDuration::from_mins(30).as_secs();
+    let start = Timestamp::from_second(started_at.as_second() / half_hour * half_hour)?;
+    let local_start = club.timezone.to_datetime(start);
+    let settings = SessionSettings {
+        title: format!("{} Open Play", local_start.strftime("%A")),
+        format: "Doubles".to_owned(),
+        date: local_start.date(),
+        start_time: local_start.time(),
+        end_time: club.timezone.to_datetime(start + SignedDuration::from_hours(3)).time(),
+        capacity: 32,
+        skill_min: 2.5,
+        skill_max: 4.5,
+        price: 600,
+        rotation: Rotation::Interleaved,
+        court_ids: club.courts[..4].iter().map(|court| court.id).collect(),
+    };
+    let request =
+        NewSessions { id: Uuid::now_v7(), settings, week_count: 1, skip_conflicts: false };
+    let mut transaction = demo.pool.begin().await?;
+    sessions::create_sessions(
+        &mut transaction,
+        club,
+        &request,
+        start - SignedDuration::from_hours(72),
+    )
+    .await?;
+    transaction.commit().await?;
+    Ok(request.id)
+}
+
+async fn join_session(
+    demo: &Demo,
+    session_id: Uuid,
+    user_id: Uuid,
+    guest_names: Vec<String>,
+    started_at: Timestamp,
+) -> anyhow::Result<()> {
+    let time = started_at - SignedDuration::from_hours(26);
+    let request =
+        JoinRequest { session_id, user_id, party_size: 1 + guest_names.len() as i32, guest_names };
+    let id = sessions::join_session(&mut *demo.pool.acquire().await?, request, time).await?;
+    let target = Target { target_type: TargetType::Session, id };
+    demo.pay_by_card(CheckoutRequest { user_id, target, redeem_points: 0 }, time).await
+}
+
+async fn run_command(
+    demo: &Demo,
+    session_id: Uuid,
+    time: Timestamp,
+    create_command: impl FnOnce(&SessionQueue) -> Result<Command>,
+) -> anyhow::Result<()> {
+    let mut transaction = demo.pool.begin().await?;
+    queue::execute_command(&mut transaction, session_id, time, create_command).await?;
+    Ok(transaction.commit().await?)
+}

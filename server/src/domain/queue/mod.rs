@@ -1,0 +1,24 @@
+//! The live queue of an open-play session. `rules` decides; the other modules load, store and report.
+
+pub mod rules;
+
+mod active;
+mod console;
+mod crews;
+mod games;
+mod load;
+mod messages;
+mod players;
+mod rows;
+mod save;
+mod session_queue;
+mod view;
+mod workflow;
+
+pub use active::find_active_session_id;
+pub use crews::require_crew_members;
+pub use games::{PlayedGame, list_games};
+pub use load::load_queue;
+pub use session_queue::{Party, SessionQueue};
+pub use view::{QueueView, create_view};
+pub use workflow::{end_forgotten_sessions, execute_command, sync_with_session};

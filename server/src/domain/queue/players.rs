@@ -1,0 +1,68 @@
+//! Resolves stored players to their current names.
+
+use serde::Serialize;
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+use super::rules::Player;
+use super::session_queue::Party;
+
+/// Shown for a deleted account.
+pub(super) const FALLBACK_NAME: &str = "Former player";
+
+#[derive(Clone, Copy, Debug, Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub enum QueuePlayerKind {
+    Member,
+    Guest,
+    /// `name` is the host's.
+    UnnamedGuest,
+    WalkIn,
+}
+
+#[derive(Clone, Debug, Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct QueuePlayer {
+    pub id: Uuid,
+    pub kind: QueuePlayerKind,
+    pub name: String,
+    /// One-based, for a guest.
+    #[schema(required)]
+    pub guest_index: Option<i32>,
+    pub is_me: bool,
+    pub game_count: i32,
+    /// The player leaves when the current game ends.
+    pub is_leaving: bool,
+}
+
+impl QueuePlayer {
+    pub(super) fn new(player: &Player, parties: &[Party], viewer_id: Uuid) -> Self {
+        let party = parties.iter().find(|party| party.id == player.party_id);
+        let host_name = party.map_or(FALLBACK_NAME, Party::get_name);
+        let guest_name = party
+            .zip(player.guest_index)
+            .and_then(|(party, index)| party.guest_names.get(index as usize - 1))
+            .filter(|name| !name.is_empty());
+        let (kind, name) = match (&player.walk_in_name, guest_name) {
+            (Some(name), _) => (QueuePlayerKind::WalkIn, name.as_str()),
+            (_, Some(name)) => (QueuePlayerKind::Guest, name.as_str()),
+            _ if player.guest_index.is_some() => (QueuePlayerKind::UnnamedGuest, host_name),
+            _ => (QueuePlayerKind::Member, host_name),
+        };
+        Self {
+            id: player.id,
+            kind,
+            name: name.to_owned(),
+            guest_index: player.guest_index,
+            is_me: player.user_id == Some(viewer_id),
+            game_count: player.game_count,
+            is_leaving: player.is_leaving,
+        }
+    }
+}
+
+impl Party {
+    pub(super) fn get_name(&self) -> &str {
+        self.display_name.as_deref().unwrap_or(FALLBACK_NAME)
+    }
+}

@@ -1,0 +1,36 @@
+use jiff::SignedDuration;
+use serde_json::{Value, json};
+
+use crate::support::TestApp;
+
+#[tokio::test]
+async fn finished_game_is_listed_with_its_court_and_co_players() {
+    let app = TestApp::start().await;
+    let queue = app.start_queue(1, &[1, 2]).await;
+    queue.run_command("walk-ins", json!({ "name": "Frankie" })).await;
+    app.advance_time(SignedDuration::from_mins(14));
+    queue.advance(0).await;
+
+    let page = queue.players[0].get("/me/games").await.assert_status(200);
+
+    let game = &page["items"][0]["openPlay"];
+    assert_eq!((&game["courtLabel"], &game["minutes"]), (&json!("Court 1"), &json!(14)));
+    let co_players = game["coPlayers"].as_array().unwrap().iter();
+    let co_players: Value =
+        co_players.map(|player| json!([player["kind"], player["name"]])).collect();
+    assert_eq!(
+        co_players,
+        json!([["member", "Player 2"], ["unnamedGuest", "Player 2"], ["walkIn", "Frankie"]])
+    );
+}
+
+#[tokio::test]
+async fn undone_game_is_not_listed() {
+    let app = TestApp::start().await;
+    let queue = app.start_queue(1, &[4]).await;
+    queue.advance(0).await;
+
+    queue.undo().await;
+
+    assert_eq!(queue.players[0].get("/me/games").await.assert_status(200)["items"], json!([]));
+}

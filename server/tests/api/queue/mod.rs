@@ -1,0 +1,8 @@
+mod games;
+mod lifecycle;
+mod morning;
+mod players;
+mod staff;
+
+const STACK: &[&str] = &["onDeck", "waiting"];
+const ON_COURT: &[&str] = &["onCourt"];
