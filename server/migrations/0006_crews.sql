@@ -5,11 +5,14 @@ CREATE TABLE crews (
     owner_id uuid NOT NULL REFERENCES users,
     created_at timestamptz NOT NULL
 );
+CREATE INDEX crews_owner_id ON crews (owner_id);
 
 CREATE TABLE crew_members (
     crew_id uuid NOT NULL REFERENCES crews,
     user_id uuid NOT NULL REFERENCES users,
     joined_at timestamptz NOT NULL,
+    -- Joining order. joined_at can tie.
+    sequence_number bigint GENERATED ALWAYS AS IDENTITY,
     PRIMARY KEY (crew_id, user_id)
 );
 CREATE INDEX crew_members_user_id ON crew_members (user_id);

@@ -66,7 +66,11 @@ pub enum ErrorCode {
     CoachUnavailable,
 
     // Crews
+    InviteCodeNotFound,
+    CrewFull,
     InvalidScore,
+    DuplicatePlayer,
+    PlayerNotInCrew,
 
     // Reports
     ExportTooLarge,

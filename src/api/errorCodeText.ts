@@ -86,6 +86,10 @@ export const ERROR_CODE_TEXT: Record<ErrorCode, string | ((error: ErrorBody) => 
 
   // Crews
   invalid_score: 'The winner needs at least 11 points and a lead of 2.',
+  duplicate_player: "A player can't be on both teams.",
+  player_not_in_crew: 'Everyone in the match has to be a member of the crew.',
+  invite_code_not_found: 'No crew has that code. Check it, or ask for a new one.',
+  crew_full: (error) => `This crew is full at ${formatDetail(error, 'max', 'member')}.`,
 
   // Reports
   export_too_large: 'That is too many payments for one file. Pick a shorter period.',

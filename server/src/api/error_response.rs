@@ -13,13 +13,12 @@ fn get_status(code: ErrorCode) -> StatusCode {
         Unauthenticated | InvalidCode => StatusCode::UNAUTHORIZED,
         PaymentRefused => StatusCode::PAYMENT_REQUIRED,
         Forbidden | FeatureDisabled | MemberSuspended => StatusCode::FORBIDDEN,
-        NotFound => StatusCode::NOT_FOUND,
+        NotFound | InviteCodeNotFound => StatusCode::NOT_FOUND,
         MethodNotAllowed => StatusCode::METHOD_NOT_ALLOWED,
         PayloadTooLarge => StatusCode::PAYLOAD_TOO_LARGE,
         InvalidValue | InvalidImage | ExportTooLarge | SlotInPast | OutsideOpeningHours
-        | OutsideBookingWindow | RedemptionOverLimit | InvalidScore => {
-            StatusCode::UNPROCESSABLE_ENTITY
-        }
+        | OutsideBookingWindow | RedemptionOverLimit | InvalidScore | DuplicatePlayer
+        | PlayerNotInCrew => StatusCode::UNPROCESSABLE_ENTITY,
         RateLimited | SignInLocked => StatusCode::TOO_MANY_REQUESTS,
         Internal => StatusCode::INTERNAL_SERVER_ERROR,
         Unavailable => StatusCode::SERVICE_UNAVAILABLE,

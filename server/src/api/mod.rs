@@ -15,6 +15,8 @@ mod club_photos;
 mod club_response;
 mod clubs;
 mod courts;
+mod crew_results;
+mod crews;
 mod desk;
 mod events;
 mod games;
@@ -44,6 +46,8 @@ fn create_json_routes() -> OpenApiRouter<AppState> {
         .merge(clubs::create_routes())
         .merge(courts::create_routes())
         .merge(desk::create_routes())
+        .merge(crew_results::create_routes())
+        .merge(crews::create_routes())
         .merge(events::create_routes())
         .merge(games::create_routes())
         .merge(health::create_routes())

@@ -34,6 +34,7 @@ pub mod bookings;
 pub mod sessions;
 
 pub mod queue;
+pub mod crews;
 
 // Workflows that span features.
 

@@ -3,6 +3,8 @@
 mod support;
 
 mod bookings;
+mod crew_results;
+mod crews;
 mod events;
 mod notifications;
 mod openapi;

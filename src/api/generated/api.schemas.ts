@@ -529,6 +529,10 @@ export const ErrorCode = {
   session_has_no_courts: 'session_has_no_courts',
   check_in_not_open: 'check_in_not_open',
   invalid_group_size: 'invalid_group_size',
+  invite_code_not_found: 'invite_code_not_found',
+  crew_full: 'crew_full',
+  duplicate_player: 'duplicate_player',
+  player_not_in_crew: 'player_not_in_crew',
 } as const;
 
 /**
@@ -1534,6 +1538,128 @@ export interface UndoQueueCommandBody {
   expectedVersion: number;
 }
 
+export interface CreateCrewBody {
+  /**
+     * Makes a retry return the crew that the first request created.
+     * @nullable
+     */
+  id?: string | null;
+  name: string;
+}
+
+export interface HeadToHead {
+  /** @minimum 0 */
+  losses: number;
+  opponentId: string;
+  /** @minimum 0 */
+  wins: number;
+}
+
+export interface CrewStanding {
+  /** One record for each opponent met, the most frequent first. */
+  headToHead: HeadToHead[];
+  /** @minimum 0 */
+  losses: number;
+  /**
+     * From 1. Players with equal records share a rank. Null with no games.
+     * @minimum 0
+     * @nullable
+     */
+  rank: number | null;
+  /** The current run: positive for wins and negative for losses. */
+  streak: number;
+  userId: string;
+  /**
+     * Wins divided by games played. Null with no games.
+     * @nullable
+     */
+  winRatio: number | null;
+  /** @minimum 0 */
+  wins: number;
+}
+
+export interface Crew {
+  /** Those who have left and appear in `standings`. */
+  formerMembers: Player[];
+  id: string;
+  inviteCode: string;
+  /**
+     * The number of matches that `standings` covers.
+     * @minimum 0
+     */
+  matchCount: number;
+  /** In joining order. */
+  members: Player[];
+  name: string;
+  ownerId: string;
+  standings: CrewStanding[];
+}
+
+/**
+ * Two teams of user IDs, one against one or two against two, and their scores.
+ */
+export interface CrewMatch {
+  scoreA: number;
+  scoreB: number;
+  teamA: string[];
+  teamB: string[];
+}
+
+export interface CrewSummary {
+  id: string;
+  /** @nullable */
+  lastPlayedAt: string | null;
+  /** In joining order. Empty for a member who has set no name. */
+  memberNames: string[];
+  myLosses: number;
+  myWins: number;
+  name: string;
+}
+
+export interface JoinCrewBody {
+  /** Case and spaces are ignored. */
+  inviteCode: string;
+}
+
+export type MatchResult = CrewMatch & {
+  /** Whether the caller may correct or delete the result. */
+  canEdit: boolean;
+  crewId: string;
+  id: string;
+  playedAt: string;
+  /** Everyone on either team. */
+  players: Player[];
+  recordedBy: string;
+};
+
+export interface PageCrewSummary {
+  items: CrewSummary[];
+  /** @nullable */
+  nextCursor: string | null;
+}
+
+export interface PageMatchResult {
+  items: MatchResult[];
+  /** @nullable */
+  nextCursor: string | null;
+}
+
+export interface RecordCrewResultBody {
+  /**
+     * Makes a retry return the result that the first request recorded.
+     * @nullable
+     */
+  id?: string | null;
+  scoreA: number;
+  scoreB: number;
+  teamA: string[];
+  teamB: string[];
+}
+
+export interface RenameCrewBody {
+  name: string;
+}
+
 export type GetCheckoutQuoteParams = {
   targetType: GetCheckoutQuoteTargetType;
   /** The ID of a booking, a session entry or a coach request. */
@@ -1790,6 +1916,33 @@ export type SearchSessionsParams = {
 };
 
 export type ListMyGamesParams = {
+  /**
+   * Items per page, 50 by default.
+   * @minimum 1
+   * @maximum 100
+   */
+  limit?: number;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+};
+
+export type GetCrewParams = {
+  /** Limits the standings to the matches played from this instant. */
+  since?: RequestTime;
+};
+
+export type ListCrewResultsParams = {
+  /**
+   * Items per page, 50 by default.
+   * @minimum 1
+   * @maximum 100
+   */
+  limit?: number;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+};
+
+export type ListMyCrewsParams = {
   /**
    * Items per page, 50 by default.
    * @minimum 1

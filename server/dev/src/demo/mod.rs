@@ -5,6 +5,7 @@ mod club_catalog;
 mod clubs;
 mod context;
 mod queue;
+mod crews;
 mod users;
 
 use dinkline_server::clock::{Clock, SystemClock};
@@ -26,6 +27,7 @@ pub async fn load_demo_data_if_empty(pool: &PgPool) -> anyhow::Result<()> {
     let clubs = clubs::create_clubs(&mut connection, &users, now).await?;
     let demo = Demo { pool: pool.clone(), now, users, clubs };
 
+    crews::load_crews(&demo).await?;
     // Fixed reservations come first; bookings then fill some of the slots that remain.
     queue::load_queue(&demo).await?;
     Ok(())

@@ -1,0 +1,194 @@
+use jiff::{SignedDuration, Timestamp};
+use jiff_sqlx::ToSqlx;
+use sqlx::{Connection, PgConnection};
+use uuid::Uuid;
+
+use super::invite_codes;
+use super::messages::{MemberChange, notify_member};
+use crate::domain::rate_limits::RateLimit;
+use crate::domain::users;
+use crate::error::{Error, ErrorCode, Result};
+
+const MAX_MEMBERS: usize = 100;
+const WRONG_INVITE_CODES: RateLimit =
+    RateLimit::new("wrong_invite_codes", 10, SignedDuration::from_hours(1));
+
+/// A crew whose row the current transaction has locked.
+pub(super) struct LockedCrew {
+    pub id: Uuid,
+    pub name: String,
+    pub owner_id: Uuid,
+    /// In joining order.
+    pub member_ids: Vec<Uuid>,
+}
+
+impl LockedCrew {
+    pub fn require_owner(&self, user_id: Uuid) -> Result<()> {
+        if self.owner_id == user_id {
+            return Ok(());
+        }
+        Err(Error::new(ErrorCode::Forbidden, format!("only the owner can change crew {}", self.id)))
+    }
+}
+
+/// In joining order.
+pub async fn list_member_ids(connection: &mut PgConnection, crew_id: Uuid) -> Result<Vec<Uuid>> {
+    Ok(sqlx::query_scalar!(
+        "SELECT user_id FROM crew_members WHERE crew_id = $1 ORDER BY sequence_number",
+        crew_id
+    )
+    .fetch_all(connection)
+    .await?)
+}
+
+pub async fn require_member(
+    connection: &mut PgConnection,
+    crew_id: Uuid,
+    user_id: Uuid,
+) -> Result<()> {
+    let is_member = list_member_ids(connection, crew_id).await?.contains(&user_id);
+    if is_member { Ok(()) } else { Err(Error::not_found("crew", crew_id)) }
+}
+
+/// Fails unless `member_id` is a member.
+pub(super) async fn lock_crew(
+    connection: &mut PgConnection,
+    crew_id: Uuid,
+    member_id: Uuid,
+) -> Result<LockedCrew> {
+    let row =
+        sqlx::query!("SELECT name, owner_id FROM crews WHERE id = $1 FOR NO KEY UPDATE", crew_id)
+            .fetch_optional(&mut *connection)
+            .await?;
+    let member_ids = list_member_ids(connection, crew_id).await?;
+    row.filter(|_| member_ids.contains(&member_id))
+        .map(|row| LockedCrew { id: crew_id, name: row.name, owner_id: row.owner_id, member_ids })
+        .ok_or_else(|| Error::not_found("crew", crew_id))
+}
+
+/// Returns the crew's ID, also to a user who is already a member.
+///
+/// Runs its own transaction, so that a wrong code still counts towards the rate limit.
+pub async fn join_crew(
+    connection: &mut PgConnection,
+    typed_code: &str,
+    user_id: Uuid,
+    now: Timestamp,
+) -> Result<Uuid> {
+    WRONG_INVITE_CODES.record_attempt(connection, &user_id.to_string(), now).await?;
+    let mut transaction = connection.begin().await?;
+    users::lock_user(&mut transaction, user_id).await?;
+    let crew = lock_crew_by_code(&mut transaction, typed_code).await?.ok_or_else(|| {
+        Error::new(ErrorCode::InviteCodeNotFound, "no crew has this inviteCode")
+            .with_field("inviteCode")
+    })?;
+    if !crew.member_ids.contains(&user_id) {
+        insert_member(&mut transaction, &crew, user_id, now).await?;
+    }
+    WRONG_INVITE_CODES.refund_attempt(&mut transaction, &user_id.to_string()).await?;
+    transaction.commit().await?;
+    Ok(crew.id)
+}
+
+/// A crew that everyone has left is not found.
+async fn lock_crew_by_code(
+    connection: &mut PgConnection,
+    typed_code: &str,
+) -> Result<Option<LockedCrew>> {
+    let row = sqlx::query!(
+        "SELECT id, name, owner_id FROM crews WHERE invite_code = $1 FOR NO KEY UPDATE",
+        invite_codes::normalize_code(typed_code),
+    )
+    .fetch_optional(&mut *connection)
+    .await?;
+    let Some(row) = row else { return Ok(None) };
+    let member_ids = list_member_ids(connection, row.id).await?;
+    let crew = LockedCrew { id: row.id, name: row.name, owner_id: row.owner_id, member_ids };
+    Ok(Some(crew).filter(|crew| !crew.member_ids.is_empty()))
+}
+
+async fn insert_member(
+    connection: &mut PgConnection,
+    crew: &LockedCrew,
+    user_id: Uuid,
+    now: Timestamp,
+) -> Result<()> {
+    if crew.member_ids.len() >= MAX_MEMBERS {
+        let message = format!("crew {} already has {MAX_MEMBERS} members", crew.id);
+        return Err(Error::new(ErrorCode::CrewFull, message).with_detail("max", MAX_MEMBERS));
+    }
+    sqlx::query!(
+        "INSERT INTO crew_members (crew_id, user_id, joined_at) VALUES ($1, $2, $3)",
+        crew.id,
+        user_id,
+        now.to_sqlx(),
+    )
+    .execute(&mut *connection)
+    .await?;
+    notify_member(connection, crew, crew.owner_id, MemberChange::PlayerJoined, now).await
+}
+
+/// An owner passes the crew to its longest-standing member.
+pub async fn leave_crew(
+    connection: &mut PgConnection,
+    crew_id: Uuid,
+    user_id: Uuid,
+    now: Timestamp,
+) -> Result<()> {
+    let crew = lock_crew(connection, crew_id, user_id).await?;
+    delete_member(connection, crew_id, user_id).await?;
+    if crew.owner_id == user_id
+        && let Some(&successor_id) = crew.member_ids.iter().find(|id| **id != user_id)
+    {
+        sqlx::query!("UPDATE crews SET owner_id = $2 WHERE id = $1", crew_id, successor_id)
+            .execute(&mut *connection)
+            .await?;
+        notify_member(connection, &crew, successor_id, MemberChange::BecameOwner, now).await?;
+    }
+    Ok(())
+}
+
+pub async fn leave_all_crews(
+    connection: &mut PgConnection,
+    user_id: Uuid,
+    now: Timestamp,
+) -> Result<()> {
+    let crew_ids = sqlx::query_scalar!(
+        "SELECT crew_id FROM crew_members WHERE user_id = $1 ORDER BY crew_id",
+        user_id
+    )
+    .fetch_all(&mut *connection)
+    .await?;
+    for crew_id in crew_ids {
+        leave_crew(connection, crew_id, user_id, now).await?;
+    }
+    Ok(())
+}
+
+/// Also replaces the invite code, with which the member could otherwise rejoin.
+pub async fn remove_member(
+    connection: &mut PgConnection,
+    crew_id: Uuid,
+    caller_id: Uuid,
+    member_id: Uuid,
+    now: Timestamp,
+) -> Result<()> {
+    let crew = lock_crew(connection, crew_id, caller_id).await?;
+    crew.require_owner(caller_id)?;
+    if member_id == caller_id {
+        return Err(Error::invalid_value("userId", "must not be the owner, who can leave instead"));
+    }
+    if crew.member_ids.contains(&member_id) {
+        delete_member(connection, crew_id, member_id).await?;
+        invite_codes::replace_code(connection, crew_id).await?;
+        notify_member(connection, &crew, member_id, MemberChange::Removed, now).await?;
+    }
+    Ok(())
+}
+
+async fn delete_member(connection: &mut PgConnection, crew_id: Uuid, user_id: Uuid) -> Result<()> {
+    sqlx::query!("DELETE FROM crew_members WHERE crew_id = $1 AND user_id = $2", crew_id, user_id)
+        .execute(connection)
+        .await?;
+    Ok(())
+}
