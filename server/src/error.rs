@@ -64,6 +64,7 @@ pub enum ErrorCode {
 
     // Coaching
     CoachUnavailable,
+    NoFreeCourt,
 
     // Crews
     InviteCodeNotFound,
@@ -129,6 +130,14 @@ impl Error {
 
     pub fn with_detail(mut self, name: &str, value: impl Serialize) -> Self {
         self.details.insert(name.to_owned(), serde_json::to_value(value).unwrap_or_default());
+        self
+    }
+
+    /// Adds each field of a struct as a detail.
+    pub fn with_details(mut self, details: impl Serialize) -> Self {
+        if let Ok(Value::Object(fields)) = serde_json::to_value(details) {
+            self.details.extend(fields);
+        }
         self
     }
 

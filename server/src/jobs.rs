@@ -7,7 +7,7 @@ use tokio::sync::Mutex;
 use tokio_cron_scheduler::JobScheduler;
 
 use crate::domain::{
-    auth, bookings, checkout, notifications, payments, queue, rate_limits, sessions,
+    auth, bookings, checkout, coaching, notifications, payments, queue, rate_limits, sessions,
 };
 use crate::error::Result;
 use crate::state::AppState;
@@ -21,6 +21,7 @@ enum Job {
     ExpirePendingBookings,
     ExpireHeldSessionEntries,
     EndForgottenSessions,
+    CloseDueCoachRequests,
     SendRefunds,
     SendNotificationEmails,
     DeleteExpiredCredentials,
@@ -34,6 +35,7 @@ const JOBS: &[Job] = &[
     Job::ExpirePendingBookings,
     Job::ExpireHeldSessionEntries,
     Job::EndForgottenSessions,
+    Job::CloseDueCoachRequests,
     Job::SendRefunds,
     Job::SendNotificationEmails,
     Job::DeleteExpiredCredentials,
@@ -51,6 +53,7 @@ async fn run_job(job: Job, state: &AppState) -> Result<()> {
         Job::ExpirePendingBookings => bookings::expire_pending_bookings(pool, now).await,
         Job::ExpireHeldSessionEntries => sessions::expire_held_entries(pool, now).await,
         Job::EndForgottenSessions => queue::end_forgotten_sessions(pool, now).await,
+        Job::CloseDueCoachRequests => coaching::close_due_requests(pool, now).await,
         Job::SendRefunds => payments::send_refunds(pool, gateway, now).await,
         Job::SendNotificationEmails => {
             notifications::send_emails(pool, state.mailer.as_ref(), state.clock.as_ref()).await

@@ -82,7 +82,8 @@ export const ERROR_CODE_TEXT: Record<ErrorCode, string | ((error: ErrorBody) => 
   invalid_group_size: 'A game needs two to four players, guests included.',
 
   // Coaching
-  coach_unavailable: "The coach isn't available at that time.",
+  coach_unavailable: 'The coach already has a lesson at that time.',
+  no_free_court: 'No court is free at that time.',
 
   // Crews
   invalid_score: 'The winner needs at least 11 points and a lead of 2.',

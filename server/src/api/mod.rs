@@ -11,13 +11,17 @@ mod refunds;
 mod auth;
 mod bookings;
 mod checkout;
+mod closures;
 mod club_photos;
 mod club_response;
 mod clubs;
+mod coach_requests;
+mod coaches;
 mod courts;
 mod crew_results;
 mod crews;
 mod desk;
+mod desk_bookings;
 mod events;
 mod games;
 mod health;
@@ -29,6 +33,7 @@ mod receipts;
 mod regions;
 mod reports;
 mod rewards;
+mod schedule;
 mod sessions;
 
 use axum::Router;
@@ -43,11 +48,15 @@ fn create_json_routes() -> OpenApiRouter<AppState> {
         .merge(auth::create_routes())
         .merge(bookings::create_routes())
         .merge(checkout::create_routes())
+        .merge(closures::create_routes())
         .merge(clubs::create_routes())
+        .merge(coach_requests::create_routes())
+        .merge(coaches::create_routes())
         .merge(courts::create_routes())
         .merge(desk::create_routes())
         .merge(crew_results::create_routes())
         .merge(crews::create_routes())
+        .merge(desk_bookings::create_routes())
         .merge(events::create_routes())
         .merge(games::create_routes())
         .merge(health::create_routes())
@@ -59,6 +68,7 @@ fn create_json_routes() -> OpenApiRouter<AppState> {
         .merge(regions::create_routes())
         .merge(reports::create_routes())
         .merge(rewards::create_routes())
+        .merge(schedule::create_routes())
         .merge(sessions::create_routes())
 }
 

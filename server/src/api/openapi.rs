@@ -3,6 +3,7 @@
 use serde_json::{Map, Value, json};
 use utoipa::OpenApi;
 
+use crate::domain::court_closures::ScheduleImpact;
 use crate::error::Error;
 use crate::time::{LocalDate, LocalTime, RequestTime};
 
@@ -10,7 +11,7 @@ use crate::time::{LocalDate, LocalTime, RequestTime};
 #[derive(OpenApi)]
 #[openapi(
     info(title = "Dinkline API", description = "Clubs, court booking, open play and coaching."),
-    components(schemas(Error, LocalDate, LocalTime, RequestTime)),
+    components(schemas(Error, LocalDate, LocalTime, RequestTime, ScheduleImpact)),
     security(("authToken" = []))
 )]
 struct BaseDocument;
@@ -25,7 +26,7 @@ pub fn render_openapi() -> serde_json::Result<String> {
         info.remove("license");
     }
     if let Some(paths) = document["paths"].as_object_mut() {
-        add_error_responses(paths);
+        complete_responses(paths);
     }
     if let Some(schemas) = document["components"]["schemas"].as_object_mut() {
         extract_page_items(schemas);
@@ -33,8 +34,13 @@ pub fn render_openapi() -> serde_json::Result<String> {
     Ok(serde_json::to_string_pretty(&document)? + "\n")
 }
 
-fn add_error_responses(paths: &mut Map<String, Value>) {
+fn complete_responses(paths: &mut Map<String, Value>) {
     for operation in paths.values_mut().filter_map(Value::as_object_mut).flat_map(Map::values_mut) {
+        // OpenAPI requires a description on every response.
+        for response in operation["responses"].as_object_mut().into_iter().flat_map(Map::values_mut)
+        {
+            response["description"] = json!("Success");
+        }
         operation["responses"]["default"] = json!({
             "description": "Error",
             "content": { "application/json": { "schema": create_reference("ErrorBody") } },

@@ -33,6 +33,8 @@ pub mod bookings;
 
 pub mod sessions;
 
+pub mod coaching;
+
 pub mod queue;
 pub mod crews;
 
@@ -43,5 +45,9 @@ pub mod account_overview;
 pub mod checkout;
 
 pub mod cancellations;
+
+pub mod schedule;
+
+pub mod court_closures;
 
 pub mod reports;

@@ -533,6 +533,7 @@ export const ErrorCode = {
   crew_full: 'crew_full',
   duplicate_player: 'duplicate_player',
   player_not_in_crew: 'player_not_in_crew',
+  no_free_court: 'no_free_court',
 } as const;
 
 /**
@@ -1660,6 +1661,355 @@ export interface RenameCrewBody {
   name: string;
 }
 
+export type ReservationKind = typeof ReservationKind[keyof typeof ReservationKind];
+
+
+export const ReservationKind = {
+  booking: 'booking',
+  session: 'session',
+  lesson: 'lesson',
+  closure: 'closure',
+} as const;
+
+export interface AffectedReservation {
+  /** False for a session that keeps some of its courts. */
+  cancelled: boolean;
+  courtIds: string[];
+  courtLabels: string[];
+  end: ClubTime;
+  id: string;
+  kind: ReservationKind;
+  playerCount: number;
+  refundAmount: number;
+  start: ClubTime;
+  /**
+     * The player's name or the session's title.
+     * @nullable
+     */
+  title: string | null;
+}
+
+export interface AppointCoachBody {
+  /** The email of one of the club's members. */
+  email: string;
+  ratePerHour: number;
+}
+
+export interface Closure {
+  courtIds: string[];
+  courtLabels: string[];
+  end: ClubTime;
+  id: string;
+  reason: string;
+  start: ClubTime;
+}
+
+export interface LiveSession {
+  id: string;
+  playingCount: number;
+  title: string;
+  waitingCount: number;
+}
+
+export interface ClubToday {
+  /** @minimum 0 */
+  bookingCount: number;
+  /** The share of today's available court time that bookings, sessions and lessons use. */
+  courtUsePercent: number;
+  currency: Currency;
+  date: LocalDate;
+  /** Everything that is due at the club, whatever its date. */
+  dueAmount: number;
+  liveSessions: LiveSession[];
+  owedAmount: number;
+}
+
+export interface LessonPrice {
+  minutes: number;
+  price: number;
+}
+
+export interface Coach {
+  bio: string;
+  clubId: string;
+  clubName: string;
+  currency: Currency;
+  id: string;
+  /** One price for each lesson length, court included. */
+  lessonPrices: LessonPrice[];
+  published: boolean;
+  ratePerHour: number;
+  user: Player;
+}
+
+export type CoachRequestParty = typeof CoachRequestParty[keyof typeof CoachRequestParty];
+
+
+export const CoachRequestParty = {
+  player: 'player',
+  coach: 'coach',
+} as const;
+
+export type CoachRequestOverlap = typeof CoachRequestOverlap[keyof typeof CoachRequestOverlap];
+
+
+export const CoachRequestOverlap = {
+  lesson: 'lesson',
+  request: 'request',
+} as const;
+
+export type CoachRequestStatus = typeof CoachRequestStatus[keyof typeof CoachRequestStatus];
+
+
+export const CoachRequestStatus = {
+  requested: 'requested',
+  accepted: 'accepted',
+  declined: 'declined',
+  proposed: 'proposed',
+  paid: 'paid',
+  completed: 'completed',
+  cancelled: 'cancelled',
+} as const;
+
+export interface CoachRequest {
+  /** Whether the caller can accept or decline. A coach who can may also propose a time. */
+  canAnswer: boolean;
+  canCancel: boolean;
+  canPay: boolean;
+  cancelDeadline: ClubTime;
+  clubAddress: string;
+  clubId: string;
+  clubName: string;
+  coach: Player;
+  coachId: string;
+  /** @nullable */
+  courtLabel: string | null;
+  currency: Currency;
+  end: ClubTime;
+  expiresAt: ClubTime | null;
+  id: string;
+  minutes: number;
+  /** Which of the two the caller is. */
+  myParty: CoachRequestParty;
+  note: string;
+  overlap: CoachRequestOverlap | null;
+  player: Player;
+  price: number;
+  proposedStart: ClubTime | null;
+  /**
+     * Shown to the player only.
+     * @nullable
+     */
+  receiptId: string | null;
+  requestedStart: ClubTime;
+  /** The proposed time while the status is `proposed`, otherwise the requested or agreed one. */
+  start: ClubTime;
+  status: CoachRequestStatus;
+}
+
+export interface ConfirmationBody {
+  confirmed?: boolean;
+}
+
+export interface CreateClosureBody {
+  confirmed?: boolean;
+  courtIds: string[];
+  date: LocalDate;
+  /** `endTime <= startTime` means the next day. */
+  endTime: LocalTime;
+  /**
+     * Makes a retry safe.
+     * @nullable
+     */
+  id?: string | null;
+  /** Shown to the affected players. */
+  reason: string;
+  startTime: LocalTime;
+}
+
+export interface CreateCoachRequestBody {
+  coachId: string;
+  date: LocalDate;
+  /**
+     * Makes a retry safe.
+     * @nullable
+     */
+  id?: string | null;
+  /** 30, 60 or 90. */
+  minutes: number;
+  /** @nullable */
+  note?: string | null;
+  startTime: LocalTime;
+}
+
+export interface CreateDeskBookingBody {
+  courtId: string;
+  end: RequestTime;
+  /**
+     * A caller with no account.
+     * @nullable
+     */
+  guestName?: string | null;
+  /**
+     * Makes a retry safe.
+     * @nullable
+     */
+  id?: string | null;
+  start: RequestTime;
+  /**
+     * A member. Give this or `guestName`.
+     * @nullable
+     */
+  userId?: string | null;
+  /**
+     * How many consecutive weeks to book, 1 by default.
+     * @minimum 1
+     * @maximum 26
+     * @nullable
+     */
+  weekCount?: number | null;
+}
+
+export interface DeskBookingResult {
+  bookingIds: string[];
+  /** The starts of the weeks that were skipped because the court is taken or closed. */
+  conflicts: ClubTime[];
+}
+
+export interface MoveBookingBody {
+  courtId: string;
+}
+
+export interface PageClosure {
+  items: Closure[];
+  /** @nullable */
+  nextCursor: string | null;
+}
+
+export interface PageCoach {
+  items: Coach[];
+  /** @nullable */
+  nextCursor: string | null;
+}
+
+export interface PageCoachRequest {
+  items: CoachRequest[];
+  /** @nullable */
+  nextCursor: string | null;
+}
+
+export interface ProposeLessonTimeBody {
+  date: LocalDate;
+  startTime: LocalTime;
+}
+
+export interface ReservationPayment {
+  amount: number;
+  id: string;
+  settlement: Settlement;
+}
+
+/**
+ * One court's allocation with its owner, as staff see it.
+ */
+export interface Reservation {
+  /** @nullable */
+  coachName: string | null;
+  courtId: string;
+  courtLabel: string;
+  end: ClubTime;
+  /** True until the player has been through checkout. */
+  held: boolean;
+  /** The ID of the booking, session, coach request or closure. */
+  id: string;
+  kind: ReservationKind;
+  noShow: boolean;
+  payment: ReservationPayment | null;
+  repeats: boolean;
+  start: ClubTime;
+  /**
+     * The player's or caller's name, the session's title or the closure's reason. Null for a
+     * player with no display name.
+     * @nullable
+     */
+  title: string | null;
+  /** @nullable */
+  userId: string | null;
+}
+
+export interface ScheduleBlock {
+  reservation: Reservation;
+  /**
+     * 0 for a reservation outside the opening hours.
+     * @minimum 0
+     */
+  slotCount: number;
+  /**
+     * The index of the first slot that the reservation touches.
+     * @minimum 0
+     */
+  slotIndex: number;
+  started: boolean;
+}
+
+export interface ScheduleSlot {
+  end: ClubTime;
+  /** Staff can book a slot until it ends. */
+  ended: boolean;
+  price: number;
+  start: ClubTime;
+}
+
+export interface Schedule {
+  blocks: ScheduleBlock[];
+  /** The active courts. */
+  courts: Court[];
+  currency: Currency;
+  date: LocalDate;
+  /** Empty on a day when the club is closed. */
+  slots: ScheduleSlot[];
+  today: LocalDate;
+}
+
+/**
+ * The `details` of a `confirmation_required` error.
+ */
+export interface ScheduleImpact {
+  /** @minimum 0 */
+  affectedCount: number;
+  currency: Currency;
+  items: AffectedReservation[];
+  /** The sum of the payments that would be refunded, or voided if they are still due. */
+  refundTotal: number;
+}
+
+export interface SetNoShowBody {
+  noShow: boolean;
+}
+
+export interface StaffCancellationBody {
+  /** Also cancels the later weeks of a weekly booking. */
+  includeFollowing?: boolean;
+  /**
+     * Shown to the player.
+     * @nullable
+     */
+  reason?: string | null;
+}
+
+export interface UpdateCoachBody {
+  /** @nullable */
+  bio?: string | null;
+  /** @nullable */
+  published?: boolean | null;
+}
+
+export interface UpdateOpeningHoursBody {
+  confirmed?: boolean;
+  /** A weekday that is not listed is closed. */
+  openingHours: OpeningHours[];
+}
+
 export type GetCheckoutQuoteParams = {
   targetType: GetCheckoutQuoteTargetType;
   /** The ID of a booking, a session entry or a coach request. */
@@ -1943,6 +2293,55 @@ export type ListCrewResultsParams = {
 };
 
 export type ListMyCrewsParams = {
+  /**
+   * Items per page, 50 by default.
+   * @minimum 1
+   * @maximum 100
+   */
+  limit?: number;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+};
+
+export type ListClosuresParams = {
+  /**
+   * Items per page, 50 by default.
+   * @minimum 1
+   * @maximum 100
+   */
+  limit?: number;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+};
+
+export type ListCoachesParams = {
+  /**
+   * Items per page, 50 by default.
+   * @minimum 1
+   * @maximum 100
+   */
+  limit?: number;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+};
+
+export type GetScheduleParams = {
+  /** The club's today by default. */
+  date?: LocalDate;
+};
+
+export type ListCoachInboxParams = {
+  /**
+   * Items per page, 50 by default.
+   * @minimum 1
+   * @maximum 100
+   */
+  limit?: number;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+};
+
+export type ListMyCoachRequestsParams = {
   /**
    * Items per page, 50 by default.
    * @minimum 1

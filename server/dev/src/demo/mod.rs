@@ -3,6 +3,7 @@
 
 mod club_catalog;
 mod clubs;
+mod coaching;
 mod context;
 mod queue;
 mod crews;
@@ -30,5 +31,6 @@ pub async fn load_demo_data_if_empty(pool: &PgPool) -> anyhow::Result<()> {
     crews::load_crews(&demo).await?;
     // Fixed reservations come first; bookings then fill some of the slots that remain.
     queue::load_queue(&demo).await?;
+    coaching::load_coaching(&demo).await?;
     Ok(())
 }

@@ -8,7 +8,7 @@ use crate::domain::payments::{
     self, Payment, PaymentStatus, Purchase, PurchaseState, Target, TargetType,
 };
 use crate::domain::sessions::{self, CancelReason};
-use crate::domain::{bookings, checkout};
+use crate::domain::{bookings, checkout, coaching};
 use crate::error::{Error, ErrorCode, Result};
 
 #[derive(Clone, Copy, Debug)]
@@ -78,13 +78,13 @@ async fn cancel_locked_purchase(
     let target = purchase.target;
     match target.target_type {
         TargetType::Booking => bookings::cancel_booking(connection, target.id).await?,
-
         TargetType::Session => {
             sessions::cancel_entry(connection, club, target.id, CancelReason::Requested, now)
                 .await?;
         }
-
-        TargetType::Coaching => {}
+        TargetType::Coaching => {
+            coaching::cancel_request(connection, target.id, cancellation.actor_id, now).await?
+        }
     }
     let refund = refund_target(connection, target, cancellation.actor_id, now).await?;
     let notification =

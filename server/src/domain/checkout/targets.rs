@@ -4,10 +4,10 @@ use jiff::Timestamp;
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use crate::domain::bookings;
 use crate::domain::clubs::{self, Club, ClubLock};
 use crate::domain::payments::{Purchase, Target, TargetType};
 use crate::domain::sessions;
+use crate::domain::{bookings, coaching};
 use crate::error::{Error, ErrorCode, Result};
 
 pub async fn get_purchase(
@@ -17,10 +17,8 @@ pub async fn get_purchase(
 ) -> Result<Purchase> {
     match target.target_type {
         TargetType::Booking => bookings::get_purchase(connection, target.id, now).await,
-
         TargetType::Session => sessions::get_purchase(connection, target.id, now).await,
-
-        TargetType::Coaching => Err(Error::not_found("coach request", target.id)),
+        TargetType::Coaching => coaching::get_purchase(connection, target.id, now).await,
     }
 }
 
@@ -48,10 +46,8 @@ pub async fn lock_purchase(
     clubs::lock_club(connection, club_id, ClubLock::Shared).await?;
     match target.target_type {
         TargetType::Booking => bookings::lock_booking(connection, target.id).await?,
-
         TargetType::Session => sessions::lock_entry(connection, target.id, now).await?,
-
-        TargetType::Coaching => {}
+        TargetType::Coaching => drop(coaching::lock_request(connection, target.id).await?),
     }
     get_purchase(connection, target, now).await
 }
@@ -65,12 +61,10 @@ pub(super) async fn validate_checkout(
 ) -> Result<()> {
     match purchase.target.target_type {
         TargetType::Booking => bookings::validate_checkout(connection, club, purchase).await,
-
         TargetType::Session => {
             sessions::validate_checkout(connection, club, purchase.target.id, now).await
         }
-
-        TargetType::Coaching => Ok(()),
+        TargetType::Coaching => coaching::validate_checkout(club),
     }
 }
 
@@ -82,9 +76,7 @@ pub(super) async fn confirm_purchase(
 ) -> Result<bool> {
     match target.target_type {
         TargetType::Booking => bookings::confirm_booking(connection, target.id, now).await,
-
         TargetType::Session => sessions::confirm_entry(connection, target.id).await.map(|()| true),
-
-        TargetType::Coaching => Ok(false),
+        TargetType::Coaching => coaching::confirm_lesson(connection, target.id, now).await,
     }
 }

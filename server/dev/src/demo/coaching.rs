@@ -1,0 +1,115 @@
+use dinkline_server::domain::checkout::CheckoutRequest;
+use dinkline_server::domain::coaching::{self, NewRequest};
+use dinkline_server::domain::payments::{Target, TargetType};
+use jiff::civil::time;
+use jiff::{SignedDuration, Span};
+use uuid::Uuid;
+
+use super::context::Demo;
+
+#[derive(Clone, Copy, PartialEq)]
+enum Outcome {
+    Unanswered,
+    Proposed,
+    Accepted,
+    Paid,
+}
+
+struct DemoRequest {
+    player_id: Uuid,
+    day_offset: i8,
+    hour: i8,
+    note: &'static str,
+    outcome: Outcome,
+}
+
+pub async fn load_coaching(demo: &Demo) -> anyhow::Result<()> {
+    use Outcome::*;
+
+    let (player, members) = (demo.users.player, &demo.users.members);
+    let coach_id = create_coach(demo, demo.users.coach, 6000, "Third-shot drops and doubles strategy. Twelve years of teaching, from first paddle to tournament play.").await?;
+    create_coach(
+        demo,
+        members[34],
+        5500,
+        "Patient, drill-heavy lessons for beginners. We start with the serve and the kitchen line.",
+    )
+    .await?;
+    create_coach(
+        demo,
+        members[27],
+        7500,
+        "Former college tennis player. Fast hands, counters and singles footwork for 4.0 and up.",
+    )
+    .await?;
+
+    let requests = [
+        (player, -6, 11, "Resets from the transition zone.", Paid),
+        (player, 3, 18, "My backhand dink keeps popping up.", Paid),
+        (player, 8, 17, "Serve returns, please.", Proposed),
+        (members[1], 2, 10, "First tournament next month.", Paid),
+        (members[2], 4, 12, "", Accepted),
+        (members[4], 5, 15, "I'd like to stop driving every third shot.", Unanswered),
+        (members[5], 5, 15, "Complete beginner, I have my own paddle.", Unanswered),
+    ];
+    for (player_id, day_offset, hour, note, outcome) in requests {
+        create_request(demo, coach_id, DemoRequest { player_id, day_offset, hour, note, outcome })
+            .await?;
+    }
+    Ok(())
+}
+
+async fn create_coach(
+    demo: &Demo,
+    user_id: Uuid,
+    rate_per_hour: i64,
+    bio: &str,
+) -> anyhow::Result<Uuid> {
+    let mut connection = demo.pool.acquire().await?;
+    let coach_id =
+        coaching::appoint_coach(&mut connection, demo.clubs.riverside.id, user_id, rate_per_hour)
+            .await?;
+    coaching::update_coach_profile(&mut connection, coach_id, Some(bio), Some(true)).await?;
+    Ok(coach_id)
+}
+
+async fn create_request(demo: &Demo, coach_id: Uuid, request: DemoRequest) -> anyhow::Result<()> {
+    let DemoRequest { player_id, day_offset, hour, note, outcome } = request;
+    let (id, coach_user_id, timezone) =
+        (Uuid::now_v7(), demo.users.coach, &demo.clubs.riverside.timezone);
+    let date = timezone.to_date(demo.now) + Span::new().days(day_offset);
+    let start_time = time(hour, 0, 0, 0);
+    let requested_at =
+        demo.now.min(timezone.to_timestamp(date, start_time)?) - SignedDuration::from_hours(5);
+
+    let mut connection = demo.pool.acquire().await?;
+    let new_request = NewRequest {
+        id,
+        coach_id,
+        player_id,
+        date,
+        start_time,
+        minutes: 60,
+        note: note.to_owned(),
+    };
+    coaching::create_request(&mut connection, new_request, requested_at).await?;
+    match outcome {
+        Outcome::Unanswered => {}
+        Outcome::Proposed => {
+            let start = date.at(hour + 2, 0, 0, 0);
+            coaching::propose_time(&mut connection, id, coach_user_id, start, requested_at).await?;
+        }
+        Outcome::Accepted | Outcome::Paid => {
+            coaching::accept_request(&mut connection, id, coach_user_id, requested_at).await?;
+        }
+    }
+    if outcome == Outcome::Paid {
+        let target = Target::new(TargetType::Coaching, id);
+        demo.pay_by_card(
+            CheckoutRequest { user_id: player_id, target, redeem_points: 0 },
+            requested_at,
+        )
+        .await?;
+    }
+    Ok(())
+}

@@ -1,0 +1,145 @@
+//! The console's composite reads: the day's schedule and today's figures.
+
+use serde::{Deserialize, Serialize};
+use utoipa::{IntoParams, ToSchema};
+use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::routes;
+use uuid::Uuid;
+
+use super::extract::{Caller, Json, Path, Query};
+use crate::domain::clubs::{self, Court, Currency};
+use crate::domain::courts::{self, Slot};
+use crate::domain::payments;
+use crate::domain::reports::{self, DateRange};
+use crate::domain::schedule::{self, LiveSession, Reservation, ReservationKind};
+use crate::error::Result;
+use crate::state::AppState;
+use crate::time::{ClubTime, LocalDate, Period};
+
+pub fn create_routes() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new().routes(routes!(get_schedule)).routes(routes!(get_club_today))
+}
+
+#[derive(Deserialize, IntoParams)]
+#[into_params(parameter_in = Query)]
+struct ScheduleQuery {
+    /// The club's today by default.
+    date: Option<LocalDate>,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+struct Schedule {
+    date: LocalDate,
+    today: LocalDate,
+    currency: Currency,
+    /// The active courts.
+    courts: Vec<Court>,
+    /// Empty on a day when the club is closed.
+    slots: Vec<ScheduleSlot>,
+    blocks: Vec<ScheduleBlock>,
+}
+
+#[derive(Serialize, ToSchema)]
+struct ScheduleSlot {
+    start: ClubTime,
+    end: ClubTime,
+    price: i64,
+    /// Staff can book a slot until it ends.
+    ended: bool,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+struct ScheduleBlock {
+    reservation: Reservation,
+    /// The index of the first slot that the reservation touches.
+    slot_index: usize,
+    /// 0 for a reservation outside the opening hours.
+    slot_count: usize,
+    started: bool,
+}
+
+/// Get a day's courts with their bookings, sessions, lessons and closures
+#[utoipa::path(get, path = "/clubs/{id}/schedule", tags = ["schedule", "staff"], params(("id" = Uuid, Path), ScheduleQuery), responses((status = 200, body = Schedule)))]
+async fn get_schedule(
+    mut caller: Caller,
+    Path(id): Path<Uuid>,
+    Query(query): Query<ScheduleQuery>,
+) -> Result<Json<Schedule>> {
+    let (connection, now) = (&mut *caller.connection, caller.now);
+    clubs::require_staff(connection, id, caller.user_id).await?;
+    let club = clubs::get_club(connection, id).await?;
+    let today = LocalDate(club.timezone.to_date(now));
+    let date = query.date.unwrap_or(today);
+    let slots = courts::list_slots(&club, date.0)?;
+    let day = club.timezone.to_day_period(date.0)?;
+    // The opening hours may run past midnight.
+    let end = slots.last().map_or(day.end, |slot| slot.period.end.max(day.end));
+    let reservations =
+        schedule::list_reservations(connection, &club, Period::new(day.start, end), now).await?;
+
+    let to_schedule_slot = |slot: &Slot| ScheduleSlot {
+        start: club.timezone.to_club_time(slot.period.start),
+        end: club.timezone.to_club_time(slot.period.end),
+        price: slot.price,
+        ended: slot.period.end <= now,
+    };
+    let to_block = |reservation: Reservation| {
+        let period = reservation.period();
+        ScheduleBlock {
+            slot_index: slots.partition_point(|slot| slot.period.end <= period.start),
+            slot_count: slots.iter().filter(|slot| slot.period.overlaps(period)).count(),
+            started: period.start <= now,
+            reservation,
+        }
+    };
+    Ok(Json(Schedule {
+        date,
+        today,
+        currency: club.currency,
+        courts: club.iter_active_courts().cloned().collect(),
+        slots: slots.iter().map(to_schedule_slot).collect(),
+        blocks: reservations.into_iter().map(to_block).collect(),
+    }))
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+struct ClubToday {
+    date: LocalDate,
+    /// The share of today's available court time that bookings, sessions and lessons use.
+    court_use_percent: i64,
+    booking_count: usize,
+    /// Everything that is due at the club, whatever its date.
+    due_amount: i64,
+    owed_amount: i64,
+    currency: Currency,
+    live_sessions: Vec<LiveSession>,
+}
+
+/// Get the figures on the console's first screen
+#[utoipa::path(get, path = "/clubs/{id}/today", tags = ["schedule", "staff"], params(("id" = Uuid, Path)), responses((status = 200, body = ClubToday)))]
+async fn get_club_today(mut caller: Caller, Path(id): Path<Uuid>) -> Result<Json<ClubToday>> {
+    let (connection, now) = (&mut *caller.connection, caller.now);
+    clubs::require_staff(connection, id, caller.user_id).await?;
+    let club = clubs::get_club(connection, id).await?;
+    let date = club.timezone.to_date(now);
+    let day = club.timezone.to_day_period(date)?;
+    let court_use =
+        reports::calculate_court_use(connection, &club, DateRange::new(date, date)?).await?;
+    let reservations = schedule::list_reservations(connection, &club, day, now).await?;
+    let totals = payments::get_desk_totals(connection, id).await?;
+    let is_booking = |item: &&Reservation| item.kind == ReservationKind::Booking && !item.held;
+    Ok(Json(ClubToday {
+        date: LocalDate(date),
+        court_use_percent: (court_use.used_minutes * 100)
+            .checked_div(court_use.available_minutes)
+            .unwrap_or(0),
+        booking_count: reservations.iter().filter(is_booking).count(),
+        due_amount: totals.due_amount,
+        owed_amount: totals.owed_amount,
+        currency: club.currency,
+        live_sessions: schedule::list_live_sessions(connection, id).await?,
+    }))
+}

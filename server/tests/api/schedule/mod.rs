@@ -1,0 +1,21 @@
+mod closures;
+mod day;
+mod desk_bookings;
+mod settings;
+
+use crate::support::{TestApp, TestClient, TestClub};
+
+const DATE: &str = "2027-06-03";
+
+struct ScheduleFixture {
+    app: TestApp,
+    club: TestClub,
+    player: TestClient,
+}
+
+async fn create_fixture() -> ScheduleFixture {
+    let app = TestApp::start().await;
+    let club = app.create_club().await;
+    let player = app.create_member(&club, "Maya").await;
+    ScheduleFixture { app, club, player }
+}
