@@ -13,6 +13,7 @@ mod profile;
 mod queue;
 mod requests;
 mod schedule;
+mod sessions;
 mod sign_in;
 mod sign_in_limits;
 mod smtp;

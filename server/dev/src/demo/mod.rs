@@ -7,6 +7,7 @@ mod coaching;
 mod context;
 mod queue;
 mod crews;
+mod sessions;
 mod users;
 
 use dinkline_server::clock::{Clock, SystemClock};
@@ -32,5 +33,6 @@ pub async fn load_demo_data_if_empty(pool: &PgPool) -> anyhow::Result<()> {
     // Fixed reservations come first; bookings then fill some of the slots that remain.
     queue::load_queue(&demo).await?;
     coaching::load_coaching(&demo).await?;
+    sessions::load_sessions(&demo).await?;
     Ok(())
 }

@@ -7,7 +7,7 @@ use uuid::Uuid;
 
 use crate::api::extract::{Caller, Json, Path};
 use crate::domain::clubs::{self, Court, MembershipRole};
-use crate::domain::payments::PurchaseState;
+use crate::domain::payments::{self, PurchaseState, Receipt, Target, TargetType};
 use crate::domain::sessions::{
     self, Rotation, Session, SessionEntryStatus, SessionState, SessionStatus, SessionSummary,
 };
@@ -33,6 +33,9 @@ pub struct SessionDetail {
     rotation: Rotation,
     /// In joining order. Only staff see the parties that are held or waitlisted.
     parties: Vec<SessionParty>,
+    /// The receipt of the caller's entry, once it is joined.
+    #[schema(required)]
+    receipt: Option<Receipt>,
     /// Null when the caller's skill is in the session's range.
     #[schema(required)]
     skill_mismatch: Option<SkillMismatch>,
@@ -96,8 +99,14 @@ pub async fn load_session_detail(caller: &mut Caller, session_id: Uuid) -> Resul
     let courts = club.courts.iter().filter(|court| session.court_ids.contains(&court.id));
     let is_starting =
         session.status == SessionStatus::Live || session.period.start - QUEUE_LEAD_TIME <= now;
+    let summary = state.summarise(user_id);
+    let receipt = match &summary.my_entry {
+        Some(entry) => find_receipt(caller, entry.id).await?,
+        None => None,
+    };
     Ok(SessionDetail {
-        summary: state.summarise(user_id),
+        summary,
+        receipt,
         club_address: format!("{}, {}", club.address, club.city),
         courts: courts.cloned().collect(),
         rotation: session.rotation,
@@ -110,6 +119,18 @@ pub async fn load_session_detail(caller: &mut Caller, session_id: Uuid) -> Resul
         queue_open: club.features.queue && session.is_open(now) && is_starting,
         is_staff,
     })
+}
+
+async fn find_receipt(caller: &mut Caller, entry_id: Uuid) -> Result<Option<Receipt>> {
+    let Caller { connection, user_id, .. } = caller;
+    let target = Target::new(TargetType::Session, entry_id);
+    let Some(payment) = payments::find_latest_payment(connection, target).await? else {
+        return Ok(None);
+    };
+    match payments::find_receipt_id(connection, payment.id).await? {
+        Some(receipt_id) => payments::get_receipt(connection, *user_id, receipt_id).await.map(Some),
+        None => Ok(None),
+    }
 }
 
 fn list_parties(
