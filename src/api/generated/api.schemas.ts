@@ -1032,6 +1032,7 @@ export type SessionDetail = SessionSummary & ({
   parties: SessionParty[];
   /** Whether the club has a queue and the session is live or about to start. */
   queueOpen: boolean;
+  receipt: Receipt | null;
   rotation: Rotation;
   skillMismatch: SkillMismatch | null;
 });

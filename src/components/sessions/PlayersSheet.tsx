@@ -1,0 +1,99 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import type { SessionDetail, SessionParty } from '@/api/generated/api.schemas';
+import { useRemoveSessionEntry } from '@/hooks/apis/sessions/useRemoveSessionEntry';
+import { useUserId } from '@/hooks/useUserId';
+import {
+  Avatar,
+  BottomSheet,
+  ConfirmSheet,
+  IconButton,
+  ListRow,
+  SectionLabel,
+  Tag,
+} from '@/shared/components';
+import { formatSkill } from '@/shared/helpers/skill';
+
+import { formatAttendance, formatGuests, isSessionOpen } from './sessionText';
+
+const SECTIONS = [
+  { status: 'joined', title: null },
+  { status: 'held', title: 'Not confirmed yet' },
+  { status: 'waitlisted', title: 'Waitlist' },
+] as const;
+
+export function getPlayerName({ player }: SessionParty): string {
+  return player.displayName ?? 'Former player';
+}
+
+type PlayersSheetProps = { session: SessionDetail; onClose: () => void };
+
+export function PlayersSheet({ session, onClose }: PlayersSheetProps) {
+  const [partyToRemove, setPartyToRemove] = useState<SessionParty | null>(null);
+  if (partyToRemove) {
+    return <RemovePartySheet party={partyToRemove} onClose={() => setPartyToRemove(null)} />;
+  }
+
+  const canRemove = session.isStaff && isSessionOpen(session);
+  return (
+    <BottomSheet visible title="Players" subtitle={formatAttendance(session)} onClose={onClose}>
+      {SECTIONS.map(({ status, title }) => {
+        const parties = session.parties.filter((party) => party.status === status);
+        return parties.length === 0 ? null : (
+          <View key={status}>
+            {title && <SectionLabel title={title} />}
+            {parties.map((party) => (
+              <PartyRow
+                key={party.entryId}
+                party={party}
+                onRemove={canRemove ? () => setPartyToRemove(party) : undefined}
+              />
+            ))}
+          </View>
+        );
+      })}
+    </BottomSheet>
+  );
+}
+
+function PartyRow({ party, onRemove }: { party: SessionParty; onRemove?: () => void }) {
+  const name = getPlayerName(party);
+  const { id, skill } = party.player;
+  const isMe = id === useUserId();
+  return (
+    <ListRow
+      leading={<Avatar name={name} />}
+      title={isMe ? `${name} (you)` : name}
+      subtitle={formatGuests(party)}
+      trailing={skill === null ? null : <Tag label={formatSkill(skill)} />}
+      action={
+        onRemove && (
+          <IconButton
+            variant="plain"
+            icon="account-remove-outline"
+            label={`Remove ${name}`}
+            onPress={onRemove}
+          />
+        )
+      }
+    />
+  );
+}
+
+function RemovePartySheet({ party, onClose }: { party: SessionParty; onClose: () => void }) {
+  const removeEntry = useRemoveSessionEntry();
+  return (
+    <ConfirmSheet
+      visible
+      destructive
+      title={`Remove ${getPlayerName(party)}?`}
+      message="We'll tell them, and refund anything they paid for this session."
+      confirmLabel="Remove"
+      loading={removeEntry.isPending}
+      error={removeEntry.error}
+      onConfirm={() => removeEntry.mutate(party.entryId, { onSuccess: onClose })}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+
+import type { SessionSummary } from '@/api/generated/api.schemas';
+import { Caption, DateTile, ListRow, Stack, Tag } from '@/shared/components';
+import { formatClubTime } from '@/shared/helpers/clubTime';
+import { formatPrice } from '@/shared/helpers/money';
+import { formatSkillRange } from '@/shared/helpers/skill';
+import { joinDetails } from '@/shared/helpers/text';
+
+import { getEntryTag, getSpotsTag, LIVE_TAG } from './sessionTags';
+
+type SessionRowProps = { session: SessionSummary; hideClub?: boolean };
+
+export function SessionRow({ session, hideClub }: SessionRowProps) {
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      leading={<DateTile date={session.start} />}
+      title={session.title}
+      subtitle={joinDetails(
+        formatClubTime(session.start),
+        formatSkillRange(session.skillMin, session.skillMax),
+        formatPrice(session.price, session.currency),
+      )}
+      trailing={
+        <Stack gap="xs" align="flex-end">
+          {session.status === 'live' && <Tag {...LIVE_TAG} />}
+          <Tag {...(session.myEntry ? getEntryTag(session.myEntry) : getSpotsTag(session))} />
+        </Stack>
+      }
+      onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}
+    >
+      <Caption numberOfLines={1}>{hideClub ? session.format : session.clubName}</Caption>
+    </ListRow>
+  );
+}
