@@ -43,6 +43,7 @@ pub enum ErrorCode {
     OutsideBookingWindow,
     CourtUnavailable,
     BookingLimitReached,
+    SlotAlertLimitReached,
 
     // Checkout and cancellation
     HoldExpired,

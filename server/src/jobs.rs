@@ -8,6 +8,7 @@ use tokio_cron_scheduler::JobScheduler;
 
 use crate::domain::{
     auth, bookings, checkout, coaching, notifications, payments, queue, rate_limits, sessions,
+    auth, bookings, checkout, notifications, payments, rate_limits, sessions, slot_alerts,
 };
 use crate::error::Result;
 use crate::state::AppState;
@@ -19,6 +20,8 @@ const SCHEDULE: &str = "*/5 * * * * *";
 enum Job {
     ResolveStartedPayments,
     ExpirePendingBookings,
+    NotifyFreedSlotAlerts,
+    DeleteStartedSlotAlerts,
     ExpireHeldSessionEntries,
     EndForgottenSessions,
     CloseDueCoachRequests,
@@ -33,6 +36,8 @@ enum Job {
 const JOBS: &[Job] = &[
     Job::ResolveStartedPayments,
     Job::ExpirePendingBookings,
+    Job::NotifyFreedSlotAlerts,
+    Job::DeleteStartedSlotAlerts,
     Job::ExpireHeldSessionEntries,
     Job::EndForgottenSessions,
     Job::CloseDueCoachRequests,
@@ -54,6 +59,8 @@ async fn run_job(job: Job, state: &AppState) -> Result<()> {
         Job::ExpireHeldSessionEntries => sessions::expire_held_entries(pool, now).await,
         Job::EndForgottenSessions => queue::end_forgotten_sessions(pool, now).await,
         Job::CloseDueCoachRequests => coaching::close_due_requests(pool, now).await,
+        Job::NotifyFreedSlotAlerts => slot_alerts::notify_freed_alerts(pool, now).await,
+        Job::DeleteStartedSlotAlerts => slot_alerts::delete_started_alerts(pool, now).await,
         Job::SendRefunds => payments::send_refunds(pool, gateway, now).await,
         Job::SendNotificationEmails => {
             notifications::send_emails(pool, state.mailer.as_ref(), state.clock.as_ref()).await

@@ -57,6 +57,8 @@ export const ERROR_CODE_TEXT: Record<ErrorCode, string | ((error: ErrorBody) => 
   court_unavailable: "That court isn't available. Pick another.",
   booking_limit_reached: (error) =>
     `You can have ${formatDetail(error, 'maxActiveBookings', 'upcoming booking')} at this club at a time.`,
+  slot_alert_limit_reached: (error) =>
+    `You can watch ${formatDetail(error, 'max', 'time')} at once. Remove an alert in Bookings first.`,
 
   // Checkout and cancellation
   hold_expired: ({ details }) =>

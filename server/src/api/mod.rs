@@ -9,6 +9,7 @@ mod openapi;
 mod refunds;
 
 mod auth;
+mod availability;
 mod bookings;
 mod checkout;
 mod closures;
@@ -17,6 +18,7 @@ mod club_response;
 mod clubs;
 mod coach_requests;
 mod coaches;
+mod court_offers;
 mod courts;
 mod crew_results;
 mod crews;
@@ -35,6 +37,7 @@ mod reports;
 mod rewards;
 mod schedule;
 mod sessions;
+mod slot_alerts;
 
 use axum::Router;
 use utoipa_axum::router::OpenApiRouter;
@@ -46,7 +49,10 @@ use crate::state::AppState;
 fn create_json_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .merge(auth::create_routes())
+        .merge(availability::create_routes())
         .merge(bookings::create_routes())
+        .merge(court_offers::create_routes())
+        .merge(slot_alerts::create_routes())
         .merge(checkout::create_routes())
         .merge(closures::create_routes())
         .merge(clubs::create_routes())

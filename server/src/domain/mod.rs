@@ -31,6 +31,8 @@ pub mod members;
 
 pub mod bookings;
 
+pub mod slot_alerts;
+
 pub mod sessions;
 
 pub mod coaching;

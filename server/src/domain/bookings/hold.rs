@@ -8,9 +8,8 @@ use uuid::Uuid;
 use super::store::release_booking;
 use super::{BookingStatus, NewBooking, create_price_lines, insert_booking};
 use crate::domain::clubs::{self, Club, ClubLock, Feature};
-use crate::domain::courts::{self, Slot};
 use crate::domain::payments::{self, HOLD_DURATION, PaymentStatus, Target, TargetType};
-use crate::domain::users;
+use crate::domain::{courts, users};
 use crate::error::{Error, ErrorCode, Result};
 use crate::time::Period;
 
@@ -40,7 +39,9 @@ pub async fn create_hold(
     let HoldRequest { user_id, court_id, period } = request;
     // Loaded before the lock, so a concurrent settings change can be missed. Checkout rechecks.
     let club = clubs::get_club_by_court(connection, court_id).await?;
-    let slots = select_bookable_slots(&club, court_id, period, now)?;
+    club.require_feature(Feature::Booking)?;
+    club.get_active_court(court_id)?;
+    let slots = courts::select_bookable_slots(&club, period, now)?;
     clubs::require_not_suspended(connection, club.id, user_id).await?;
     courts::delete_expired_allocations(connection, court_id, period, now).await?;
 
@@ -98,29 +99,6 @@ pub async fn expire_pending_bookings(pool: &PgPool, now: Timestamp) -> Result<()
     .execute(pool)
     .await?;
     Ok(())
-}
-
-fn select_bookable_slots(
-    club: &Club,
-    court_id: Uuid,
-    period: Period,
-    now: Timestamp,
-) -> Result<Vec<Slot>> {
-    club.require_feature(Feature::Booking)?;
-    club.get_active_court(court_id)?;
-    let (date, slots) = courts::select_slots(club, period)?;
-    if period.start <= now {
-        let message = format!("start must be in the future, got {}", period.start);
-        return Err(Error::new(ErrorCode::SlotInPast, message).with_field("start"));
-    }
-    let last_date = club.get_last_bookable_date(now);
-    if date > last_date {
-        let message = format!("start must be on or before {last_date}, got {date}");
-        return Err(Error::new(ErrorCode::OutsideBookingWindow, message)
-            .with_field("start")
-            .with_detail("bookingWindowDays", club.booking_window_days));
-    }
-    Ok(slots)
 }
 
 async fn lock_pending_booking(

@@ -1,5 +1,5 @@
-use jiff::SignedDuration;
 use jiff::civil::Date;
+use jiff::{SignedDuration, Timestamp};
 
 use super::pricing::{get_slot_price, get_weekday};
 use crate::domain::clubs::Club;
@@ -7,12 +7,19 @@ use crate::error::{Error, ErrorCode, Result};
 use crate::time::Period;
 
 pub const SLOT_DURATION: SignedDuration = SignedDuration::from_mins(30);
-const MAX_SLOTS_PER_BOOKING: i32 = 4;
+pub(super) const MAX_SLOTS_PER_BOOKING: usize = 4;
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq)]
 pub struct Slot {
     pub period: Period,
     pub price: i64,
+}
+
+impl Slot {
+    /// A player cannot book a slot that has started.
+    pub fn has_started(&self, now: Timestamp) -> bool {
+        self.period.start <= now
+    }
 }
 
 /// Returns `None` on a day when the club is closed.
@@ -54,11 +61,7 @@ pub fn find_opening_date(club: &Club, period: Period) -> Result<Option<Date>> {
 
 /// Returns the 1 to 4 consecutive slots that make up exactly `period`, and their opening date.
 pub fn select_slots(club: &Club, period: Period) -> Result<(Date, Vec<Slot>)> {
-    if !(1..=MAX_SLOTS_PER_BOOKING).any(|count| SLOT_DURATION * count == period.duration()) {
-        let minutes = period.duration().as_mins();
-        let requirement = format!("must be 30, 60, 90 or 120 minutes after start, got {minutes}");
-        return Err(Error::invalid_value("end", requirement));
-    }
+    validate_duration(period)?;
     let date = find_opening_date(club, period)?.ok_or_else(|| {
         let message = format!("{} to {} is outside the opening hours", period.start, period.end);
         Error::new(ErrorCode::OutsideOpeningHours, message).with_field("start")
@@ -70,4 +73,50 @@ pub fn select_slots(club: &Club, period: Period) -> Result<(Date, Vec<Slot>)> {
         return Err(Error::invalid_value("start", requirement));
     }
     Ok((date, slots))
+}
+
+/// Like `select_slots`, for a player: the period must be ahead and inside the booking window.
+pub fn select_bookable_slots(club: &Club, period: Period, now: Timestamp) -> Result<Vec<Slot>> {
+    let (date, slots) = select_slots(club, period)?;
+    if slots.iter().any(|slot| slot.has_started(now)) {
+        let message = format!("start must be in the future, got {}", period.start);
+        return Err(Error::new(ErrorCode::SlotInPast, message).with_field("start"));
+    }
+    let last_date = club.get_last_bookable_date(now);
+    if date > last_date {
+        let message = format!("start must be on or before {last_date}, got {date}");
+        return Err(Error::new(ErrorCode::OutsideBookingWindow, message)
+            .with_field("start")
+            .with_detail("bookingWindowDays", club.booking_window_days));
+    }
+    Ok(slots)
+}
+
+/// Returns today, or yesterday while its opening hours still have room for a slot.
+pub(super) fn get_first_bookable_date(club: &Club, now: Timestamp) -> Result<Date> {
+    let today = club.timezone.to_date(now);
+    let yesterday = today.yesterday()?;
+    let opening = get_opening_period(club, yesterday)?;
+    let has_slot_left = opening.is_some_and(|opening| now + SLOT_DURATION < opening.end);
+    Ok(if has_slot_left { yesterday } else { today })
+}
+
+/// Returns the number of slots in a requested `period`.
+pub fn validate_duration(period: Period) -> Result<usize> {
+    count_slots(period.duration()).ok_or_else(|| {
+        let minutes = period.duration().as_secs_f64() / 60.0;
+        let requirement = format!("must be 30, 60, 90 or 120 minutes after start, got {minutes}");
+        Error::invalid_value("end", requirement)
+    })
+}
+
+/// Returns the number of slots in a requested number of `minutes`.
+pub fn validate_minutes(minutes: i32) -> Result<usize> {
+    count_slots(SignedDuration::from_mins(minutes.into())).ok_or_else(|| {
+        Error::invalid_value("minutes", format!("must be 30, 60, 90 or 120, got {minutes}"))
+    })
+}
+
+fn count_slots(duration: SignedDuration) -> Option<usize> {
+    (1..=MAX_SLOTS_PER_BOOKING).find(|&count| SLOT_DURATION * count as i32 == duration)
 }
