@@ -534,6 +534,7 @@ export const ErrorCode = {
   duplicate_player: 'duplicate_player',
   player_not_in_crew: 'player_not_in_crew',
   no_free_court: 'no_free_court',
+  slot_alert_limit_reached: 'slot_alert_limit_reached',
 } as const;
 
 /**
@@ -2011,6 +2012,135 @@ export interface UpdateOpeningHoursBody {
   openingHours: OpeningHours[];
 }
 
+export interface AvailabilitySlot {
+  end: ClubTime;
+  /** True once the slot has started. */
+  past: boolean;
+  price: number;
+  start: ClubTime;
+}
+
+export interface CourtAvailability {
+  id: string;
+  indoor: boolean;
+  label: string;
+  /**
+     * Ascending indexes into `slots`.
+     * @items.minimum 0
+     */
+  takenSlots: number[];
+}
+
+export interface ClubAvailability {
+  clubName: string;
+  /** The active courts, in display order. */
+  courts: CourtAvailability[];
+  currency: Currency;
+  date: LocalDate;
+  /** Today, or yesterday while its opening hours still have slots after midnight. */
+  firstDate: LocalDate;
+  /** The last date of the booking window. */
+  lastDate: LocalDate;
+  /** @minimum 0 */
+  maxSlotsPerBooking: number;
+  /** Empty when the club is closed on `date`. */
+  slots: AvailabilitySlot[];
+}
+
+/**
+ * A free court that `POST /bookings` can hold.
+ */
+export interface CourtOffer {
+  clubId: string;
+  courtId: string;
+  courtLabel: string;
+  currency: Currency;
+  end: ClubTime;
+  /**
+     * The number of the club's courts that are free for this period, this one included.
+     * @minimum 0
+     */
+  freeCourtCount: number;
+  indoor: boolean;
+  price: number;
+  start: ClubTime;
+}
+
+export interface CourtOffers {
+  items: CourtOffer[];
+}
+
+export type CourtSearchResult = CourtOffer & ({
+  city: string;
+  clubName: string;
+  /**
+     * Null in a city search.
+     * @nullable
+     */
+  distanceMeters: number | null;
+  /** @nullable */
+  photoUrl: string | null;
+});
+
+export type SlotStatus = typeof SlotStatus[keyof typeof SlotStatus];
+
+
+export const SlotStatus = {
+  free: 'free',
+  taken: 'taken',
+  past: 'past',
+} as const;
+
+export interface CourtSlot {
+  end: ClubTime;
+  price: number;
+  start: ClubTime;
+  status: SlotStatus;
+}
+
+export interface CourtSlots {
+  currency: Currency;
+  date: LocalDate;
+  slots: CourtSlot[];
+}
+
+export interface CreateSlotAlertBody {
+  clubId: string;
+  /**
+     * Omit it to watch every court of the club.
+     * @nullable
+     */
+  courtId?: string | null;
+  end: RequestTime;
+  start: RequestTime;
+}
+
+export interface PageCourtSearchResult {
+  items: CourtSearchResult[];
+  /** @nullable */
+  nextCursor: string | null;
+}
+
+export interface SlotAlert {
+  clubId: string;
+  clubName: string;
+  /**
+     * Null when any of the club's courts will do.
+     * @nullable
+     */
+  courtId: string | null;
+  /** @nullable */
+  courtLabel: string | null;
+  end: ClubTime;
+  id: string;
+  start: ClubTime;
+}
+
+export interface SlotAlerts {
+  /** At most 20. */
+  items: SlotAlert[];
+}
+
 export type GetCheckoutQuoteParams = {
   targetType: GetCheckoutQuoteTargetType;
   /** The ID of a booking, a session entry or a coach request. */
@@ -2351,5 +2481,48 @@ export type ListMyCoachRequestsParams = {
   limit?: number;
   /** The `nextCursor` of the previous page. */
   cursor?: string;
+};
+
+export type SearchAvailabilityParams = {
+  /** Latitude to measure from. Requires `lng`. */
+  lat?: number;
+  /** Longitude to measure from. Requires `lat`. */
+  lng?: number;
+  /** The start of a city's name, ignoring case and accents. Overrides `lat` and `lng`. */
+  city?: string;
+  /** A date in the club's timezone. */
+  date: string;
+  /**
+   * A time of day in the club's timezone, as `HH:MM`. `24:00` is read as `00:00`.
+   * @pattern ^\d{1,2}:\d{2}$
+   */
+  startTime: string;
+  /** 30, 60, 90 or 120. */
+  minutes: number;
+  /**
+   * Items per page, 50 by default.
+   * @minimum 1
+   * @maximum 100
+   */
+  limit?: number;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+};
+
+export type GetClubAvailabilityParams = {
+  /** A date in the club's timezone. */
+  date?: string;
+};
+
+export type ListCourtAlternativesParams = {
+  /** An RFC 3339 instant with any UTC offset. */
+  start: string;
+  /** An RFC 3339 instant with any UTC offset. */
+  end: string;
+};
+
+export type ListCourtSlotsParams = {
+  /** A date in the club's timezone. */
+  date?: string;
 };
 

@@ -1,6 +1,7 @@
 //! Demo data, relative to the current time. It is written through the domain modules, so it obeys
 //! the product's rules.
 
+mod bookings;
 mod club_catalog;
 mod clubs;
 mod coaching;
@@ -34,5 +35,6 @@ pub async fn load_demo_data_if_empty(pool: &PgPool) -> anyhow::Result<()> {
     queue::load_queue(&demo).await?;
     coaching::load_coaching(&demo).await?;
     sessions::load_sessions(&demo).await?;
+    bookings::load_bookings(&demo).await?;
     Ok(())
 }

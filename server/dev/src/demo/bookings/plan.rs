@@ -145,7 +145,10 @@ impl<'a> Planner<'a> {
 
     fn is_free(&self, court_id: Uuid, period: Period) -> bool {
         !self.occupancy.is_taken(court_id, period)
-            && !self.plans.iter().any(|plan| plan.court_id == court_id && plan.period.overlaps(period))
+            && !self
+                .plans
+                .iter()
+                .any(|plan| plan.court_id == court_id && plan.period.overlaps(period))
     }
 
     fn list_slots(&self, day_offset: i32) -> anyhow::Result<Vec<Slot>> {
