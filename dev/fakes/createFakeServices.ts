@@ -2,6 +2,7 @@ import type { Services } from '@/services/types';
 
 import { FakeCalendar } from './FakeCalendar';
 import { FakeLinkSource } from './FakeLinkSource';
+import { FakeLiveStatus } from './FakeLiveStatus';
 import { FakeLocation } from './FakeLocation';
 import { FakeNetworkStatus } from './FakeNetworkStatus';
 import { FakePushGateway } from './FakePushGateway';
@@ -26,6 +27,7 @@ export function createFakeServices(apiBaseUrl: string, report: (text: string) =>
     networkStatus: new FakeNetworkStatus(),
     pushGateway: new FakePushGateway(),
     reminderScheduler: new FakeReminderScheduler(),
+    liveStatus: new FakeLiveStatus(),
     calendar: new FakeCalendar(),
     linkSource: new FakeLinkSource(),
     systemApps: new FakeSystemApps(report),

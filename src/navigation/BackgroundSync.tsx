@@ -1,4 +1,5 @@
 import { AlertsPrompt } from '@/components/notifications/AlertsPrompt';
+import { QueueStatusSync } from '@/components/queue/QueueStatusSync';
 import { usePushGateway } from '@/hooks/usePushGateway';
 import { useReminderSync } from '@/hooks/useReminderSync';
 import { useServerEvents } from '@/hooks/useServerEvents';
@@ -12,6 +13,7 @@ export function BackgroundSync() {
   return (
     <>
       <AlertsPrompt />
+      <QueueStatusSync />
     </>
   );
 }

@@ -66,6 +66,25 @@ export interface ReminderScheduler {
   clear(): Promise<void>;
 }
 
+export interface LiveStatusContent {
+  label: string;
+  headline: string;
+  detail: string;
+  /** The deep link path that a tap opens. */
+  path: string;
+  /** The estimated turn, in epoch milliseconds on the phone's clock. */
+  turnAt: number | null;
+  /** When the content should no longer be trusted, on the same clock. */
+  staleAt: number;
+}
+
+/** The system's at-a-glance view of the user's position in a queue. */
+export interface LiveStatus {
+  /** Starts the live status, or updates the one that is showing. */
+  show(content: LiveStatusContent): Promise<void>;
+  hide(): Promise<void>;
+}
+
 export interface CalendarEvent {
   title: string;
   /** RFC 3339. */
@@ -116,6 +135,7 @@ export interface Services {
   networkStatus: NetworkStatus;
   pushGateway: PushGateway;
   reminderScheduler: ReminderScheduler;
+  liveStatus: LiveStatus;
   calendar: Calendar;
   linkSource: LinkSource;
   systemApps: SystemApps;

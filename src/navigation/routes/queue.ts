@@ -1,3 +1,7 @@
+import { LiveQueueScreen } from '@/screens/queue/LiveQueueScreen';
+import { QueueBoardScreen } from '@/screens/queue/QueueBoardScreen';
+import { RunQueueScreen } from '@/screens/queue/RunQueueScreen';
+
 import type { StackRoutes } from '../types';
 
 declare global {
@@ -10,4 +14,12 @@ declare global {
   }
 }
 
-export const queueRoutes: StackRoutes = {};
+export const queueRoutes: StackRoutes = {
+  LiveQueue: { component: LiveQueueScreen, path: 'queue/:sessionId' },
+  RunQueue: { component: RunQueueScreen, path: 'queue/:sessionId/run' },
+  QueueBoard: {
+    component: QueueBoardScreen,
+    path: 'queue/:sessionId/board',
+    options: { orientation: 'landscape' },
+  },
+};

@@ -1,5 +1,30 @@
-import { EmptyState } from '@/shared/components';
+import { useNavigation } from '@react-navigation/native';
+
+import { GameRow, getGameDate } from '@/components/queue/GameRow';
+import { useGames } from '@/hooks/apis/queue/useGames';
+import { EmptyState, PagedList } from '@/shared/components';
+import { formatDate } from '@/shared/helpers/dates';
 
 export function GamesScreen() {
-  return <EmptyState title="No games yet" />;
+  const navigation = useNavigation();
+  const query = useGames();
+  return (
+    <PagedList
+      query={query}
+      getKey={(game) => game.id}
+      getSectionLabel={(game) => formatDate(getGameDate(game), 'MMMM yyyy')}
+      renderItem={(game) => <GameRow game={game} />}
+      empty={
+        <EmptyState
+          title="No games yet"
+          message="Join an open-play session and every game you play shows up here."
+          action={{
+            label: 'Find a session',
+            onPress: () =>
+              navigation.navigate('Tabs', { screen: 'Play', params: { view: 'sessions' } }),
+          }}
+        />
+      }
+    />
+  );
 }

@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import type { Services } from '../types';
 import { deviceCalendar } from './calendar';
 import { deviceLinkSource } from './linkSource';
+import { createDeviceLiveStatus } from './liveStatus';
 import { deviceLocation } from './location';
 import { createDeviceNetworkStatus } from './networkStatus';
 import { createDevicePushGateway } from './pushGateway';
@@ -30,6 +31,7 @@ export function createDeviceServices(): Services {
     networkStatus: createDeviceNetworkStatus(apiBaseUrl),
     pushGateway: createDevicePushGateway(),
     reminderScheduler: createDeviceReminderScheduler(),
+    liveStatus: createDeviceLiveStatus(),
     calendar: deviceCalendar,
     linkSource: deviceLinkSource,
     systemApps: deviceSystemApps,

@@ -1,0 +1,65 @@
+import { StyleSheet } from 'react-native';
+
+import type { Queue, QueueEntry } from '@/api/generated/api.schemas';
+import { EmptyState, ListRow, Row, Tag, Text } from '@/shared/components';
+
+import { EntryAvatars } from './EntryAvatars';
+import { GROUP_SIZE, listDeck, listPlayers, listWaiting } from './queueSelectors';
+import { formatCallNames, getEntryName } from './queueText';
+import { EntryTag, StackList } from './StackList';
+
+function DeckRow({ queue }: { queue: Queue }) {
+  const players = listPlayers(listDeck(queue));
+  return (
+    <ListRow
+      leading={<EntryAvatars players={players} maxCount={GROUP_SIZE} />}
+      title={players.length === GROUP_SIZE ? 'Next four' : 'Next game'}
+      subtitle={formatCallNames(queue, players)}
+      trailing={<Tag tone="accent" label="On deck" />}
+    />
+  );
+}
+
+function WaitingRow({ queue, entry, now }: { queue: Queue; entry: QueueEntry; now: number }) {
+  const isOwn = entry.id === queue.myEntry?.id;
+  const groupKind = entry.crewId === null ? 'Party' : 'Crew';
+  const groupText = entry.playerCount > 1 ? `${groupKind} of ${entry.playerCount}` : null;
+  return (
+    <ListRow
+      leading={
+        <Row>
+          <Text variant="bodyStrong" color={isOwn ? 'primaryText' : 'text'} style={styles.position}>
+            {entry.position}
+          </Text>
+          <EntryAvatars players={entry.players} />
+        </Row>
+      }
+      title={isOwn ? 'You' : getEntryName(queue, entry)}
+      subtitle={isOwn && entry.crewName !== null ? `with ${entry.crewName}` : groupText}
+      trailing={<EntryTag entry={entry} now={now} isOwn={isOwn} />}
+    />
+  );
+}
+
+export function PlayerStack({ queue, now }: { queue: Queue; now: number }) {
+  const hasDeck = listDeck(queue).length > 0;
+  const waiting = listWaiting(queue);
+  if (!hasDeck && waiting.length === 0) {
+    return (
+      <EmptyState
+        compact
+        title="Nobody is waiting"
+        message="Players line up here as they check in."
+      />
+    );
+  }
+  return (
+    <StackList
+      header={hasDeck && <DeckRow queue={queue} />}
+      entries={waiting}
+      renderEntry={(entry) => <WaitingRow queue={queue} entry={entry} now={now} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ position: { minWidth: 18 } });

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import Animated, { LinearTransition } from 'react-native-reanimated';
+
+import type { QueueEntry } from '@/api/generated/api.schemas';
+import { Button, ListCard, Tag } from '@/shared/components';
+import { useDisclosure } from '@/shared/hooks/useDisclosure';
+
+import { getEntryKey } from './queueSelectors';
+import { formatWait, getStatusLabel } from './queueText';
+
+/** Rows animate to new positions, which a virtualised list cannot do, so a long stack is collapsed. */
+const COLLAPSED_ROW_COUNT = 30;
+
+type StackListProps = {
+  entries: QueueEntry[];
+  renderEntry: (entry: QueueEntry) => ReactNode;
+  header?: ReactNode;
+};
+
+export function StackList({ entries, renderEntry, header }: StackListProps) {
+  const expansion = useDisclosure();
+  const visibleEntries = expansion.isOpen ? entries : entries.slice(0, COLLAPSED_ROW_COUNT);
+  return (
+    <ListCard testID="stack">
+      {header}
+      {visibleEntries.map((entry) => (
+        <Animated.View key={getEntryKey(entry)} layout={LinearTransition}>
+          {renderEntry(entry)}
+        </Animated.View>
+      ))}
+      {visibleEntries.length < entries.length && (
+        <Button variant="text" label={`Show all ${entries.length}`} onPress={expansion.open} />
+      )}
+    </ListCard>
+  );
+}
+
+type EntryTagProps = { entry: QueueEntry; now: number; isOwn?: boolean };
+
+export function EntryTag({ entry, now, isOwn }: EntryTagProps) {
+  if (entry.state === 'onDeck') return <Tag tone="accent" label={getStatusLabel(entry)} />;
+  if (entry.isOnBreak) return <Tag tone="warning" label={getStatusLabel(entry)} />;
+  const wait = formatWait(entry, now);
+  return wait === null ? null : <Tag tone={isOwn ? 'primary' : 'neutral'} label={wait} />;
+}

@@ -1,0 +1,61 @@
+import { StyleSheet, View } from 'react-native';
+import Animated, { LinearTransition } from 'react-native-reanimated';
+
+import type { Queue } from '@/api/generated/api.schemas';
+import { useAppTheme } from '@/shared/hooks/useAppTheme';
+
+import { getEntryKey, listDeck, listPlayers, listWaiting } from '../queueSelectors';
+import { formatCallNames, formatWait, getCallName } from '../queueText';
+import { BoardText } from './BoardText';
+import { selectPage } from './selectPage';
+
+const ROWS_PER_PAGE = 6;
+
+export function BoardStack({ queue, now, unit }: { queue: Queue; now: number; unit: number }) {
+  const { colors } = useAppTheme();
+  const deckPlayers = listPlayers(listDeck(queue));
+  const waiting = listWaiting(queue);
+  const frame = { borderColor: colors.accent, borderRadius: unit * 2.5, padding: unit * 2 };
+  return (
+    <View style={[styles.column, { gap: unit }]}>
+      <View accessible style={[styles.deck, frame]}>
+        <BoardText size={unit * 4} color="accent">
+          UP NEXT
+        </BoardText>
+        {deckPlayers.map((player) => (
+          <BoardText key={player.id} size={unit * 6}>
+            {getCallName(queue, player)}
+          </BoardText>
+        ))}
+        {deckPlayers.length === 0 && (
+          <BoardText size={unit * 4} color="onInverseSecondary">
+            {queue.status === 'live' ? 'Waiting for a four' : 'Starting soon'}
+          </BoardText>
+        )}
+      </View>
+      {selectPage(waiting, ROWS_PER_PAGE, now).map((entry) => (
+        <Animated.View
+          key={getEntryKey(entry)}
+          layout={LinearTransition}
+          style={[styles.row, { gap: unit * 2 }]}
+        >
+          <View style={styles.name}>
+            <BoardText
+              size={unit * 4.4}
+            >{`${entry.position}  ${formatCallNames(queue, entry.players)}`}</BoardText>
+          </View>
+          <BoardText size={unit * 3.4} color="onInverseSecondary">
+            {entry.isOnBreak ? 'Break' : (formatWait(entry, now) ?? '')}
+          </BoardText>
+        </Animated.View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1.1, overflow: 'hidden' },
+  deck: { borderWidth: 3 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  name: { flex: 1 },
+});

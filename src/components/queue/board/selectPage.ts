@@ -1,0 +1,8 @@
+const PAGE_DURATION_MS = 8_000;
+
+/** The page of `items` to show at `now`. Pages take turns, because nobody scrolls the board. */
+export function selectPage<Item>(items: Item[], pageSize: number, now: number): Item[] {
+  const pageCount = Math.max(1, Math.ceil(items.length / pageSize));
+  const offset = (Math.floor(now / PAGE_DURATION_MS) % pageCount) * pageSize;
+  return items.slice(offset, offset + pageSize);
+}

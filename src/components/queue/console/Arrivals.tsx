@@ -1,0 +1,112 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import type { AbsentParty, Queue } from '@/api/generated/api.schemas';
+import { checkInToQueue } from '@/api/generated/queue';
+import { useQueueCommand } from '@/hooks/apis/queue/useQueueCommand';
+import {
+  Avatar,
+  BottomSheet,
+  Button,
+  Caption,
+  ErrorNotice,
+  ListRow,
+  Row,
+  SearchField,
+} from '@/shared/components';
+import { joinDetails } from '@/shared/helpers/text';
+import { useDisclosure } from '@/shared/hooks/useDisclosure';
+
+import { WalkInSheet } from './WalkInSheet';
+
+const SEARCH_THRESHOLD = 8;
+
+function PartyRow({ sessionId, party }: { sessionId: string; party: AbsentParty }) {
+  const checkIn = useQueueCommand(sessionId, checkInToQueue, { errorToast: false });
+  return (
+    <ListRow
+      leading={<Avatar name={party.name} />}
+      title={party.name}
+      subtitle={joinDetails(
+        party.partySize > 1 && `Party of ${party.partySize}`,
+        party.hasLeft && 'Left earlier',
+      )}
+      action={
+        <Button
+          requiresNetwork
+          variant="tonal"
+          size="small"
+          label="Check in"
+          aria-label={`Check in ${party.name}`}
+          loading={checkIn.isPending}
+          onPress={() => checkIn.mutate({ sessionEntryId: party.sessionEntryId })}
+        />
+      }
+    >
+      <ErrorNotice error={checkIn.error} />
+    </ListRow>
+  );
+}
+
+type ArrivalsProps = { queue: Queue; parties: AbsentParty[] };
+
+function CheckInSheet({ queue, parties, onClose }: ArrivalsProps & { onClose: () => void }) {
+  const [searchText, setSearchText] = useState('');
+  const searchTerm = searchText.trim().toLowerCase();
+  const matches = parties.filter(({ name }) => name.toLowerCase().includes(searchTerm));
+  return (
+    <BottomSheet
+      visible
+      title="Check players in"
+      subtitle="They join the back of the stack."
+      onClose={onClose}
+    >
+      {(parties.length > SEARCH_THRESHOLD || searchText !== '') && (
+        <SearchField label="Search by name" value={searchText} onChangeText={setSearchText} />
+      )}
+      <View>
+        {matches.map((party) => (
+          <PartyRow key={party.sessionEntryId} sessionId={queue.sessionId} party={party} />
+        ))}
+      </View>
+      {matches.length === 0 && (
+        <Caption align="center">
+          {parties.length === 0
+            ? 'Everyone who joined is here.'
+            : 'Nobody by that name is still to arrive.'}
+        </Caption>
+      )}
+    </BottomSheet>
+  );
+}
+
+/** The two ways in which staff add players to the stack. */
+export function Arrivals({ queue, parties }: ArrivalsProps) {
+  const checkInSheet = useDisclosure();
+  const walkInSheet = useDisclosure();
+  const buttonProps = {
+    fill: true,
+    requiresNetwork: true,
+    variant: 'outline',
+    size: 'small',
+  } as const;
+  return (
+    <Row>
+      {parties.length > 0 && (
+        <Button
+          {...buttonProps}
+          icon="account-check-outline"
+          label={`Check in (${parties.length})`}
+          onPress={checkInSheet.open}
+        />
+      )}
+      <Button {...buttonProps} icon="plus" label="Add walk-in" onPress={walkInSheet.open} />
+      {checkInSheet.isOpen && (
+        <CheckInSheet queue={queue} parties={parties} onClose={checkInSheet.close} />
+      )}
+      {walkInSheet.isOpen && (
+        <WalkInSheet sessionId={queue.sessionId} onClose={walkInSheet.close} />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,41 @@
+import type { Queue, QueueEntry } from '@/api/generated/api.schemas';
+import { EmptyState, ListRow } from '@/shared/components';
+import { formatCount, joinDetails } from '@/shared/helpers/text';
+
+import { EntryAvatars } from '../EntryAvatars';
+import { listStack } from '../queueSelectors';
+import { formatCallNames, formatElapsed, getEntryName } from '../queueText';
+import { EntryTag, StackList } from '../StackList';
+import { EntryMenu } from './EntryMenu';
+
+function describeEntry(queue: Queue, entry: QueueEntry, now: number): string {
+  const [first] = entry.players;
+  return joinDetails(
+    entry.crewId !== null && formatCallNames(queue, entry.players),
+    `${first?.kind === 'walkIn' ? 'Walk-in ·' : 'Waited'} ${formatElapsed(entry.waitingSince, now)}`,
+    first?.gameCount ? formatCount(first.gameCount, 'game') : null,
+  );
+}
+
+export function ConsoleStack({ queue, now }: { queue: Queue; now: number }) {
+  const entries = listStack(queue);
+  if (entries.length === 0) {
+    return (
+      <EmptyState compact title="Nobody is waiting" message="Check players in or add a walk-in." />
+    );
+  }
+  return (
+    <StackList
+      entries={entries}
+      renderEntry={(entry) => (
+        <ListRow
+          leading={<EntryAvatars players={entry.players} />}
+          title={getEntryName(queue, entry)}
+          subtitle={describeEntry(queue, entry, now)}
+          trailing={<EntryTag entry={entry} now={now} />}
+          action={<EntryMenu queue={queue} entry={entry} />}
+        />
+      )}
+    />
+  );
+}

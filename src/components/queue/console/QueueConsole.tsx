@@ -1,0 +1,56 @@
+import type { Queue, QueueConsole as ConsoleData } from '@/api/generated/api.schemas';
+import { ActionBar, Notice, SectionHeader } from '@/shared/components';
+import { formatClubDateTimeRange } from '@/shared/helpers/clubTime';
+import { formatCount, joinDetails } from '@/shared/helpers/text';
+import { useNow } from '@/shared/hooks/useNow';
+
+import { CourtGrid } from '../CourtCard';
+import { AlertCard } from './AlertCard';
+import { Arrivals } from './Arrivals';
+import { ConsoleCourt } from './ConsoleCourt';
+import { ConsoleStack } from './ConsoleStack';
+import { EndSessionButton } from './EndSessionButton';
+import { StartBar } from './StartBar';
+import { UndoBar } from './UndoBar';
+
+type ConsoleProps = { queue: Queue; data: ConsoleData };
+
+export function ConsoleBody({ queue, data }: ConsoleProps) {
+  const now = useNow(3_000);
+  const isLive = queue.status === 'live';
+  return (
+    <>
+      {isLive ? (
+        <CourtGrid>
+          {queue.courts.map((court) => (
+            <ConsoleCourt key={court.id} queue={queue} court={court} now={now} />
+          ))}
+        </CourtGrid>
+      ) : (
+        <Notice
+          icon="clock-outline"
+          title={queue.title}
+          message={joinDetails(
+            formatClubDateTimeRange(queue.start, queue.end),
+            formatCount(queue.courts.length, 'court'),
+          )}
+        />
+      )}
+      {/* Below the courts, so that an alert never moves a Game over button from under a finger. */}
+      {data.alert && <AlertCard queue={queue} alert={data.alert} />}
+      <Arrivals queue={queue} parties={data.absentParties} />
+      <SectionHeader title="The stack" />
+      <ConsoleStack queue={queue} now={now} />
+      {isLive && <EndSessionButton sessionId={queue.sessionId} />}
+    </>
+  );
+}
+
+export function ConsoleFooter({ queue, data }: ConsoleProps) {
+  if (queue.status === 'scheduled') return <StartBar queue={queue} parties={data.absentParties} />;
+  return (
+    <ActionBar title={data.lastCommand ? undefined : 'Tap Game over as each game ends'}>
+      {data.lastCommand && <UndoBar queue={queue} command={data.lastCommand} />}
+    </ActionBar>
+  );
+}

@@ -1,0 +1,40 @@
+import { useState } from 'react';
+
+import type { AbsentParty, Queue } from '@/api/generated/api.schemas';
+import { startQueue } from '@/api/generated/queue';
+import { useQueueCommand } from '@/hooks/apis/queue/useQueueCommand';
+import { ActionBar, SwitchRow } from '@/shared/components';
+import { formatCount } from '@/shared/helpers/text';
+
+export function StartBar({ queue, parties }: { queue: Queue; parties: AbsentParty[] }) {
+  const start = useQueueCommand(queue.sessionId, startQueue);
+  // Once players check in one by one, those who have not are probably not at the club.
+  const [choice, setChoice] = useState<boolean | null>(null);
+  const checkInAll = choice ?? queue.entries.length === 0;
+  const absentCount = parties.reduce(
+    (sum, party) => sum + (party.hasLeft ? 0 : party.partySize),
+    0,
+  );
+
+  return (
+    <ActionBar
+      disabledReason={queue.courts.length === 0 && 'Add a court to this session before you start.'}
+      action={{
+        label: 'Start the queue',
+        requiresNetwork: true,
+        loading: start.isPending,
+        onPress: () => start.mutate({ checkInAll }),
+      }}
+    >
+      {absentCount > 0 && (
+        <SwitchRow
+          flush
+          label="Check everyone in"
+          description={`Adds ${formatCount(absentCount, 'player')}, in the order they joined`}
+          value={checkInAll}
+          onChange={setChoice}
+        />
+      )}
+    </ActionBar>
+  );
+}

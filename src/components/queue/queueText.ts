@@ -1,0 +1,101 @@
+import type { Queue, QueueEntry, QueuePlayer } from '@/api/generated/api.schemas';
+import { formatClubTime } from '@/shared/helpers/clubTime';
+import { countMinutesBetween, formatDuration } from '@/shared/helpers/duration';
+import { formatOrdinal } from '@/shared/helpers/numbers';
+import { formatNameList, formatShortName, getFirstName, joinDetails } from '@/shared/helpers/text';
+
+import {
+  getCourtLabel,
+  getOwnPlayer,
+  listCourtPlayers,
+  listDeck,
+  listPlayers,
+} from './queueSelectors';
+
+const MS_PER_MINUTE = 60_000;
+
+/** The first name, with the last initial when another player in the queue shares it. */
+export function getCallName(queue: Queue, player: QueuePlayer): string {
+  const firstName = getFirstName(player.name);
+  if (player.kind === 'unnamedGuest') return `${firstName} +${player.guestIndex}`;
+  const isShared = listPlayers(queue.entries).some(
+    (other) =>
+      other.id !== player.id &&
+      other.kind !== 'unnamedGuest' &&
+      getFirstName(other.name) === firstName,
+  );
+  return isShared ? formatShortName(player.name) : firstName;
+}
+
+export function formatCallNames(queue: Queue, players: QueuePlayer[]): string {
+  return formatNameList(players.map((player) => getCallName(queue, player)));
+}
+
+export function getPlayerName(player: QueuePlayer): string {
+  return player.kind === 'unnamedGuest'
+    ? `${getFirstName(player.name)}'s guest ${player.guestIndex}`
+    : player.name;
+}
+
+export function getEntryName(queue: Queue, entry: QueueEntry): string {
+  const [first, ...others] = entry.players;
+  if (entry.crewName !== null) return entry.crewName;
+  if (first && others.length === 0) return getPlayerName(first);
+  if (first?.kind === 'member' && others.every((player) => player.kind === 'unnamedGuest')) {
+    return `${first.name} +${others.length}`;
+  }
+  return formatCallNames(queue, entry.players);
+}
+
+/** Exact up to 10 minutes and to the nearest 5 beyond, because later turns are less certain. */
+export function getWaitMinutes(entry: QueueEntry, now: number): number | null {
+  if (entry.estimatedStart === null) return null;
+  const minutes = (Date.parse(entry.estimatedStart) - now) / MS_PER_MINUTE;
+  return minutes > 10 ? Math.round(minutes / 5) * 5 : Math.max(1, Math.round(minutes));
+}
+
+/** "~9 min", or null without an estimate. */
+export function formatWait(entry: QueueEntry, now: number): string | null {
+  const minutes = getWaitMinutes(entry, now);
+  return minutes === null ? null : `~${formatDuration(minutes)}`;
+}
+
+export function formatElapsed(since: string, now: number): string {
+  return formatDuration(Math.max(0, countMinutesBetween(since, now)));
+}
+
+/** "with Sam, Priya and Leo", for a user who is on deck or on court. */
+export function formatCoPlayers(queue: Queue, entry: QueueEntry): string | null {
+  if (entry.state !== 'onCourt' && entry.state !== 'onDeck') return null;
+  const players =
+    entry.state === 'onCourt'
+      ? listCourtPlayers(queue, entry.courtId)
+      : listPlayers(listDeck(queue));
+  const others = players.filter((player) => !player.isMe);
+  return others.length > 0 ? `with ${formatCallNames(queue, others)}` : null;
+}
+
+export function getStatusLabel(entry: QueueEntry): string {
+  if (entry.state === 'waiting' && entry.isOnBreak) return 'On a break';
+  return { waiting: 'Waiting', onDeck: 'On deck', onCourt: 'On court', done: 'Done' }[entry.state];
+}
+
+export function getStatusHeadline(queue: Queue, entry: QueueEntry): string {
+  if (entry.state === 'onCourt') return `You're on ${getCourtLabel(queue, entry.courtId)}`;
+  if (entry.state === 'onDeck') return "You're up next";
+  return `${formatOrdinal(entry.position ?? 1)} in the stack`;
+}
+
+/** What the user should know beyond their position, without the wait. */
+export function getStatusNote(queue: Queue, entry: QueueEntry): string | null {
+  if (entry.state === 'onCourt') {
+    return joinDetails(
+      formatCoPlayers(queue, entry),
+      getOwnPlayer(queue)?.isLeaving ? 'your last game' : entry.isOnBreak && 'then a break',
+    );
+  }
+  if (entry.state === 'onDeck') return formatCoPlayers(queue, entry);
+  if (entry.isOnBreak) return 'Your spot is saved';
+  if (queue.status === 'scheduled') return `Play starts at ${formatClubTime(queue.start)}`;
+  return entry.estimatedStart === null ? 'Waiting for players to make a four' : null;
+}
