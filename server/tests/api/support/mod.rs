@@ -5,6 +5,7 @@ mod accounts;
 mod app;
 mod bookings;
 mod client;
+mod club_requests;
 mod clubs;
 mod crews;
 mod coaching;
