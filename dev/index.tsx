@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
+import { enableScreens } from 'react-native-screens';
 
 import { App } from '@/App';
 import { deviceLocation } from '@/services/device/location';
@@ -9,6 +10,9 @@ import type { Services } from '@/services/types';
 import { showInfoToast } from '@/shared/helpers/toast';
 
 import { createFakeServices } from './fakes/createFakeServices';
+
+// Hides inactive tabs in the browser preview too. Phones do so by default.
+enableScreens();
 
 // The API runs on the computer that serves this bundle.
 const host = Constants.expoConfig?.hostUri?.split(':')[0] ?? location.hostname;

@@ -30,7 +30,7 @@ async function signIn() {
 }
 
 async function signOut() {
-  await userEvent.press(screen.getByRole('button', { name: 'Sign out' }));
+  await userEvent.press(screen.getByRole('button', { name: /Sign out/ }));
   await userEvent.press(screen.getByRole('button', { name: 'Yes, sign out' }));
   await screen.findByLabelText('Email');
 }

@@ -37,7 +37,10 @@ export const ERROR_CODE_TEXT: Record<ErrorCode, string | ((error: ErrorBody) => 
   unavailable: 'Dinkline is having trouble right now. Try again in a moment.',
 
   // Accounts
-  invalid_code: 'That code is wrong or has expired. Try again, or ask for a new one.',
+  invalid_code: ({ details }) =>
+    details?.attemptsLeft === 1
+      ? 'That code is wrong or has expired. One more wrong code pauses sign-in for 10 minutes.'
+      : 'That code is wrong or has expired. Try again, or ask for a new one.',
   sign_in_locked: (error) => `Too many wrong codes. Try again in ${formatRetryDelay(error)}.`,
 
   // Clubs

@@ -53,7 +53,7 @@ function serializeClient(client: PersistedClient): string {
 /** Returns the options that keep one account's `meta.persist` queries in AsyncStorage. */
 export function createPersistOptions(
   userId: string,
-  isSignedIn: () => boolean,
+  isActive: () => boolean,
 ): PersistQueryClientProviderProps['persistOptions'] {
   const persister = createAsyncStoragePersister({
     key: getStorageKey(userId),
@@ -61,8 +61,8 @@ export function createPersistOptions(
     storage: {
       getItem: (key) => AsyncStorage.getItem(key),
       removeItem: (key) => AsyncStorage.removeItem(key),
-      // Writes are throttled, so one can be due after sign-out has removed the cache.
-      setItem: (key, value) => (isSignedIn() ? AsyncStorage.setItem(key, value) : undefined),
+      // Writes are throttled, so one can be due after the account's cache was closed or removed.
+      setItem: (key, value) => (isActive() ? AsyncStorage.setItem(key, value) : undefined),
     },
   });
   return {

@@ -1,6 +1,6 @@
 import { QueryClientProvider, useIsRestoring } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 
 import { createPersistOptions } from '@/api/persistedCache';
 import { createQueryClient } from '@/api/queryClient';
@@ -30,9 +30,15 @@ function SignedOutQueryProvider({ children }: { children: ReactNode }) {
 function AccountQueryProvider({ userId, children }: { userId: string; children: ReactNode }) {
   const store = useAppStore();
   const [queryClient] = useState(createQueryClient);
+  const [lifetime] = useState(() => new AbortController());
   const [persistOptions] = useState(() =>
-    createPersistOptions(userId, () => store.getState().auth.userId === userId),
+    createPersistOptions(
+      userId,
+      () => !lifetime.signal.aborted && store.getState().auth.userId === userId,
+    ),
   );
+  useEffect(() => () => lifetime.abort(), [lifetime]);
+
   return (
     <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
       <RestoreGate>{children}</RestoreGate>

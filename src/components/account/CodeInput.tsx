@@ -68,5 +68,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.tile,
   },
   // iOS sends no touches to a view with an opacity of 0.01 or less.
-  input: { opacity: 0.02 },
+  input: { opacity: 0.02, outlineWidth: 0 },
 });
