@@ -8,7 +8,7 @@ use tokio_cron_scheduler::JobScheduler;
 
 use crate::domain::{
     auth, bookings, checkout, coaching, notifications, payments, queue, rate_limits, sessions,
-    auth, bookings, checkout, notifications, payments, rate_limits, sessions, slot_alerts,
+    slot_alerts,
 };
 use crate::error::Result;
 use crate::state::AppState;
