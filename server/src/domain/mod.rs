@@ -37,8 +37,8 @@ pub mod sessions;
 
 pub mod coaching;
 
-pub mod queue;
 pub mod crews;
+pub mod queue;
 
 // Workflows that span features.
 

@@ -3,6 +3,7 @@
 mod support;
 
 mod bookings;
+mod coaching;
 mod crew_results;
 mod crews;
 mod coaching;

@@ -6,8 +6,8 @@ mod club_catalog;
 mod clubs;
 mod coaching;
 mod context;
-mod queue;
 mod crews;
+mod queue;
 mod sessions;
 mod users;
 

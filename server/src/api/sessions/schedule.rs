@@ -16,6 +16,7 @@ use crate::api::extract::{Caller, Json, Path};
 use crate::api::refunds::send_refunds_promptly;
 use crate::domain::cancellations::{self, Cancellation};
 use crate::domain::clubs::{self, Club, ClubLock};
+use crate::domain::queue;
 use crate::domain::sessions::{
     self, NewSessions, Rotation, Session, SessionSettings, SessionStatus,
 };
@@ -143,6 +144,7 @@ async fn update_session(
         court_ids: body.court_ids.unwrap_or(current.court_ids),
     })?;
     sessions::update_session(&mut transaction, &club, &session, settings, caller.now).await?;
+    queue::sync_with_session(&mut transaction, id, caller.now).await?;
     transaction.commit().await?;
     load_session_detail(&mut caller, id).await.map(Json)
 }

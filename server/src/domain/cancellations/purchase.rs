@@ -8,7 +8,7 @@ use crate::domain::payments::{
     self, Payment, PaymentStatus, Purchase, PurchaseState, Target, TargetType,
 };
 use crate::domain::sessions::{self, CancelReason};
-use crate::domain::{bookings, checkout, coaching};
+use crate::domain::{bookings, checkout, coaching, queue};
 use crate::error::{Error, ErrorCode, Result};
 
 #[derive(Clone, Copy, Debug)]
@@ -79,8 +79,10 @@ async fn cancel_locked_purchase(
     match target.target_type {
         TargetType::Booking => bookings::cancel_booking(connection, target.id).await?,
         TargetType::Session => {
-            sessions::cancel_entry(connection, club, target.id, CancelReason::Requested, now)
-                .await?;
+            let session_id =
+                sessions::cancel_entry(connection, club, target.id, CancelReason::Requested, now)
+                    .await?;
+            queue::sync_with_session(connection, session_id, now).await?;
         }
         TargetType::Coaching => {
             coaching::cancel_request(connection, target.id, cancellation.actor_id, now).await?

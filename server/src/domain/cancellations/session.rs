@@ -3,10 +3,10 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::{Cancellation, cancel_purchase};
-use crate::domain::checkout;
 use crate::domain::clubs::Club;
 use crate::domain::payments::{PurchaseState, Target, TargetType};
 use crate::domain::sessions::{self, CancelReason, SessionStatus};
+use crate::domain::{checkout, queue};
 use crate::error::{Error, ErrorCode, Result};
 
 /// Frees the courts, and refunds and notifies every player. Does nothing to a session that has
@@ -23,6 +23,7 @@ pub async fn cancel_session(
     }
     // The status changes first, so that the freed spots are not offered to the waitlist.
     sessions::mark_cancelled(connection, session_id).await?;
+    queue::sync_with_session(connection, session_id, now).await?;
     for entry in sessions::list_entries(connection, &[session_id]).await? {
         let target = Target::new(TargetType::Session, entry.id);
         cancel_purchase(connection, club, target, cancellation, now).await?;
@@ -53,6 +54,7 @@ pub async fn remove_session_courts(
     if remaining.is_empty() {
         return cancel_session(connection, club, session_id, cancellation, now).await;
     }
+    queue::sync_with_session(connection, session_id, now).await?;
     let labels: Vec<&str> = remaining.iter().map(|court| court.label.as_str()).collect();
     let sentences =
         [Some(format!("It goes ahead on {}.", labels.join(", "))), cancellation.describe_reason()];
@@ -83,5 +85,5 @@ pub async fn release_session_entry(
         return Err(Error::new(ErrorCode::InvalidState, message));
     }
     sessions::cancel_entry(connection, &state.club, entry_id, CancelReason::Released, now).await?;
-    Ok(())
+    queue::sync_with_session(connection, entry.session_id, now).await
 }

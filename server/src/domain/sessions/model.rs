@@ -9,7 +9,7 @@ use crate::error::{Error, ErrorCode, Result};
 use crate::time::{ClubTimeZone, Period};
 
 /// How long a live session may run past its end time.
-const MAX_OVERRUN: SignedDuration = SignedDuration::from_hours(1);
+pub const MAX_OVERRUN: SignedDuration = SignedDuration::from_hours(1);
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "camelCase")]
