@@ -5,6 +5,7 @@ import { enableScreens } from 'react-native-screens';
 import { App } from '@/App';
 import { deviceLocation } from '@/services/device/location';
 import { createDeviceNetworkStatus } from '@/services/device/networkStatus';
+import { devicePhotoPicker } from '@/services/device/photoPicker';
 import { urlLinkSource } from '@/services/device/urlLinkSource';
 import type { Services } from '@/services/types';
 import { showInfoToast } from '@/shared/helpers/toast';
@@ -22,12 +23,13 @@ globalThis.fakeServices = createFakeServices(apiBaseUrl, (text) =>
   showInfoToast('In a release build this opens:', text),
 );
 
-// These three work in Expo Go and in a browser, so they need no fake.
+// These work in Expo Go and in a browser, so they need no fake.
 const services: Services = {
   ...globalThis.fakeServices,
   location: deviceLocation,
   networkStatus: createDeviceNetworkStatus(apiBaseUrl),
   linkSource: urlLinkSource,
+  photoPicker: devicePhotoPicker,
 };
 
 registerRootComponent(() => <App services={services} />);

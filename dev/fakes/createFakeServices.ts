@@ -5,6 +5,7 @@ import { FakeLinkSource } from './FakeLinkSource';
 import { FakeLiveStatus } from './FakeLiveStatus';
 import { FakeLocation } from './FakeLocation';
 import { FakeNetworkStatus } from './FakeNetworkStatus';
+import { FakePhotoPicker } from './FakePhotoPicker';
 import { FakePushGateway } from './FakePushGateway';
 import { FakeReminderScheduler } from './FakeReminderScheduler';
 import { FakeShareSheet } from './FakeShareSheet';
@@ -29,6 +30,7 @@ export function createFakeServices(apiBaseUrl: string, report: (text: string) =>
     reminderScheduler: new FakeReminderScheduler(),
     liveStatus: new FakeLiveStatus(),
     calendar: new FakeCalendar(),
+    photoPicker: new FakePhotoPicker(),
     linkSource: new FakeLinkSource(),
     systemApps: new FakeSystemApps(report),
     shareSheet: new FakeShareSheet(report),

@@ -127,6 +127,11 @@ export interface ShareSheet {
   shareFile(file: TextFile): Promise<void>;
 }
 
+export interface PhotoPicker {
+  /** Opens the system's photo picker. Resolves to the file's bytes, or to null if cancelled. */
+  pickPhoto(): Promise<ArrayBuffer | null>;
+}
+
 /** Everything that the app needs from the phone. Each entry point hands in one implementation. */
 export interface Services {
   apiBaseUrl: string;
@@ -137,6 +142,7 @@ export interface Services {
   reminderScheduler: ReminderScheduler;
   liveStatus: LiveStatus;
   calendar: Calendar;
+  photoPicker: PhotoPicker;
   linkSource: LinkSource;
   systemApps: SystemApps;
   shareSheet: ShareSheet;

@@ -6,6 +6,7 @@ import { deviceLinkSource } from './linkSource';
 import { createDeviceLiveStatus } from './liveStatus';
 import { deviceLocation } from './location';
 import { createDeviceNetworkStatus } from './networkStatus';
+import { devicePhotoPicker } from './photoPicker';
 import { createDevicePushGateway } from './pushGateway';
 import { createDeviceReminderScheduler } from './reminderScheduler';
 import { deviceShareSheet } from './shareSheet';
@@ -33,6 +34,7 @@ export function createDeviceServices(): Services {
     reminderScheduler: createDeviceReminderScheduler(),
     liveStatus: createDeviceLiveStatus(),
     calendar: deviceCalendar,
+    photoPicker: devicePhotoPicker,
     linkSource: deviceLinkSource,
     systemApps: deviceSystemApps,
     shareSheet: deviceShareSheet,

@@ -1,0 +1,9 @@
+import { deactivateCourt } from '@/api/generated/closures';
+import { useScheduleChange } from '@/shared/scheduleImpact/useScheduleChange';
+
+export function useDeactivateCourt(courtId: string, onApplied: () => void) {
+  return useScheduleChange<void>(
+    (_, confirmed) => deactivateCourt(courtId, { confirmed }),
+    onApplied,
+  );
+}

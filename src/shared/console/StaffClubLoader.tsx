@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+
+import type { Club } from '@/api/generated/api.schemas';
+import { useClub } from '@/hooks/apis/clubs/useClub';
+import { EmptyState, Screen, ScreenLoader } from '@/shared/components';
+
+type StaffClubLoaderProps = { clubId: string; title: string; children: (club: Club) => ReactNode };
+
+/** Loads the club for a console screen, which a deep link can open for anyone. */
+export function StaffClubLoader({ clubId, title, children }: StaffClubLoaderProps) {
+  return (
+    <ScreenLoader query={useClub(clubId)} title={title}>
+      {(club) =>
+        club.role === 'staff' ? (
+          children(club)
+        ) : (
+          <Screen title={title} subtitle={club.name}>
+            <EmptyState
+              icon="lock-outline"
+              title="For club staff"
+              message="Ask someone on the staff to add you from their console."
+            />
+          </Screen>
+        )
+      }
+    </ScreenLoader>
+  );
+}

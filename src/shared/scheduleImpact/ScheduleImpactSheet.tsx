@@ -1,0 +1,86 @@
+import type { AffectedReservation, ScheduleImpact } from '@/api/generated/api.schemas';
+import {
+  Caption,
+  ConfirmSheet,
+  DateTile,
+  ListCard,
+  ListRow,
+  Notice,
+  Tag,
+  Text,
+} from '@/shared/components';
+import { formatClubTimeRange } from '@/shared/helpers/clubTime';
+import { getDatePart } from '@/shared/helpers/dates';
+import { formatMoney } from '@/shared/helpers/money';
+import { formatCount, joinDetails } from '@/shared/helpers/text';
+
+import type { ScheduleChange } from './useScheduleChange';
+
+const MAX_ROW_COUNT = 50;
+
+type ScheduleImpactSheetProps = { change: ScheduleChange; title: string; confirmLabel: string };
+
+/** Shows whom a change affects, and asks staff to confirm it. */
+export function ScheduleImpactSheet({ change, title, confirmLabel }: ScheduleImpactSheetProps) {
+  const { impact } = change;
+  if (!impact) return null;
+
+  const items = impact.items.slice(0, MAX_ROW_COUNT);
+  const hiddenCount = impact.affectedCount - items.length;
+  return (
+    <ConfirmSheet
+      visible
+      destructive
+      title={title}
+      confirmLabel={confirmLabel}
+      cancelLabel="Go back"
+      loading={change.isPending}
+      error={change.confirmationError}
+      onConfirm={change.confirm}
+      onClose={change.dismiss}
+    >
+      <Notice
+        tone="warning"
+        icon="account-alert-outline"
+        title={`This affects ${formatCount(impact.affectedCount, 'reservation')}`}
+        message={getConsequenceText(impact)}
+      />
+      <ListCard variant="outlined">
+        {items.map((item) => (
+          <AffectedRow key={item.id} item={item} currency={impact.currency} />
+        ))}
+      </ListCard>
+      {hiddenCount > 0 && <Caption align="center">And {hiddenCount} more</Caption>}
+    </ConfirmSheet>
+  );
+}
+
+function getConsequenceText({ refundTotal, currency }: ScheduleImpact): string {
+  return refundTotal > 0
+    ? `We'll refund ${formatMoney(refundTotal, currency)} and notify everyone with an account.`
+    : "There's nothing to refund. We'll notify everyone with an account.";
+}
+
+function AffectedRow({ item, currency }: { item: AffectedReservation; currency: string }) {
+  return (
+    <ListRow
+      leading={<DateTile date={getDatePart(item.start)} caption="month" />}
+      title={item.title ?? 'A player'}
+      subtitle={joinDetails(
+        formatClubTimeRange(item.start, item.end),
+        item.courtLabels.join(', '),
+        item.kind === 'lesson' && 'Lesson',
+        item.kind === 'session' && formatCount(item.playerCount, 'player'),
+      )}
+      trailing={
+        item.cancelled ? (
+          <Text variant="bodyStrong">
+            {item.refundAmount > 0 ? formatMoney(item.refundAmount, currency) : 'Cancelled'}
+          </Text>
+        ) : (
+          <Tag label="Fewer courts" tone="neutral" />
+        )
+      }
+    />
+  );
+}
