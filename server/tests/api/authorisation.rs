@@ -4,7 +4,8 @@ use serde_json::json;
 use uuid::Uuid;
 
 use crate::support::{
-    BOOKING_START, Operation, TestApp, TestClient, TestClub, TestResponse, get_id, list_operations, load_document,
+    BOOKING_START, Operation, TestApp, TestClient, TestClub, TestResponse, get_id, list_operations,
+    load_document,
 };
 
 /// A club with one resource of each kind that a staff route addresses.
@@ -20,7 +21,8 @@ async fn create_fixture(app: &TestApp) -> ClubFixture {
     let member = app.create_member(&club, "Maya").await;
     let coach = app.create_coach(&club).await;
     let session_id = app.create_session(&club).await;
-    let closure = club.request_closure(&club.court_ids, "20:00", "21:00", true).await.assert_status(201);
+    let closure =
+        club.request_closure(&club.court_ids, "20:00", "21:00", true).await.assert_status(201);
     let resource_ids = vec![
         ("clubs", club.id),
         ("courts", club.court_ids[0]),
@@ -49,17 +51,23 @@ impl ClubFixture {
     }
 
     async fn call_operation(&self, caller: &TestClient, operation: &Operation<'_>) -> TestResponse {
-        let request = caller.create_request(operation.method.clone(), &self.resolve_path(operation.path));
-        TestResponse::receive(request.query(&operation.create_sample_query()).json(&operation.create_sample_body())).await
+        let request =
+            caller.create_request(operation.method.clone(), &self.resolve_path(operation.path));
+        TestResponse::receive(
+            request.query(&operation.create_sample_query()).json(&operation.create_sample_body()),
+        )
+        .await
     }
 
     /// Returns each staff operation that does not answer `caller` with 403.
     async fn list_permitted_staff_operations(&self, caller: &TestClient) -> Vec<String> {
         let mut permitted = Vec::new();
-        for operation in list_operations(&load_document()).iter().filter(|item| item.is_for_staff()) {
+        for operation in list_operations(&load_document()).iter().filter(|item| item.is_for_staff())
+        {
             let response = self.call_operation(caller, operation).await;
             if response.body["code"] != "forbidden" {
-                permitted.push(format!("{} {}: {}", operation.method, operation.path, response.status));
+                permitted
+                    .push(format!("{} {}: {}", operation.method, operation.path, response.status));
             }
         }
         permitted
@@ -100,7 +108,8 @@ async fn staff_routes_refuse_another_clubs_staff() {
 async fn staff_routes_admit_the_clubs_staff() {
     let app = TestApp::start().await;
     let fixture = create_fixture(&app).await;
-    let expected_count = list_operations(&load_document()).iter().filter(|item| item.is_for_staff()).count();
+    let expected_count =
+        list_operations(&load_document()).iter().filter(|item| item.is_for_staff()).count();
 
     let permitted = fixture.list_permitted_staff_operations(&fixture.club.staff).await;
 
@@ -117,7 +126,13 @@ async fn every_route_needs_a_token_unless_it_is_declared_public() {
         let response = fixture.call_operation(&app.anonymous, &operation).await;
 
         let is_public = operation.definition["security"] == json!([{}]);
-        assert_eq!(response.body["code"] != "unauthenticated", is_public, "{} {}", operation.method, operation.path);
+        assert_eq!(
+            response.body["code"] != "unauthenticated",
+            is_public,
+            "{} {}",
+            operation.method,
+            operation.path
+        );
     }
 }
 
@@ -132,7 +147,8 @@ async fn every_route_that_reads_a_body_declares_it() {
             continue;
         }
         let caller = app.create_user("Sam").await;
-        let request = caller.create_request(operation.method.clone(), &fixture.resolve_path(operation.path));
+        let request =
+            caller.create_request(operation.method.clone(), &fixture.resolve_path(operation.path));
 
         let response = TestResponse::receive(request.body("{")).await;
 

@@ -2,6 +2,7 @@
 
 mod support;
 
+mod authorisation;
 mod bookings;
 mod coaching;
 mod crew_results;
@@ -12,7 +13,10 @@ mod club_detail;
 mod club_photos;
 mod club_search;
 mod club_settings;
+mod coaching;
 mod courts;
+mod crew_results;
+mod crews;
 mod events;
 mod members;
 mod notifications;

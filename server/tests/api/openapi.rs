@@ -3,14 +3,7 @@ use std::collections::BTreeSet;
 use dinkline_server::api::render_openapi;
 use serde_json::Value;
 
-fn load_document() -> Value {
-    serde_json::from_str(&render_openapi().unwrap()).unwrap()
-}
-
-fn list_operations(document: &Value) -> Vec<&Value> {
-    let paths = document["paths"].as_object().unwrap();
-    paths.values().flat_map(|path| path.as_object().unwrap().values()).collect()
-}
+use crate::support::{list_operations, load_document};
 
 /// Collects the names of the schemas that `value` refers to, directly or not.
 fn collect_references(document: &Value, value: &Value, names: &mut BTreeSet<String>) {
@@ -50,7 +43,7 @@ fn operation_ids_are_unique() {
 
     let mut ids: Vec<_> = list_operations(&document)
         .iter()
-        .map(|operation| operation["operationId"].to_string())
+        .map(|operation| operation.definition["operationId"].to_string())
         .collect();
     ids.retain(|id| !seen_ids.insert(id.clone()));
 
@@ -62,7 +55,7 @@ fn every_response_field_is_required() {
     let document = load_document();
     let mut names = BTreeSet::new();
     for operation in list_operations(&document) {
-        collect_references(&document, &operation["responses"], &mut names);
+        collect_references(&document, &operation.definition["responses"], &mut names);
     }
     names.remove("ErrorBody");
 

@@ -43,7 +43,12 @@ impl Operation<'_> {
         let parameters = self.definition["parameters"].as_array().into_iter().flatten();
         parameters
             .filter(|parameter| parameter["in"] == "query" && parameter["required"] == true)
-            .map(|parameter| (parameter["name"].as_str().unwrap().to_owned(), self.create_sample(&parameter["schema"])))
+            .map(|parameter| {
+                (
+                    parameter["name"].as_str().unwrap().to_owned(),
+                    self.create_sample(&parameter["schema"]),
+                )
+            })
             .collect()
     }
 
@@ -61,7 +66,8 @@ impl Operation<'_> {
             Some("boolean") => json!(true),
             Some("array") => json!([self.create_sample(&schema["items"])]),
             _ => {
-                let names = schema["required"].as_array().into_iter().flatten().filter_map(Value::as_str);
+                let names =
+                    schema["required"].as_array().into_iter().flatten().filter_map(Value::as_str);
                 names.map(|name| (name, self.create_sample(&schema["properties"][name]))).collect()
             }
         }
