@@ -3,6 +3,7 @@ import { getCalendars, getLocales } from 'expo-localization';
 import { useState } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 
+import type { Club } from '@/api/generated/api.schemas';
 import { createClubSchema, MAX_COURT_COUNT } from '@/components/clubs/createClubSchema';
 import { useCreateClub } from '@/hooks/apis/clubs/useCreateClub';
 import type { ScreenProps } from '@/navigation/types';
@@ -38,10 +39,10 @@ export function CreateClubScreen({ navigation }: ScreenProps<'CreateClub'>) {
   const { control } = form;
   const currency = useWatch({ control, name: 'currency' });
 
-  const openClub = () => {
-    dispatch(preferencesChanged({ consoleClubId: id }));
+  const openClub = (club: Club) => {
+    dispatch(preferencesChanged({ consoleClubId: club.id }));
     showSuccessToast('Your club is open for bookings', 'Manage it from the Console tab.');
-    navigation.replace('ClubDetail', { clubId: id });
+    navigation.replace('ClubDetail', { clubId: club.id });
   };
   const submit = form.handleSubmit(({ coordinates, ...values }) =>
     createClub.mutate({ id, ...coordinates, ...values }, { onSuccess: openClub }),
