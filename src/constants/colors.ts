@@ -74,7 +74,7 @@ export const courtPalettes: [CourtPalette, ...CourtPalette[]] = [
   { surround: '#8F4A38', court: '#2C7E88', kitchen: '#5698A0' },
   { surround: '#1D2F55', court: '#3F7FC1', kitchen: '#6599CD' },
   { surround: '#3C2F63', court: '#3B8A63', kitchen: '#62A182' },
-  { surround: '#24484D', court: '#B9603F', kitchen: '#C78065' },
+  { surround: '#5E9B6B', court: '#17565F', kitchen: '#45787F' },
 ];
 
 export const emptyCourtPalettes = {

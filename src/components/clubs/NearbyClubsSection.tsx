@@ -14,9 +14,9 @@ const PREVIEW_CLUB_COUNT = 5;
 
 export function NearbyClubsSection() {
   const navigation = useNavigation();
-  const { area, city, isLocating, locationPermission } = useSearchArea();
+  const { area, city, isLocating } = useSearchArea();
   const query = useClubSearch();
-  const hasNoPosition = area === null && !isLocating && locationPermission !== 'undetermined';
+  const hasNoPosition = area === null && !isLocating;
   const isCitySearch = city !== null || hasNoPosition;
   const openSearch = () => navigation.navigate('FindClubs');
 

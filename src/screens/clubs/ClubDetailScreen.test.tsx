@@ -14,8 +14,9 @@ async function renderClub(overrides: Partial<Club> = {}) {
   return result;
 }
 
-function pressButton(name: string) {
-  return userEvent.press(screen.getByRole('button', { name }));
+/** A row's accessible name includes its subtitle, so `label` matches a part of it. */
+function pressButton(label: string) {
+  return userEvent.press(screen.getByRole('button', { name: new RegExp(label) }));
 }
 
 test.each([

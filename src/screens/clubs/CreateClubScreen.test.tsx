@@ -22,7 +22,7 @@ async function pressButton(name: string | RegExp) {
 
 async function selectOption(label: string, optionName: string) {
   await pressButton(new RegExp(`^${label}:`));
-  await userEvent.press(await screen.findByRole('radio', { name: optionName }));
+  await userEvent.press(await screen.findByRole('radio', { name: new RegExp(`^${optionName}`) }));
 }
 
 async function renderFilledForm(overrides: Partial<typeof VALID_INPUT> = {}) {
