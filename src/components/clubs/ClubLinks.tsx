@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 
 import type { Club } from '@/api/generated/api.schemas';
+import { useClubFreeTimes } from '@/hooks/apis/booking/useClubFreeTimes';
 import { ListCard, ListRow } from '@/shared/components';
 import { formatCount, joinDetails } from '@/shared/helpers/text';
 
-import { formatLowestRate } from './clubText';
+import { formatLowestRate, formatNextFreeTime } from './clubText';
 
 function describeSessions({ weekSessionCount }: Club): string {
   return weekSessionCount === 0
@@ -28,17 +29,7 @@ export function ClubLinks({ club }: { club: Club }) {
 
   return (
     <ListCard>
-      {features.booking && (
-        <ListRow
-          icon="calendar-clock"
-          title="Courts"
-          subtitle={joinDetails(
-            'Pick a time',
-            formatLowestRate(club.lowestHourlyPrice, club.currency),
-          )}
-          onPress={() => navigation.navigate('CourtAvailability', { clubId })}
-        />
-      )}
+      {features.booking && <CourtsRow club={club} />}
       {features.openPlay && (
         <ListRow
           icon="account-multiple"
@@ -56,5 +47,21 @@ export function ClubLinks({ club }: { club: Club }) {
         />
       )}
     </ListCard>
+  );
+}
+
+function CourtsRow({ club }: { club: Club }) {
+  const navigation = useNavigation();
+  const nextOffer = useClubFreeTimes(club.id).data?.[0];
+  return (
+    <ListRow
+      icon="calendar-clock"
+      title="Courts"
+      subtitle={joinDetails(
+        nextOffer ? formatNextFreeTime(nextOffer.start) : 'Pick a time',
+        formatLowestRate(club.lowestHourlyPrice, club.currency),
+      )}
+      onPress={() => navigation.navigate('CourtAvailability', { clubId: club.id })}
+    />
   );
 }

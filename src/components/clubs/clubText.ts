@@ -1,5 +1,11 @@
 import type { Club, ClubSummary } from '@/api/generated/api.schemas';
-import { appendZoneLabel, formatTimeCompact } from '@/shared/helpers/clubTime';
+import {
+  appendZoneLabel,
+  formatClubTime,
+  formatTimeCompact,
+  getClubToday,
+  getZoneLabel,
+} from '@/shared/helpers/clubTime';
 import { countDaysBetween, formatDate } from '@/shared/helpers/dates';
 import { formatDistance } from '@/shared/helpers/distance';
 import { formatMoneyCompact } from '@/shared/helpers/money';
@@ -23,6 +29,21 @@ export function formatOpenStatus({ today, opensAt, closesAt, openingHours }: Clu
 
   const weekday = countDaysBetween(today, opensAt) === 0 ? '' : `${formatDate(opensAt, 'EEE')} `;
   return appendZoneLabel(`Opens ${weekday}${formatTimeCompact(opensAt)}`, opensAt);
+}
+
+/** "today", "tomorrow" or "Jan 17", on the club's calendar. */
+function formatUpcomingDay(timestamp: string): string {
+  const dayCount = countDaysBetween(getClubToday(timestamp), timestamp);
+  return ['today', 'tomorrow'][dayCount] ?? formatDate(timestamp, 'MMM d');
+}
+
+export function formatNextFreeDay(start: string): string {
+  const zoneLabel = getZoneLabel(start);
+  return `next free ${formatUpcomingDay(start)}${zoneLabel ? ` (${zoneLabel})` : ''}`;
+}
+
+export function formatNextFreeTime(start: string): string {
+  return `Next free ${formatUpcomingDay(start)} ${formatClubTime(start)}`;
 }
 
 export function formatCancellationPolicy(cancelHours: number): string {

@@ -6,11 +6,13 @@ import { getGreeting } from '@/components/clubs/clubText';
 import { MyClubsSection } from '@/components/clubs/MyClubsSection';
 import { NearbyClubsSection } from '@/components/clubs/NearbyClubsSection';
 import { NotificationsButton } from '@/components/notifications/NotificationsButton';
+import { ActiveQueueCard } from '@/components/queue/ActiveQueueCard';
 import { useMe } from '@/hooks/apis/account/useMe';
 import { useMyClubs } from '@/hooks/apis/clubs/useMyClubs';
 import { Screen } from '@/shared/components';
 import { getFirstName } from '@/shared/helpers/text';
 import { useNow } from '@/shared/hooks/useNow';
+import { UpcomingSessions } from '@/shared/sessions/UpcomingSessions';
 
 const GREETING_INTERVAL_MS = 10 * 60_000;
 
@@ -40,7 +42,9 @@ export function HomeScreen() {
         </>
       }
     >
-      <MyClubsSection renderShortcuts={() => null} />
+      <ActiveQueueCard />
+      <MyClubsSection />
+      <UpcomingSessions />
       <NearbyClubsSection />
     </Screen>
   );
