@@ -107,6 +107,7 @@ impl Match {
             "the winning score must be at least {MIN_WINNING_SCORE} and lead by at least \
              {MIN_LEAD}, got {score_a} and {score_b}"
         );
-        Err(Error::new(ErrorCode::InvalidScore, message))
+        let losing_field = if score_a < score_b { "scoreA" } else { "scoreB" };
+        Err(Error::new(ErrorCode::InvalidScore, message).with_field(losing_field))
     }
 }

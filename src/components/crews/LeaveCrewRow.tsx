@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+
+import type { Crew } from '@/api/generated/api.schemas';
+import { useLeaveCrew } from '@/hooks/apis/crews/useLeaveCrew';
+import { useUserId } from '@/hooks/useUserId';
+import { ConfirmSheet, ListRow } from '@/shared/components';
+import { showSuccessToast } from '@/shared/helpers/toast';
+import { useDisclosure } from '@/shared/hooks/useDisclosure';
+
+function describeConsequences({ members, ownerId }: Crew, userId: string | null): string {
+  const successor = members.find(({ id }) => id !== userId);
+  if (!successor) return "You're the last member, so the crew closes for good.";
+  const results = 'Your results stay in the win table, and you can rejoin with the invite code.';
+  return ownerId === userId
+    ? `${successor.displayName ?? 'The longest-standing member'} becomes the owner. ${results}`
+    : results;
+}
+
+export function LeaveCrewRow({ crew }: { crew: Crew }) {
+  const navigation = useNavigation();
+  const userId = useUserId();
+  const sheet = useDisclosure();
+  const leaveCrew = useLeaveCrew(crew.id);
+
+  function handleLeft() {
+    sheet.close();
+    showSuccessToast(`You left ${crew.name}`);
+    navigation.navigate('Tabs', { screen: 'Crews' }, { pop: true });
+  }
+
+  return (
+    <>
+      <ListRow
+        icon="exit-to-app"
+        iconTone="error"
+        title="Leave crew"
+        titleColor="error"
+        trailing={null}
+        onPress={sheet.open}
+      />
+      <ConfirmSheet
+        visible={sheet.isOpen}
+        title={`Leave ${crew.name}?`}
+        message={describeConsequences(crew, userId)}
+        confirmLabel="Leave"
+        cancelLabel="Stay"
+        destructive
+        loading={leaveCrew.isPending}
+        error={leaveCrew.error}
+        onConfirm={() => leaveCrew.mutate(undefined, { onSuccess: handleLeft })}
+        onClose={sheet.close}
+      />
+    </>
+  );
+}

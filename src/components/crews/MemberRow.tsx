@@ -1,0 +1,57 @@
+import type { Crew, Player } from '@/api/generated/api.schemas';
+import { useRemoveCrewMember } from '@/hooks/apis/crews/useRemoveCrewMember';
+import { useUserId } from '@/hooks/useUserId';
+import { Avatar, Button, ConfirmSheet, ListRow, Tag } from '@/shared/components';
+import { formatSkill } from '@/shared/helpers/skill';
+import { joinDetails } from '@/shared/helpers/text';
+import { useDisclosure } from '@/shared/hooks/useDisclosure';
+
+import { usePlayerNames } from './playerNames';
+
+export function MemberRow({ crew, member }: { crew: Crew; member: Player }) {
+  const userId = useUserId();
+  const name = usePlayerNames(crew).getFullName(member.id);
+  const isOwner = member.id === crew.ownerId;
+  const canRemove = userId === crew.ownerId && !isOwner;
+  const skill = member.skill !== null && `Skill ${formatSkill(member.skill)}`;
+
+  return (
+    <ListRow
+      title={name}
+      subtitle={joinDetails(member.id === userId && 'You', skill)}
+      leading={<Avatar name={name} />}
+      trailing={isOwner && <Tag label="Owner" />}
+      action={canRemove && <RemoveButton crewId={crew.id} memberId={member.id} name={name} />}
+    />
+  );
+}
+
+type RemoveButtonProps = { crewId: string; memberId: string; name: string };
+
+function RemoveButton({ crewId, memberId, name }: RemoveButtonProps) {
+  const sheet = useDisclosure();
+  const removeMember = useRemoveCrewMember(crewId);
+  return (
+    <>
+      <Button
+        variant="text"
+        size="small"
+        label="Remove"
+        aria-label={`Remove ${name}`}
+        requiresNetwork
+        onPress={sheet.open}
+      />
+      <ConfirmSheet
+        visible={sheet.isOpen}
+        title={`Remove ${name}?`}
+        message="Their results stay in the win table. The invite code changes, so they can't rejoin with the old one."
+        confirmLabel="Remove from crew"
+        destructive
+        loading={removeMember.isPending}
+        error={removeMember.error}
+        onConfirm={() => removeMember.mutate(memberId, { onSuccess: sheet.close })}
+        onClose={sheet.close}
+      />
+    </>
+  );
+}
