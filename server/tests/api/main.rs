@@ -4,15 +4,12 @@ mod support;
 
 mod authorisation;
 mod bookings;
-mod coaching;
-mod crew_results;
-mod crews;
-mod coaching;
 mod club_creation;
 mod club_detail;
 mod club_photos;
 mod club_search;
 mod club_settings;
+mod coaching;
 mod coaching;
 mod courts;
 mod crew_results;

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import type { SessionDetail, SessionEntry } from '@/api/generated/api.schemas';
+import { useActiveQueue } from '@/hooks/apis/queue/useActiveQueue';
 import { useAddToCalendar } from '@/hooks/useAddToCalendar';
 import { ActionBar } from '@/shared/components';
 import type { ButtonProps } from '@/shared/components/controls/Button';
@@ -39,19 +40,21 @@ export function EntryBar({ session, entry }: EntryBarProps) {
 function useNextStep(session: SessionDetail, entry: SessionEntry): ButtonProps | null {
   const navigation = useNavigation();
   const addToCalendar = useAddToCalendar();
+  const activeQueue = useActiveQueue().data;
   const { id, title, start, end, clubName, clubAddress, currency } = session;
 
   if (entry.status === 'waitlisted') return null;
   if (entry.status === 'held') {
     return {
-      label: entry.price === 0 ? 'Confirm' : `Pay ${formatMoney(entry.price, currency)}`,
+      label: entry.price === 0 ? 'Confirm' : `Confirm · ${formatMoney(entry.price, currency)}`,
       requiresNetwork: true,
       onPress: () => navigation.navigate('Checkout', { targetType: 'session', targetId: entry.id }),
     };
   }
   if (session.queueOpen) {
+    const isCheckedIn = activeQueue?.sessionId === id && activeQueue.myEntry !== null;
     return {
-      label: 'Check in',
+      label: isCheckedIn ? 'Open the live queue' : 'Check in',
       onPress: () => navigation.navigate('LiveQueue', { sessionId: id }),
     };
   }

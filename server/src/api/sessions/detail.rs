@@ -1,4 +1,3 @@
-use jiff::SignedDuration;
 use serde::Serialize;
 use utoipa::ToSchema;
 use utoipa_axum::router::OpenApiRouter;
@@ -15,9 +14,6 @@ use crate::domain::users::{self, Player};
 use crate::error::Result;
 use crate::state::AppState;
 use crate::time::ClubTime;
-
-/// How long before the start the session links to its queue.
-const QUEUE_LEAD_TIME: SignedDuration = SignedDuration::from_hours(1);
 
 pub fn create_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new().routes(routes!(get_session))
@@ -97,8 +93,8 @@ pub async fn load_session_detail(caller: &mut Caller, session_id: Uuid) -> Resul
     let skill = players.iter().find(|player| player.id == user_id).and_then(|player| player.skill);
     let deadline = club.get_cancel_deadline(session.period.start);
     let courts = club.courts.iter().filter(|court| session.court_ids.contains(&court.id));
-    let is_starting =
-        session.status == SessionStatus::Live || session.period.start - QUEUE_LEAD_TIME <= now;
+    let is_starting = session.status == SessionStatus::Live
+        || session.period.start - sessions::CHECK_IN_WINDOW <= now;
     let summary = state.summarise(user_id);
     let receipt = match &summary.my_entry {
         Some(entry) => find_receipt(caller, entry.id).await?,

@@ -15,7 +15,7 @@ use super::detail::{SessionDetail, load_session_detail};
 use crate::api::extract::{Caller, Json, Path};
 use crate::api::refunds::send_refunds_promptly;
 use crate::domain::cancellations::{self, Cancellation};
-use crate::domain::clubs::{self, Club, ClubLock};
+use crate::domain::clubs::{self, Club};
 use crate::domain::queue;
 use crate::domain::sessions::{
     self, NewSessions, Rotation, Session, SessionSettings, SessionStatus,
@@ -77,7 +77,8 @@ async fn create_session(
     Json(body): Json<CreateSessionBody>,
 ) -> Result<(StatusCode, Json<SessionDetail>)> {
     let mut transaction = caller.connection.begin().await?;
-    let club = lock_club_as_staff(&mut transaction, club_id, caller.user_id).await?;
+    clubs::lock_club_as_staff(&mut transaction, club_id, caller.user_id).await?;
+    let club = clubs::get_club(&mut transaction, club_id).await?;
     let request = NewSessions {
         id: body.id.unwrap_or_else(Uuid::now_v7),
         settings: validate_settings(SessionSettings {
@@ -192,23 +193,14 @@ async fn cancel_session(
     Ok(Json(detail))
 }
 
-async fn lock_club_as_staff(
-    connection: &mut PgConnection,
-    club_id: Uuid,
-    user_id: Uuid,
-) -> Result<Club> {
-    clubs::require_staff(connection, club_id, user_id).await?;
-    clubs::lock_club(connection, club_id, ClubLock::Exclusive).await?;
-    clubs::get_club(connection, club_id).await
-}
-
 async fn lock_session_as_staff(
     connection: &mut PgConnection,
     session_id: Uuid,
     user_id: Uuid,
 ) -> Result<(Club, Session)> {
     let club_id = sessions::get_session(connection, session_id).await?.club_id;
-    let club = lock_club_as_staff(connection, club_id, user_id).await?;
+    clubs::lock_club_as_staff(connection, club_id, user_id).await?;
+    let club = clubs::get_club(connection, club_id).await?;
     Ok((club, sessions::lock_session(connection, session_id).await?))
 }
 

@@ -16,8 +16,8 @@ pub use entries::{get_entry, list_entries};
 pub use join::{JoinRequest, join_session};
 pub use messages::notify_session_change;
 pub use model::{
-    CancelReason, Entry, MAX_OVERRUN, Rotation, Session, SessionEntryStatus, SessionSettings,
-    SessionStatus,
+    CHECK_IN_WINDOW, CancelReason, Entry, MAX_OVERRUN, Rotation, Session, SessionEntryStatus,
+    SessionSettings, SessionStatus,
 };
 pub use purchase::{cancel_entry, confirm_entry, get_purchase, lock_entry, validate_checkout};
 pub use reservations::release_courts;

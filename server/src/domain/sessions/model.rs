@@ -10,6 +10,8 @@ use crate::time::{ClubTimeZone, Period};
 
 /// How long a live session may run past its end time.
 pub const MAX_OVERRUN: SignedDuration = SignedDuration::from_hours(1);
+/// How long before the start players can check in to the queue.
+pub const CHECK_IN_WINDOW: SignedDuration = SignedDuration::from_hours(1);
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "camelCase")]
