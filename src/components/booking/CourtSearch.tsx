@@ -1,0 +1,59 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getServerNow } from '@/api/serverClock';
+import { spacing } from '@/constants/layout';
+import { useCourtSearch } from '@/hooks/apis/booking/useCourtSearch';
+import { useSearchArea } from '@/hooks/useSearchArea';
+import { LostTimeSheet } from '@/shared/booking/AlternativesSheet';
+import { useHoldCourt } from '@/shared/booking/useHoldCourt';
+import { EmptyState, PagedList, ScrollContent } from '@/shared/components';
+import { formatTime } from '@/shared/helpers/clubTime';
+import { CitySearchField } from '@/shared/searchArea/CitySearchField';
+import { LocationNotice } from '@/shared/searchArea/LocationNotice';
+
+import { CourtSearchFilters } from './CourtSearchFilters';
+import { CourtSearchResultRow } from './CourtSearchResultRow';
+import { createInitialCriteria } from './searchCriteria';
+
+/** Find a court: one free court at each club of the search area. */
+export function CourtSearch() {
+  const { area, city, isLocating } = useSearchArea();
+  const [criteria, setCriteria] = useState(() => createInitialCriteria(new Date(getServerNow())));
+  const query = useCourtSearch(criteria);
+  const hold = useHoldCourt();
+  const searchMore = { label: 'Search more clubs', onPress: () => void query.fetchNextPage() };
+
+  return (
+    <>
+      <View style={styles.city}>
+        <CitySearchField />
+      </View>
+      {area === null && !isLocating ? (
+        <ScrollContent>
+          <LocationNotice />
+        </ScrollContent>
+      ) : (
+        <PagedList
+          query={query}
+          header={<CourtSearchFilters criteria={criteria} onChange={setCriteria} />}
+          getKey={({ clubId }) => clubId}
+          getSectionLabel={() => (city === null ? 'Free near you' : `Free in ${city}`)}
+          renderItem={(result) => <CourtSearchResultRow result={result} hold={hold} />}
+          empty={
+            <EmptyState
+              title={`No courts free at ${formatTime(criteria.startTime)}`}
+              message="Try another time, a shorter game or a different city."
+              action={query.hasNextPage ? searchMore : undefined}
+            />
+          }
+        />
+      )}
+      <LostTimeSheet hold={hold} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  city: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+});

@@ -1,0 +1,82 @@
+import type { ClubAvailability } from '@/api/generated/api.schemas';
+import type { CourtHold } from '@/shared/booking/useHoldCourt';
+import { ActionBar } from '@/shared/components';
+import { type CourtRange, overlapsRange } from '@/shared/courtGrid/model';
+import { countSlots, SLOT_MINUTES } from '@/shared/courtGrid/selection';
+import { formatClubTimeRange, getZoneLabel } from '@/shared/helpers/clubTime';
+import { formatDate } from '@/shared/helpers/dates';
+import { formatDuration } from '@/shared/helpers/duration';
+import { formatMoney } from '@/shared/helpers/money';
+import { joinDetails } from '@/shared/helpers/text';
+
+type SelectionBarProps = {
+  clubId: string;
+  availability: ClubAvailability;
+  selection: CourtRange | null;
+  lostRange: CourtRange | null;
+  hold: CourtHold;
+};
+
+function describeRange({ start, end }: CourtRange): string {
+  return `${formatDate(start, 'EEE')} ${formatClubTimeRange(start, end)}`;
+}
+
+function describeSelection(selection: CourtRange, availability: ClubAvailability) {
+  const { courts, slots, currency, maxSlotsPerBooking } = availability;
+  const selectedSlots = slots.filter((slot) => overlapsRange(slot, selection));
+  const price = selectedSlots.reduce((sum, slot) => sum + slot.price, 0);
+  const isLongest = countSlots(selection) === maxSlotsPerBooking;
+  return {
+    title: joinDetails(
+      courts.find(({ id }) => id === selection.courtId)?.label,
+      price === 0 ? 'Free' : formatMoney(price, currency),
+    ),
+    subtitle: joinDetails(
+      describeRange(selection),
+      isLongest && `${formatDuration(maxSlotsPerBooking * SLOT_MINUTES)} max`,
+    ),
+  };
+}
+
+function createPrompt({ slots, maxSlotsPerBooking }: ClubAvailability) {
+  const zoneLabel = slots[0] && getZoneLabel(slots[0].start);
+  return {
+    title: 'Pick a time',
+    subtitle: joinDetails(
+      `Tap up to ${maxSlotsPerBooking} slots in a row`,
+      zoneLabel && `Times are ${zoneLabel}`,
+    ),
+  };
+}
+
+export function SelectionBar(props: SelectionBarProps) {
+  const { clubId, availability, selection, lostRange, hold } = props;
+
+  // The user's own new hold can look taken until their bookings have been refetched.
+  if (lostRange && !hold.isPending) {
+    return (
+      <ActionBar
+        title="Just taken"
+        subtitle={describeRange(lostRange)}
+        action={{
+          label: 'See other times',
+          variant: 'tonal',
+          onPress: () => hold.setLostTime({ ...lostRange, clubId }),
+        }}
+      />
+    );
+  }
+
+  return (
+    <ActionBar
+      {...(selection ? describeSelection(selection, availability) : createPrompt(availability))}
+      action={{
+        label: 'Continue',
+        requiresNetwork: true,
+        disabled: selection === null,
+        loading: hold.isPending,
+        onPress: () => selection && hold.holdCourt({ ...selection, clubId }),
+      }}
+    />
+  );
+}
