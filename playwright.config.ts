@@ -12,10 +12,14 @@ import { DEVELOPMENT_SERVER_ARGUMENTS } from './scripts/environment';
 
 const BUILD_TIMEOUT_MS = 15 * 60 * 1000;
 
-const databaseUrl = new URL(E2E_DATABASE_URL);
-const databaseName = databaseUrl.pathname.slice(1);
-databaseUrl.pathname = '/postgres';
-const DROP_DATABASE_COMMAND = `psql -q '${databaseUrl}' -c 'DROP DATABASE IF EXISTS ${databaseName} WITH (FORCE)'`;
+const serverArguments = [
+  ...DEVELOPMENT_SERVER_ARGUMENTS,
+  '--',
+  `--database-url "${E2E_DATABASE_URL}"`,
+  `--port ${E2E_API_PORT}`,
+  '--reset-database',
+  '--no-demo-data',
+];
 
 const CHROMIUM_PATHS = [
   '/usr/bin/chromium',
@@ -45,8 +49,7 @@ export default defineConfig({
   webServer: [
     {
       name: 'server',
-      command: `${DROP_DATABASE_COMMAND} && cargo ${DEVELOPMENT_SERVER_ARGUMENTS.join(' ')} -- --no-demo-data --database-url '${E2E_DATABASE_URL}'`,
-      env: { PORT: String(E2E_API_PORT) },
+      command: `cargo ${serverArguments.join(' ')}`,
       url: `${API_URL}/health`,
       timeout: BUILD_TIMEOUT_MS,
     },

@@ -17,3 +17,8 @@ pub async fn create_database_if_missing(database_url: &str) -> anyhow::Result<()
     }
     Ok(())
 }
+
+pub async fn recreate_database(database_url: &str) -> anyhow::Result<()> {
+    Postgres::force_drop_database(database_url).await.context("cannot drop the database")?;
+    create_database_if_missing(database_url).await
+}

@@ -3,7 +3,7 @@ use std::path::PathBuf;
 
 use anyhow::Context;
 use clap::Parser;
-use dinkline_dev::database::{DEFAULT_DATABASE_URL, create_database_if_missing};
+use dinkline_dev::database::{DEFAULT_DATABASE_URL, create_database_if_missing, recreate_database};
 use dinkline_dev::fakes::Fakes;
 use dinkline_dev::{demo, routes};
 use dinkline_server::config::Settings;
@@ -32,6 +32,10 @@ struct Arguments {
     #[arg(long, env = "RUST_LOG", default_value = "warn")]
     log_filter: String,
 
+    /// Drop the database first, with all its data
+    #[arg(long)]
+    reset_database: bool,
+
     /// Leave an empty database empty
     #[arg(long)]
     no_demo_data: bool,
@@ -52,6 +56,9 @@ async fn main() -> anyhow::Result<()> {
 
     let options = arguments.database_url.parse().context("DATABASE_URL is not a PostgreSQL URL")?;
     create_database_if_missing(&arguments.database_url).await?;
+    if arguments.reset_database {
+        recreate_database(&arguments.database_url).await?;
+    }
     database::run_migrations(&options).await?;
     let pool = database::create_pool(options, POOL_SIZE);
     if !arguments.no_demo_data {
