@@ -1,5 +1,8 @@
 import { CheckoutScreen } from '@/screens/checkout/CheckoutScreen';
 import { ReceiptDetailScreen } from '@/screens/checkout/ReceiptDetailScreen';
+import { ConsolePaymentsScreen } from '@/screens/desk/ConsolePaymentsScreen';
+import { ConsoleReportsScreen } from '@/screens/reports/ConsoleReportsScreen';
+import { RewardHistoryScreen } from '@/screens/rewards/RewardHistoryScreen';
 
 import type { StackRoutes } from '../types';
 
@@ -18,4 +21,7 @@ declare global {
 export const checkoutRoutes: StackRoutes = {
   Checkout: { component: CheckoutScreen, path: 'checkout/:targetType/:targetId' },
   ReceiptDetail: { component: ReceiptDetailScreen, path: 'receipts/:receiptId' },
+  RewardHistory: { component: RewardHistoryScreen, path: 'clubs/:clubId/rewards' },
+  ConsolePayments: { component: ConsolePaymentsScreen, path: 'console/:clubId/payments' },
+  ConsoleReports: { component: ConsoleReportsScreen, path: 'console/:clubId/reports' },
 };
