@@ -21,6 +21,7 @@ mod events;
 mod members;
 mod notifications;
 mod openapi;
+mod payments;
 mod profile;
 mod queue;
 mod requests;

@@ -1,0 +1,147 @@
+use futures_util::future::join_all;
+use serde_json::{Value, json};
+
+use super::fixture::{Fixture, select_fields};
+
+async fn start_with_points(points: i64) -> Fixture {
+    let fixture = Fixture::start().await;
+    fixture.grant_points(&fixture.player, points).await;
+    fixture
+}
+
+#[tokio::test]
+async fn quote_caps_redemption_at_half_the_subtotal() {
+    let fixture = start_with_points(500).await;
+
+    let quote = fixture.get_quote(&fixture.hold_hour().await).await;
+
+    assert_eq!(quote["maxRedeemablePoints"], 200);
+    assert_eq!(
+        quote["discountedPrice"],
+        json!({ "discount": 1000, "total": 1000, "earnedPoints": 10 })
+    );
+}
+
+#[tokio::test]
+async fn redemption_lowers_the_charge_and_earns_on_the_remainder() {
+    let fixture = start_with_points(500).await;
+
+    let receipt = fixture.buy_hour(&fixture.player, 0, 200).await;
+
+    assert_eq!(receipt["lines"][1], json!({ "description": "200 points", "amount": -1000 }));
+    assert_eq!(fixture.list_charged_amounts(), [1000]);
+    assert_eq!(fixture.get_balance(&fixture.player).await, 310);
+}
+
+#[tokio::test]
+async fn redemption_over_half_the_subtotal_returns_422_with_the_limit() {
+    let fixture = start_with_points(500).await;
+
+    let response = fixture.player.check_out_booking(&fixture.hold_hour().await, 201).await;
+
+    assert_eq!(response.assert_error(422, "redemption_over_limit")["details"]["max"], 200);
+    assert_eq!(fixture.get_balance(&fixture.player).await, 500);
+}
+
+#[tokio::test]
+async fn redemption_outside_the_balance_returns_422() {
+    let fixture = start_with_points(70).await;
+    let booking = fixture.hold_hour().await;
+
+    for points in [71, -1, i64::MAX, i64::MIN] {
+        fixture
+            .player
+            .check_out_booking(&booking, points)
+            .await
+            .assert_invalid_field("redeemPoints");
+    }
+}
+
+#[tokio::test]
+async fn refused_payment_spends_no_points() {
+    let fixture = start_with_points(500).await;
+    fixture.refuse_amount(Some(1000));
+
+    fixture.player.check_out_booking(&fixture.hold_hour().await, 200).await.assert_status(402);
+
+    assert_eq!(fixture.get_balance(&fixture.player).await, 500);
+}
+
+#[tokio::test]
+async fn club_with_rewards_off_shows_no_balance_and_refuses_redemption() {
+    let fixture = start_with_points(500).await;
+    fixture.update_club(json!({ "features": { "rewards": false } })).await;
+    let booking = fixture.hold_hour().await;
+
+    let quote = fixture.get_quote(&booking).await;
+
+    assert_eq!((&quote["rewardBalance"], &quote["maxRedeemablePoints"]), (&Value::Null, &json!(0)));
+    fixture.player.check_out_booking(&booking, 100).await.assert_error(403, "feature_disabled");
+}
+
+#[tokio::test]
+async fn club_with_rewards_off_credits_no_points() {
+    let fixture = Fixture::start().await;
+    fixture.update_club(json!({ "features": { "rewards": false } })).await;
+
+    let receipt = fixture.buy_hour(&fixture.player, 0, 0).await;
+
+    assert_eq!(receipt["earnedPoints"], 0);
+}
+
+#[tokio::test]
+async fn concurrent_checkouts_spend_one_balance_once() {
+    let fixture = start_with_points(200).await;
+    let mut bodies = Vec::new();
+    for _ in 0..8 {
+        let overrides = json!({ "price": 2000, "courtIds": [] });
+        let session_id = fixture.app.create_session_with(&fixture.club, overrides).await;
+        let entry = fixture.player.join_session(session_id, 1).await;
+        bodies
+            .push(json!({ "targetType": "session", "targetId": entry["id"], "redeemPoints": 200 }));
+    }
+    // Opens the pool's connections first, so that the checkouts overlap.
+    join_all(bodies.iter().map(|_| fixture.player.get("/me/receipts"))).await;
+
+    let responses =
+        join_all(bodies.into_iter().map(|body| fixture.player.post("/checkout", body))).await;
+
+    let mut statuses: Vec<_> = responses.iter().map(|response| response.status).collect();
+    statuses.sort();
+    assert_eq!(statuses, [200, 422, 422, 422, 422, 422, 422, 422]);
+    assert_eq!(fixture.get_balance(&fixture.player).await, 10);
+}
+
+#[tokio::test]
+async fn history_lists_every_change_newest_first() {
+    let fixture = start_with_points(500).await;
+    let receipt = fixture.buy_hour(&fixture.player, 0, 200).await;
+    fixture.cancel_purchase(&receipt).await.assert_status(200);
+
+    let path = format!("/clubs/{}/rewards", fixture.club.id);
+    let history = fixture.player.get(&path).await.assert_status(200);
+
+    assert_eq!(
+        select_fields(&history["items"], &["reason", "points", "description", "actorName"]),
+        json!([
+            ["restored", 200, "Court 1", null],
+            ["reversed", -10, "Court 1", null],
+            ["earned", 10, "Court 1", null],
+            ["redeemed", -200, "Court 1", null],
+            ["adjusted", 500, "Welcome", "Staff Member"],
+        ])
+    );
+}
+
+#[tokio::test]
+async fn history_omits_other_players_and_other_clubs() {
+    let fixture = start_with_points(500).await;
+    let other_club = fixture.app.create_club().await;
+
+    for (client, club_id) in
+        [(&fixture.club.staff, fixture.club.id), (&fixture.player, other_club.id)]
+    {
+        let history = client.get(&format!("/clubs/{club_id}/rewards")).await.assert_status(200);
+        assert_eq!(history["items"], json!([]));
+    }
+}
