@@ -1,6 +1,10 @@
+import { StyleSheet, View } from 'react-native';
+
 import type { Notification, NotificationKind } from '@/api/generated/api.schemas';
-import { Caption, ListRow, Stack, Tag, type IconName } from '@/shared/components';
+import { radius } from '@/constants/layout';
+import { ListRow, Text, type IconName } from '@/shared/components';
 import { formatTimeAgo } from '@/shared/helpers/duration';
+import { useAppTheme } from '@/shared/hooks/useAppTheme';
 
 const KIND_ICONS: Record<NotificationKind, IconName> = {
   booking: 'calendar-check',
@@ -24,6 +28,7 @@ interface NotificationRowProps {
 
 export function NotificationRow({ notification, now, onPress }: NotificationRowProps) {
   const { kind, title, body, read, createdAt } = notification;
+  const { colors } = useAppTheme();
   const age = formatTimeAgo(createdAt, now);
   return (
     <ListRow
@@ -33,12 +38,17 @@ export function NotificationRow({ notification, now, onPress }: NotificationRowP
       title={title}
       subtitle={body}
       trailing={
-        <Stack gap="xs" align="flex-end">
-          <Caption>{age}</Caption>
-          {!read && <Tag dot label="New" />}
-        </Stack>
+        read ? null : <View style={[styles.unreadDot, { backgroundColor: colors.primary }]} />
       }
       onPress={onPress}
-    />
+    >
+      <Text variant="label" color={read ? 'textSecondary' : 'primaryText'}>
+        {age}
+      </Text>
+    </ListRow>
   );
 }
+
+const styles = StyleSheet.create({
+  unreadDot: { width: 10, height: 10, borderRadius: radius.full },
+});
