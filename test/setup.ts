@@ -15,6 +15,9 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// jest-expo's stub returns undefined from randomUUID.
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+
 globalThis.fetch = fetchFromMockApi;
 jest.mock('expo/fetch', () => ({ fetch: globalThis.fetch }));
 

@@ -24,6 +24,8 @@ export function useSearchArea() {
     queryFn: () => location.getPosition(),
     enabled: isGranted,
     networkMode: 'always',
+    // Components that mount in response to a failure must not start another attempt.
+    retryOnMount: false,
     staleTime: POSITION_STALE_TIME_MS,
     meta: { deviceData: true },
   });
@@ -41,6 +43,6 @@ export function useSearchArea() {
     setCity: (newCity: string | null) => dispatch(preferencesChanged({ city: newCity })),
     locationPermission: permission.status,
     requestLocationPermission: permission.request,
-    isLocating: permission.status === undefined || position.isLoading,
+    isLocating: permission.status === undefined || (position.isLoading && !position.isFetched),
   };
 }
