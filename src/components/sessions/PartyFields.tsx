@@ -50,8 +50,7 @@ export function PartyFields({ session, control }: PartyFieldsProps) {
           name={`guestNames.${index}`}
           label={`Guest ${index + 1}`}
           hideLabel
-          prefix={`Guest ${index + 1}`}
-          placeholder="Name (optional)"
+          placeholder={`Guest ${index + 1}'s name (optional)`}
           autoCapitalize="words"
           autoComplete="off"
         />

@@ -53,7 +53,7 @@ export function SessionFields(props: SessionFieldsProps) {
           fill
           control={control}
           name="price"
-          label="Price a player"
+          label="Price per player"
           currency={club.currency}
           hint="0 makes it free."
         />

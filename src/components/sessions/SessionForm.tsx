@@ -13,6 +13,7 @@ import {
   getNewSessionValues,
   getSessionValues,
 } from './sessionFormSchema';
+import { useLinkedEndTime } from './useLinkedEndTime';
 
 type SessionFormProps = {
   title: string;
@@ -25,10 +26,12 @@ type SessionFormProps = {
 export function SessionForm({ title, club, session, date }: SessionFormProps) {
   const navigation = useNavigation();
   const saveSession = useSaveSession(club.id, session?.id);
-  const { control, handleSubmit, formState } = useZodForm(
+  const form = useZodForm(
     createSessionFormSchema(club.currency),
     session ? getSessionValues(session) : getNewSessionValues(club, date),
   );
+  const { control, handleSubmit, formState } = form;
+  useLinkedEndTime(form);
   const conflictReport = getConflictReport(saveSession.error);
 
   const save = (body: CreateSessionBody) =>

@@ -20,7 +20,6 @@ export function SessionRow({ session, hideClub }: SessionRowProps) {
       subtitle={joinDetails(
         formatClubTime(session.start),
         formatSkillRange(session.skillMin, session.skillMax),
-        formatPrice(session.price, session.currency),
       )}
       trailing={
         <Stack gap="xs" align="flex-end">
@@ -30,7 +29,12 @@ export function SessionRow({ session, hideClub }: SessionRowProps) {
       }
       onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}
     >
-      <Caption numberOfLines={1}>{hideClub ? session.format : session.clubName}</Caption>
+      <Caption numberOfLines={1}>
+        {joinDetails(
+          formatPrice(session.price, session.currency),
+          hideClub ? session.format : session.clubName,
+        )}
+      </Caption>
     </ListRow>
   );
 }
