@@ -54,7 +54,7 @@ function useNextStep(session: SessionDetail, entry: SessionEntry): ButtonProps |
   if (session.queueOpen) {
     const isCheckedIn = activeQueue?.sessionId === id && activeQueue.myEntry !== null;
     return {
-      label: isCheckedIn ? 'Open the live queue' : 'Check in',
+      label: isCheckedIn ? 'Live queue' : 'Check in',
       onPress: () => navigation.navigate('LiveQueue', { sessionId: id }),
     };
   }

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { buildClub } from '@test/builders/clubs';
 import { buildSession } from '@test/builders/sessions';
@@ -23,7 +23,11 @@ test('sends the typed settings', async () => {
   mockApi.post(SESSIONS_PATH, buildSession());
   await renderFilledForm();
   await userEvent.press(screen.getByRole('checkbox', { name: 'Court 2' }));
-  await userEvent.press(screen.getByRole('switch', { name: /Mix up the foursomes/ }));
+  await fireEvent(
+    screen.getByRole('switch', { name: 'Mix up the foursomes' }),
+    'valueChange',
+    true,
+  );
 
   await pressButton('Create session');
 

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { useWindowDimensions } from 'react-native';
 
 import type { SessionSummary } from '@/api/generated/api.schemas';
-import { Caption, DateTile, ListRow, Stack, Tag } from '@/shared/components';
+import { Caption, DateTile, ListRow, Row, Stack, Tag } from '@/shared/components';
 import { formatClubTime } from '@/shared/helpers/clubTime';
 import { formatPrice } from '@/shared/helpers/money';
 import { formatSkillRange } from '@/shared/helpers/skill';
@@ -9,10 +10,22 @@ import { joinDetails } from '@/shared/helpers/text';
 
 import { getEntryTag, getSpotsTag, LIVE_TAG } from './sessionTags';
 
+/** Below this width, in points at the default text size, the tags move under the text. */
+const MIN_SIDE_TAG_WIDTH = 360;
+
 type SessionRowProps = { session: SessionSummary; hideClub?: boolean };
 
 export function SessionRow({ session, hideClub }: SessionRowProps) {
   const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_SIDE_TAG_WIDTH;
+  const tags = (
+    <>
+      {session.status === 'live' && <Tag {...LIVE_TAG} />}
+      <Tag {...(session.myEntry ? getEntryTag(session.myEntry) : getSpotsTag(session))} />
+    </>
+  );
+
   return (
     <ListRow
       leading={<DateTile date={session.start} />}
@@ -22,10 +35,11 @@ export function SessionRow({ session, hideClub }: SessionRowProps) {
         formatSkillRange(session.skillMin, session.skillMax),
       )}
       trailing={
-        <Stack gap="xs" align="flex-end">
-          {session.status === 'live' && <Tag {...LIVE_TAG} />}
-          <Tag {...(session.myEntry ? getEntryTag(session.myEntry) : getSpotsTag(session))} />
-        </Stack>
+        isNarrow ? undefined : (
+          <Stack gap="xs" align="flex-end">
+            {tags}
+          </Stack>
+        )
       }
       onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}
     >
@@ -35,6 +49,11 @@ export function SessionRow({ session, hideClub }: SessionRowProps) {
           hideClub ? session.format : session.clubName,
         )}
       </Caption>
+      {isNarrow && (
+        <Row gap="xs" wrap>
+          {tags}
+        </Row>
+      )}
     </ListRow>
   );
 }
