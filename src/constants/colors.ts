@@ -75,6 +75,9 @@ export const courtPalettes: [CourtPalette, ...CourtPalette[]] = [
   { surround: '#1D2F55', court: '#3F7FC1', kitchen: '#6599CD' },
   { surround: '#3C2F63', court: '#3B8A63', kitchen: '#62A182' },
   { surround: '#5E9B6B', court: '#17565F', kitchen: '#45787F' },
+  { surround: '#2C7E88', court: '#1D3F73', kitchen: '#4A658F' },
+  { surround: '#2B3A42', court: '#6B5CA5', kitchen: '#897DB7' },
+  { surround: '#B98A55', court: '#2F6B45', kitchen: '#59896A' },
 ];
 
 export const emptyCourtPalettes = {

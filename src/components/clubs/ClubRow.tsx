@@ -6,6 +6,9 @@ import { formatCount, joinDetails } from '@/shared/helpers/text';
 
 import { formatClubDistance, formatLowestRate } from './clubText';
 
+/** Beyond this distance, the row also names the club's city. */
+const MAX_LOCAL_DISTANCE_METERS = 50_000;
+
 type ClubRowProps = {
   club: ClubSummary;
   /** Replaces the distance, court count and price. */
@@ -15,8 +18,10 @@ type ClubRowProps = {
 
 export function ClubRow({ club, subtitle, flush }: ClubRowProps) {
   const navigation = useNavigation();
+  const isLocal = club.distanceMeters !== null && club.distanceMeters <= MAX_LOCAL_DISTANCE_METERS;
   const details = joinDetails(
-    formatClubDistance(club) ?? club.city,
+    !isLocal && club.city,
+    formatClubDistance(club),
     formatCount(club.courtCount, 'court'),
     club.features.booking && formatLowestRate(club.lowestHourlyPrice, club.currency),
   );

@@ -11,7 +11,7 @@ export function NoClubsFound({ city, compact }: { city: string | null; compact?:
       message={
         city === null
           ? 'Run one? Add it and start taking bookings today.'
-          : 'Check the spelling, or try the nearest big city.'
+          : 'Check the spelling, or try a city nearby.'
       }
       action={{ label: 'Create a club', onPress: () => navigation.navigate('CreateClub') }}
     />

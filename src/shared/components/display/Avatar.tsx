@@ -45,7 +45,7 @@ type AvatarStackProps = { names: string[]; size?: number; maxCount?: number };
 export function AvatarStack({ names, size = DEFAULT_SIZE, maxCount = 5 }: AvatarStackProps) {
   const visibleNames = names.length > maxCount ? names.slice(0, maxCount - 1) : names;
   const hiddenCount = names.length - visibleNames.length;
-  const overlap = { marginLeft: -size / 5 };
+  const overlap = { marginLeft: -size / 6 };
   if (names.length === 0) return null;
 
   return (

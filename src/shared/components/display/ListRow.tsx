@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { isValidElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
 import { sizes, spacing } from '@/constants/layout';
@@ -8,6 +8,9 @@ import { Touchable } from '../controls/Touchable';
 import { Icon, type IconName, IconTile } from './Icon';
 import { Caption, Text } from './Text';
 import type { Tone } from './tones';
+
+/** Window width divided by font scale, below which a title has no room beside a tag. */
+const MIN_INLINE_WIDTH = 310;
 
 export type ListRowProps = {
   title: string;
@@ -34,6 +37,10 @@ export function ListRow(props: ListRowProps) {
   const rowStyle = [styles.row, !props.flush && styles.padded];
   const hasChevron = onPress && trailing === undefined && !action;
 
+  const { width, fontScale } = useWindowDimensions();
+  const isTrailingIcon = isValidElement(trailing) && trailing.type === Icon;
+  const isStacked = Boolean(trailing) && !isTrailingIcon && width / fontScale < MIN_INLINE_WIDTH;
+
   const content = (
     <>
       {icon && <IconTile name={icon} tone={disabled ? 'neutral' : props.iconTone} />}
@@ -44,8 +51,9 @@ export function ListRow(props: ListRowProps) {
         </Text>
         {subtitle ? <Caption>{subtitle}</Caption> : null}
         {props.children}
+        {isStacked && <View style={styles.stacked}>{trailing}</View>}
       </View>
-      {trailing}
+      {!isStacked && trailing}
       {hasChevron && <Icon name="chevron-right" size={20} color="textSecondary" />}
     </>
   );
@@ -79,5 +87,6 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
   },
   padded: { paddingVertical: spacing.md },
+  stacked: { alignSelf: 'flex-start', marginTop: spacing.xxs },
   text: { flex: 1, gap: spacing.xxs },
 });
