@@ -7,3 +7,5 @@ pub mod fakes;
 pub mod mailer;
 pub mod payment_gateway;
 pub mod routes;
+pub mod server_process;
+pub mod smtp_server;

@@ -26,11 +26,13 @@ impl FakeMailer {
     }
 
     pub fn find_last_sign_in_code(&self, address: &str) -> Option<String> {
-        self.list_emails(address).iter().rev().find_map(|email| {
-            let mut numbers = email.subject.split(|character: char| !character.is_ascii_digit());
-            numbers.find(|number| number.len() == CODE_LENGTH).map(str::to_owned)
-        })
+        self.list_emails(address).iter().rev().find_map(|email| find_sign_in_code(&email.subject))
     }
+}
+
+pub fn find_sign_in_code(subject: &str) -> Option<String> {
+    let mut numbers = subject.split(|character: char| !character.is_ascii_digit());
+    numbers.find(|number| number.len() == CODE_LENGTH).map(str::to_owned)
 }
 
 #[async_trait]
