@@ -12,7 +12,7 @@ use crate::domain::clubs::{
     self, ADDRESS_LENGTH, AreaQuery, COURT_COUNT_RANGE, ClubChanges, ClubLock, ClubMatch,
     Coordinates, Currency, NewClub, OpeningHours,
 };
-use crate::domain::users;
+use crate::domain::{coaching, users};
 use crate::error::Result;
 use crate::pagination::{Page, PageQuery};
 use crate::state::AppState;
@@ -169,6 +169,7 @@ async fn leave_club(mut caller: Caller, Path(id): Path<Uuid>) -> Result<StatusCo
     let mut transaction = caller.connection.begin().await?;
     clubs::lock_club(&mut transaction, club.id, ClubLock::Exclusive).await?;
     clubs::leave_club(&mut transaction, club.id, caller.user_id, caller.now).await?;
+    coaching::unpublish_coach(&mut transaction, club.id, caller.user_id).await?;
     transaction.commit().await?;
     Ok(StatusCode::NO_CONTENT)
 }

@@ -10,6 +10,7 @@ use uuid::Uuid;
 
 use super::extract::{Caller, Json, Path, Query};
 use crate::domain::clubs::{self, Club, MembershipRole};
+use crate::domain::coaching;
 use crate::domain::members::{
     self, Member, MemberCounts, MemberFilter, MemberPurchase, MemberStatistics, PointAdjustment,
 };
@@ -123,6 +124,9 @@ async fn update_member(
     }
     if let Some(suspended) = body.suspended {
         members::set_suspended(&mut transaction, &club, user_id, suspended, caller.now).await?;
+    }
+    if body.suspended == Some(true) {
+        coaching::unpublish_coach(&mut transaction, id, user_id).await?;
     }
     let member = members::get_member(&mut transaction, &club, user_id).await?;
     transaction.commit().await?;

@@ -145,3 +145,25 @@ async fn concurrent_leaving_keeps_one_staff_member() {
     statuses.sort_unstable();
     assert_eq!(statuses, [204, 204, 204, 204, 204, 204, 204, 409]);
 }
+
+#[tokio::test]
+async fn published_coach_is_counted_with_the_lowest_rate() {
+    let app = TestApp::start().await;
+    let club = app.create_club().await;
+    app.create_coach(&club).await;
+
+    let detail = club.staff.get_club(&club).await;
+
+    assert_eq!([&detail["coachCount"], &detail["lowestCoachRate"]], [1, 6000]);
+}
+
+#[tokio::test]
+async fn leaving_unpublishes_the_coach_profile() {
+    let app = TestApp::start().await;
+    let club = app.create_club().await;
+    let coach = app.create_coach(&club).await;
+
+    coach.user.leave_club(&club).await.assert_status(204);
+
+    assert_eq!(club.staff.get_club(&club).await["coachCount"], 0);
+}

@@ -182,3 +182,17 @@ async fn adjustment_is_refused_when_rewards_are_off() {
 
     response.assert_error(403, "feature_disabled");
 }
+
+#[tokio::test]
+async fn suspended_coach_is_unpublished_and_still_listed_for_staff() {
+    let (app, club, _) = start_with_member().await;
+    let coach = app.create_coach(&club).await;
+
+    club.patch_member(&coach.user, json!({ "suspended": true })).await.assert_status(200);
+
+    let path = format!("/clubs/{}/members?filter=coaches", club.id);
+    assert_eq!(
+        club.staff.list_field(&path, "coach").await,
+        [json!({ "id": coach.id, "ratePerHour": 6000, "published": false })]
+    );
+}

@@ -16,7 +16,7 @@ function CourtRow({
 }: { court: Court } & Partial<ComponentProps<typeof ListRow>>) {
   return (
     <ListRow
-      icon={court.indoor ? 'home-outline' : 'white-balance-sunny'}
+      icon={court.indoor ? 'home-outline' : 'weather-sunny'}
       title={court.label}
       subtitle={court.indoor ? 'Indoor' : 'Outdoor'}
       {...rowProps}

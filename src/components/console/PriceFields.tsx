@@ -4,11 +4,11 @@ import { z } from 'zod';
 import {
   Button,
   Caption,
-  Card,
-  Field,
+  Divider,
   MoneyField,
   Row,
   SectionHeader,
+  Stack,
   TimeField,
   WeekdaysField,
 } from '@/shared/components';
@@ -39,38 +39,22 @@ export function PriceFields({ currency }: { currency: string }) {
   return (
     <>
       <SlotPriceField name="slotPrice" label="Standard price" currency={currency} />
-      <Field
-        label="Peak prices"
-        hint="Where two overlap, the first applies. Existing bookings keep their price."
-      >
-        {fields.length === 0 && (
-          <Caption>Charge more when you&apos;re busy, or less when you&apos;re quiet.</Caption>
-        )}
-        {fields.map(({ id }, index) => (
-          <PriceRuleCard
-            key={id}
-            index={index}
-            currency={currency}
-            onRemove={() => remove(index)}
-          />
-        ))}
-        {fields.length < MAX_RULE_COUNT && (
-          <Button
-            variant="tonal"
-            size="small"
-            icon="plus"
-            label="Add a peak price"
-            onPress={() => append(NEW_RULE)}
-          />
-        )}
-      </Field>
+{fields.map(({ id }, index) => (
+<PriceRuleFields key={id} index={index} currency={currency} onRemove={() => remove(index)} />
+))}
+{fields.length < MAX_RULE_COUNT && (
+<Button variant="tonal" size="small" icon="plus" label="Add a peak price" onPress={() => append(NEW_RULE)} />
+)}
+<Caption>
+{fields.length > 1 ? 'Where two peak prices overlap, the first applies.' : "Charge more when you're busy, or less when you're quiet."} Existing bookings keep their price.
+</Caption>
     </>
   );
 }
 
-type PriceRuleCardProps = { index: number; currency: string; onRemove: () => void };
+type PriceRuleFieldsProps = { index: number; currency: string; onRemove: () => void };
 
-function PriceRuleCard({ index, currency, onRemove }: PriceRuleCardProps) {
+function PriceRuleFields({ index, currency, onRemove }: PriceRuleFieldsProps) {
   const { control } = useFormContext<PriceValues>();
   const path = `priceRules.${index}` as const;
   const [startTime, endTime] = useWatch({
@@ -80,7 +64,8 @@ function PriceRuleCard({ index, currency, onRemove }: PriceRuleCardProps) {
   const title = `Peak price ${index + 1}`;
 
   return (
-    <Card variant="outlined">
+    <Stack gap="sm">
+<Divider bold />
       <SectionHeader title={title} action={{ label: 'Remove', onPress: onRemove }} />
       <WeekdaysField hideLabel control={control} name={`${path}.weekdays`} label="Days" />
       <Row>
@@ -90,7 +75,7 @@ function PriceRuleCard({ index, currency, onRemove }: PriceRuleCardProps) {
       </Row>
       {endTime <= startTime && <Caption>Ends the next day.</Caption>}
       <SlotPriceField hideLabel name={`${path}.price`} label={title} currency={currency} />
-    </Card>
+    </Stack>
   );
 }
 

@@ -66,12 +66,7 @@ function AffectedRow({ item, currency }: { item: AffectedReservation; currency: 
     <ListRow
       leading={<DateTile date={getDatePart(item.start)} caption="month" />}
       title={item.title ?? 'A player'}
-      subtitle={joinDetails(
-        formatClubTimeRange(item.start, item.end),
-        item.courtLabels.join(', '),
-        item.kind === 'lesson' && 'Lesson',
-        item.kind === 'session' && formatCount(item.playerCount, 'player'),
-      )}
+subtitle={formatClubTimeRange(item.start, item.end)}
       trailing={
         item.cancelled ? (
           <Text variant="bodyStrong">
@@ -81,6 +76,6 @@ function AffectedRow({ item, currency }: { item: AffectedReservation; currency: 
           <Tag label="Fewer courts" tone="neutral" />
         )
       }
-    />
+    ><Caption>{joinDetails(item.courtLabels.join(', '), item.kind === 'lesson' && 'Lesson', item.kind === 'session' && formatCount(item.playerCount, 'player'))}</Caption></ListRow>
   );
 }
