@@ -34,6 +34,7 @@ pub enum ErrorCode {
     LastStaffMember,
     CourtLabelTaken,
     InvalidImage,
+    OpeningHoursOverlap,
     ConfirmationRequired,
 
     // Bookings

@@ -1,3 +1,4 @@
+import { getWeekdayName } from '@/shared/helpers/dates';
 import { formatCount } from '@/shared/helpers/text';
 
 import type { ErrorBody, ErrorCode } from './generated/api.schemas';
@@ -49,6 +50,8 @@ export const ERROR_CODE_TEXT: Record<ErrorCode, string | ((error: ErrorBody) => 
   last_staff_member: 'A club needs at least one staff member. Add another one first.',
   court_label_taken: 'Another court already has that name.',
   invalid_image: "That file isn't a photo we can use. Choose a JPEG, PNG or WebP image.",
+  opening_hours_overlap: ({ details }) =>
+    `${getWeekdayName(Number(details?.weekday))}'s hours run past the next day's opening time.`,
   confirmation_required: 'This affects existing bookings, so it needs your confirmation.',
 
   // Bookings

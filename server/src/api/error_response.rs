@@ -16,9 +16,9 @@ fn get_status(code: ErrorCode) -> StatusCode {
         NotFound | InviteCodeNotFound => StatusCode::NOT_FOUND,
         MethodNotAllowed => StatusCode::METHOD_NOT_ALLOWED,
         PayloadTooLarge => StatusCode::PAYLOAD_TOO_LARGE,
-        InvalidValue | InvalidImage | ExportTooLarge | SlotInPast | OutsideOpeningHours
-        | OutsideBookingWindow | RedemptionOverLimit | InvalidScore | DuplicatePlayer
-        | PlayerNotInCrew => StatusCode::UNPROCESSABLE_ENTITY,
+        InvalidValue | InvalidImage | OpeningHoursOverlap | ExportTooLarge | SlotInPast
+        | OutsideOpeningHours | OutsideBookingWindow | RedemptionOverLimit | InvalidScore
+        | DuplicatePlayer | PlayerNotInCrew => StatusCode::UNPROCESSABLE_ENTITY,
         RateLimited | SignInLocked => StatusCode::TOO_MANY_REQUESTS,
         Internal => StatusCode::INTERNAL_SERVER_ERROR,
         Unavailable => StatusCode::SERVICE_UNAVAILABLE,

@@ -1,10 +1,266 @@
 /**
  * Generated from server/openapi.json by `npm run generate:client`.
  */
+export interface AbsentParty {
+  /** The party checked in earlier. */
+  hasLeft: boolean;
+  name: string;
+  /** @minimum 0 */
+  partySize: number;
+  sessionEntryId: string;
+}
+
 /**
  * An RFC 3339 instant with the club's UTC offset.
  */
 export type ClubTime = string;
+
+export type QueueAlertReason = typeof QueueAlertReason[keyof typeof QueueAlertReason];
+
+
+export const QueueAlertReason = {
+  courtIdle: 'courtIdle',
+  entrySkipped: 'entrySkipped',
+} as const;
+
+/**
+ * A situation that the automatic order cannot resolve, with the remedies that staff can choose.
+ */
+export interface QueueAlert {
+  entryId: string;
+  reason: QueueAlertReason;
+  /**
+     * The size of the short-handed game on offer; null below two players.
+     * @minimum 0
+     * @nullable
+     */
+  shortHandedPlayerCount: number | null;
+  /**
+     * The entry to offer to split; null if no split would make a four.
+     * @nullable
+     */
+  splitEntryId: string | null;
+}
+
+export type StaffCommandKind = typeof StaffCommandKind[keyof typeof StaffCommandKind];
+
+
+export const StaffCommandKind = {
+  start: 'start',
+  advance: 'advance',
+  assignCourt: 'assignCourt',
+  callShortHanded: 'callShortHanded',
+  reorder: 'reorder',
+  substitute: 'substitute',
+  remove: 'remove',
+  split: 'split',
+} as const;
+
+export type QueuePlayerKind = typeof QueuePlayerKind[keyof typeof QueuePlayerKind];
+
+
+export const QueuePlayerKind = {
+  member: 'member',
+  guest: 'guest',
+  unnamedGuest: 'unnamedGuest',
+  walkIn: 'walkIn',
+} as const;
+
+export interface QueuePlayer {
+  gameCount: number;
+  /**
+     * One-based, for a guest.
+     * @nullable
+     */
+  guestIndex: number | null;
+  id: string;
+  /** The player leaves when the current game ends. */
+  isLeaving: boolean;
+  isMe: boolean;
+  kind: QueuePlayerKind;
+  name: string;
+}
+
+export interface StaffCommand {
+  /** @nullable */
+  courtId: string | null;
+  kind: StaffCommandKind;
+  /** The players whom the command moved. */
+  players: QueuePlayer[];
+}
+
+export interface QueueConsole {
+  /** Joined parties with someone who is not in the queue, in joining order. */
+  absentParties: AbsentParty[];
+  alert: QueueAlert | null;
+  lastCommand: StaffCommand | null;
+}
+
+export interface QueueCourt {
+  gameStartedAt: ClubTime | null;
+  id: string;
+  label: string;
+}
+
+export type QueueEntryState = typeof QueueEntryState[keyof typeof QueueEntryState];
+
+
+export const QueueEntryState = {
+  waiting: 'waiting',
+  onDeck: 'onDeck',
+  onCourt: 'onCourt',
+  done: 'done',
+} as const;
+
+export interface QueueEntry {
+  /** @nullable */
+  courtId: string | null;
+  /** @nullable */
+  crewId: string | null;
+  /** @nullable */
+  crewName: string | null;
+  estimatedStart: ClubTime | null;
+  id: string;
+  /** On court, the break starts when the game ends. */
+  isOnBreak: boolean;
+  /** @minimum 0 */
+  playerCount: number;
+  players: QueuePlayer[];
+  /**
+     * One-based, in the stack. Null on court and when done.
+     * @minimum 0
+     * @nullable
+     */
+  position: number | null;
+  state: QueueEntryState;
+  /** The players who have an account. */
+  userIds: string[];
+  waitingSince: ClubTime;
+}
+
+/**
+ * The caller's last game, which a crew played and nobody has recorded as a match.
+ */
+export interface MatchOffer {
+  crewId: string;
+  crewName: string;
+  /** The crew's members in that game: at least two. */
+  userIds: string[];
+}
+
+export type SessionStatus = typeof SessionStatus[keyof typeof SessionStatus];
+
+
+export const SessionStatus = {
+  scheduled: 'scheduled',
+  live: 'live',
+  ended: 'ended',
+  cancelled: 'cancelled',
+} as const;
+
+export interface Queue {
+  canCheckIn: boolean;
+  checkInOpensAt: ClubTime | null;
+  clubId: string;
+  clubName: string;
+  console: QueueConsole | null;
+  courts: QueueCourt[];
+  end: ClubTime;
+  /** The entries on court, then the stack in position order. */
+  entries: QueueEntry[];
+  /**
+     * Finished games.
+     * @minimum 0
+     */
+  gameCount: number;
+  matchOffer: MatchOffer | null;
+  myEntry: QueueEntry | null;
+  sessionId: string;
+  start: ClubTime;
+  status: SessionStatus;
+  title: string;
+  version: number;
+}
+
+export interface ActiveQueue {
+  queue: Queue | null;
+}
+
+export interface AddWalkInBody {
+  /**
+     * Makes a retry safe.
+     * @nullable
+     */
+  id?: string | null;
+  name: string;
+}
+
+export interface AdjustPointsBody {
+  /**
+     * Client-generated. Repeating it has no second effect.
+     * @nullable
+     */
+  id?: string | null;
+  /** Negative to remove points. */
+  points: number;
+  /** Shown in the member's points history. */
+  reason: string;
+}
+
+export interface AdvanceQueueBody {
+  courtId: string;
+  /** Stale only if this court's game changed after it. */
+  expectedVersion: number;
+}
+
+export type ReservationKind = typeof ReservationKind[keyof typeof ReservationKind];
+
+
+export const ReservationKind = {
+  booking: 'booking',
+  session: 'session',
+  lesson: 'lesson',
+  closure: 'closure',
+} as const;
+
+export interface AffectedReservation {
+  /** False for a session that keeps some of its courts. */
+  cancelled: boolean;
+  courtIds: string[];
+  courtLabels: string[];
+  end: ClubTime;
+  id: string;
+  kind: ReservationKind;
+  playerCount: number;
+  refundAmount: number;
+  start: ClubTime;
+  /**
+     * The player's name or the session's title.
+     * @nullable
+     */
+  title: string | null;
+}
+
+export interface AppointCoachBody {
+  /** The email of one of the club's members. */
+  email: string;
+  ratePerHour: number;
+}
+
+export interface AssignQueueCourtBody {
+  courtId: string;
+  /** Waiting entries that total two to four players. */
+  entryIds: string[];
+  expectedVersion: number;
+}
+
+export interface AvailabilitySlot {
+  end: ClubTime;
+  /** True once the slot has started. */
+  past: boolean;
+  price: number;
+  start: ClubTime;
+}
 
 /**
  * An ISO 4217 code. Every amount is an integer in this currency's minor unit.
@@ -103,6 +359,23 @@ export interface CancelSessionBody {
   includeFollowing?: boolean;
   /** Shown to the players. */
   reason?: string;
+}
+
+export interface CheckInToQueueBody {
+  /**
+     * For staff: the party to check in. The caller's own by default.
+     * @nullable
+     */
+  sessionEntryId?: string | null;
+}
+
+export interface Closure {
+  courtIds: string[];
+  courtLabels: string[];
+  end: ClubTime;
+  id: string;
+  reason: string;
+  start: ClubTime;
 }
 
 export interface Features {
@@ -244,6 +517,220 @@ export type Club = ClubSummary & ClubActivity & OpeningStatus & ({
   today: LocalDate;
 });
 
+export interface CourtAvailability {
+  id: string;
+  indoor: boolean;
+  label: string;
+  /**
+     * Ascending indexes into `slots`.
+     * @items.minimum 0
+     */
+  takenSlots: number[];
+}
+
+export interface ClubAvailability {
+  clubName: string;
+  /** The active courts, in display order. */
+  courts: CourtAvailability[];
+  currency: Currency;
+  date: LocalDate;
+  /** Today, or yesterday while its opening hours still have slots after midnight. */
+  firstDate: LocalDate;
+  /** The last date of the booking window. */
+  lastDate: LocalDate;
+  /** @minimum 0 */
+  maxSlotsPerBooking: number;
+  /** Empty when the club is closed on `date`. */
+  slots: AvailabilitySlot[];
+}
+
+export interface ClubPhoto {
+  /** @nullable */
+  photoUrl: string | null;
+}
+
+export interface LiveSession {
+  id: string;
+  playingCount: number;
+  title: string;
+  waitingCount: number;
+}
+
+export interface ClubToday {
+  /** @minimum 0 */
+  bookingCount: number;
+  /** The share of today's available court time that bookings, sessions and lessons use. */
+  courtUsePercent: number;
+  currency: Currency;
+  date: LocalDate;
+  /** Everything that is due at the club, whatever its date. */
+  dueAmount: number;
+  liveSessions: LiveSession[];
+  owedAmount: number;
+}
+
+export interface LessonPrice {
+  minutes: number;
+  price: number;
+}
+
+/**
+ * What other players may see of a user. `displayName` and `skill` are null until the user sets
+ * them, and after the account is deleted.
+ */
+export interface Player {
+  /** @nullable */
+  displayName: string | null;
+  id: string;
+  /** @nullable */
+  skill: number | null;
+}
+
+export interface Coach {
+  bio: string;
+  clubId: string;
+  clubName: string;
+  currency: Currency;
+  id: string;
+  /** One price for each lesson length, court included. */
+  lessonPrices: LessonPrice[];
+  published: boolean;
+  ratePerHour: number;
+  user: Player;
+}
+
+export type CoachRequestParty = typeof CoachRequestParty[keyof typeof CoachRequestParty];
+
+
+export const CoachRequestParty = {
+  player: 'player',
+  coach: 'coach',
+} as const;
+
+export type CoachRequestOverlap = typeof CoachRequestOverlap[keyof typeof CoachRequestOverlap];
+
+
+export const CoachRequestOverlap = {
+  lesson: 'lesson',
+  request: 'request',
+} as const;
+
+export type CoachRequestStatus = typeof CoachRequestStatus[keyof typeof CoachRequestStatus];
+
+
+export const CoachRequestStatus = {
+  requested: 'requested',
+  accepted: 'accepted',
+  declined: 'declined',
+  proposed: 'proposed',
+  paid: 'paid',
+  completed: 'completed',
+  cancelled: 'cancelled',
+} as const;
+
+export interface CoachRequest {
+  /** Whether the caller can accept or decline. A coach who can may also propose a time. */
+  canAnswer: boolean;
+  canCancel: boolean;
+  canPay: boolean;
+  cancelDeadline: ClubTime;
+  clubAddress: string;
+  clubId: string;
+  clubName: string;
+  coach: Player;
+  coachId: string;
+  /** @nullable */
+  courtLabel: string | null;
+  currency: Currency;
+  end: ClubTime;
+  expiresAt: ClubTime | null;
+  id: string;
+  minutes: number;
+  /** Which of the two the caller is. */
+  myParty: CoachRequestParty;
+  note: string;
+  overlap: CoachRequestOverlap | null;
+  player: Player;
+  price: number;
+  proposedStart: ClubTime | null;
+  /**
+     * Shown to the player only.
+     * @nullable
+     */
+  receiptId: string | null;
+  requestedStart: ClubTime;
+  /** The proposed time while the status is `proposed`, otherwise the requested or agreed one. */
+  start: ClubTime;
+  status: CoachRequestStatus;
+}
+
+export interface CombineCrewEntriesBody {
+  crewId: string;
+  /** The caller is always included, and every member brings their guests. */
+  userIds: string[];
+}
+
+export interface ConfirmationBody {
+  confirmed?: boolean;
+}
+
+/**
+ * A free court that `POST /bookings` can hold.
+ */
+export interface CourtOffer {
+  clubId: string;
+  courtId: string;
+  courtLabel: string;
+  currency: Currency;
+  end: ClubTime;
+  /**
+     * The number of the club's courts that are free for this period, this one included.
+     * @minimum 0
+     */
+  freeCourtCount: number;
+  indoor: boolean;
+  price: number;
+  start: ClubTime;
+}
+
+export interface CourtOffers {
+  items: CourtOffer[];
+}
+
+export type CourtSearchResult = CourtOffer & ({
+  city: string;
+  clubName: string;
+  /**
+     * Null in a city search.
+     * @nullable
+     */
+  distanceMeters: number | null;
+  /** @nullable */
+  photoUrl: string | null;
+});
+
+export type SlotStatus = typeof SlotStatus[keyof typeof SlotStatus];
+
+
+export const SlotStatus = {
+  free: 'free',
+  taken: 'taken',
+  past: 'past',
+} as const;
+
+export interface CourtSlot {
+  end: ClubTime;
+  price: number;
+  start: ClubTime;
+  status: SlotStatus;
+}
+
+export interface CourtSlots {
+  currency: Currency;
+  date: LocalDate;
+  slots: CourtSlot[];
+}
+
 export interface CourtUseCell {
   availableMinutes: number;
   /** 0 to 23, in the club's timezone. */
@@ -291,6 +778,22 @@ export interface CreateCheckoutBody {
   targetType: TargetType;
 }
 
+export interface CreateClosureBody {
+  confirmed?: boolean;
+  courtIds: string[];
+  date: LocalDate;
+  /** `endTime <= startTime` means the next day. */
+  endTime: LocalTime;
+  /**
+     * Makes a retry safe.
+     * @nullable
+     */
+  id?: string | null;
+  /** Shown to the affected players. */
+  reason: string;
+  startTime: LocalTime;
+}
+
 export interface CreateClubBody {
   address: string;
   city: string;
@@ -312,6 +815,21 @@ export interface CreateClubBody {
   timezone: string;
 }
 
+export interface CreateCoachRequestBody {
+  coachId: string;
+  date: LocalDate;
+  /**
+     * Makes a retry safe.
+     * @nullable
+     */
+  id?: string | null;
+  /** 30, 60 or 90. */
+  minutes: number;
+  /** @nullable */
+  note?: string | null;
+  startTime: LocalTime;
+}
+
 export interface CreateCourtBody {
   /**
      * Client-generated. Repeating it adds no second court.
@@ -320,6 +838,43 @@ export interface CreateCourtBody {
   id?: string | null;
   indoor?: boolean;
   label: string;
+}
+
+export interface CreateCrewBody {
+  /**
+     * Makes a retry return the crew that the first request created.
+     * @nullable
+     */
+  id?: string | null;
+  name: string;
+}
+
+export interface CreateDeskBookingBody {
+  courtId: string;
+  end: RequestTime;
+  /**
+     * A caller with no account.
+     * @nullable
+     */
+  guestName?: string | null;
+  /**
+     * Makes a retry safe.
+     * @nullable
+     */
+  id?: string | null;
+  start: RequestTime;
+  /**
+     * A member. Give this or `guestName`.
+     * @nullable
+     */
+  userId?: string | null;
+  /**
+     * How many consecutive weeks to book, 1 by default.
+     * @minimum 1
+     * @maximum 26
+     * @nullable
+     */
+  weekCount?: number | null;
 }
 
 /**
@@ -373,6 +928,97 @@ export interface CreateSessionEntryBody {
      * @maximum 4
      */
   partySize: number;
+}
+
+export interface CreateSlotAlertBody {
+  clubId: string;
+  /**
+     * Omit it to watch every court of the club.
+     * @nullable
+     */
+  courtId?: string | null;
+  end: RequestTime;
+  start: RequestTime;
+}
+
+export interface HeadToHead {
+  /** @minimum 0 */
+  losses: number;
+  opponentId: string;
+  /** @minimum 0 */
+  wins: number;
+}
+
+export interface CrewStanding {
+  /** One record for each opponent met, the most frequent first. */
+  headToHead: HeadToHead[];
+  /** @minimum 0 */
+  losses: number;
+  /**
+     * From 1. Players with equal records share a rank. Null with no games.
+     * @minimum 0
+     * @nullable
+     */
+  rank: number | null;
+  /** The current run: positive for wins and negative for losses. */
+  streak: number;
+  userId: string;
+  /**
+     * Wins divided by games played. Null with no games.
+     * @nullable
+     */
+  winRatio: number | null;
+  /** @minimum 0 */
+  wins: number;
+}
+
+export interface Crew {
+  /** Those who have left and appear in `standings`. */
+  formerMembers: Player[];
+  id: string;
+  inviteCode: string;
+  /**
+     * The number of matches that `standings` covers.
+     * @minimum 0
+     */
+  matchCount: number;
+  /** In joining order. */
+  members: Player[];
+  name: string;
+  ownerId: string;
+  standings: CrewStanding[];
+}
+
+/**
+ * Two teams of user IDs, one against one or two against two, and their scores.
+ */
+export interface CrewMatch {
+  scoreA: number;
+  scoreB: number;
+  teamA: string[];
+  teamB: string[];
+}
+
+export interface CrewMatchGame {
+  crewId: string;
+  crewName: string;
+  /** False after the user has left the crew. */
+  isMember: boolean;
+  opponentNames: string[];
+  opponentScore: number;
+  ownScore: number;
+  partnerNames: string[];
+}
+
+export interface CrewSummary {
+  id: string;
+  /** @nullable */
+  lastPlayedAt: string | null;
+  /** In joining order. Empty for a member who has set no name. */
+  memberNames: string[];
+  myLosses: number;
+  myWins: number;
+  name: string;
 }
 
 export interface CurrencyOption {
@@ -443,6 +1089,12 @@ export interface DeskBalance {
   userId: string | null;
 }
 
+export interface DeskBookingResult {
+  bookingIds: string[];
+  /** The starts of the weeks that were skipped because the court is taken or closed. */
+  conflicts: ClubTime[];
+}
+
 export type PaymentEventKind = typeof PaymentEventKind[keyof typeof PaymentEventKind];
 
 
@@ -507,6 +1159,7 @@ export const ErrorCode = {
   last_staff_member: 'last_staff_member',
   court_label_taken: 'court_label_taken',
   invalid_image: 'invalid_image',
+  opening_hours_overlap: 'opening_hours_overlap',
   confirmation_required: 'confirmation_required',
   slot_taken: 'slot_taken',
   slot_in_past: 'slot_in_past',
@@ -514,6 +1167,7 @@ export const ErrorCode = {
   outside_booking_window: 'outside_booking_window',
   court_unavailable: 'court_unavailable',
   booking_limit_reached: 'booking_limit_reached',
+  slot_alert_limit_reached: 'slot_alert_limit_reached',
   hold_expired: 'hold_expired',
   payment_refused: 'payment_refused',
   payment_in_progress: 'payment_in_progress',
@@ -523,18 +1177,17 @@ export const ErrorCode = {
   already_entered: 'already_entered',
   capacity_below_taken_spots: 'capacity_below_taken_spots',
   stale_version: 'stale_version',
-  coach_unavailable: 'coach_unavailable',
-  invalid_score: 'invalid_score',
-  export_too_large: 'export_too_large',
   session_has_no_courts: 'session_has_no_courts',
   check_in_not_open: 'check_in_not_open',
   invalid_group_size: 'invalid_group_size',
+  coach_unavailable: 'coach_unavailable',
+  no_free_court: 'no_free_court',
   invite_code_not_found: 'invite_code_not_found',
   crew_full: 'crew_full',
+  invalid_score: 'invalid_score',
   duplicate_player: 'duplicate_player',
   player_not_in_crew: 'player_not_in_crew',
-  no_free_court: 'no_free_court',
-  slot_alert_limit_reached: 'slot_alert_limit_reached',
+  export_too_large: 'export_too_large',
 } as const;
 
 /**
@@ -566,6 +1219,31 @@ export interface FeatureChanges {
   rewards?: boolean | null;
 }
 
+export interface OpenPlayGame {
+  clubName: string;
+  coPlayers: QueuePlayer[];
+  courtLabel: string;
+  minutes: number;
+  sessionId: string;
+  sessionTitle: string;
+  start: ClubTime;
+}
+
+/**
+ * Exactly one of `openPlay` and `crewMatch` is set.
+ */
+export interface Game {
+  crewMatch: CrewMatchGame | null;
+  id: string;
+  openPlay: OpenPlayGame | null;
+  playedAt: string;
+}
+
+export interface JoinCrewBody {
+  /** Case and spaces are ignored. */
+  inviteCode: string;
+}
+
 export type JoinRestriction = typeof JoinRestriction[keyof typeof JoinRestriction];
 
 
@@ -579,6 +1257,17 @@ export interface KindRevenue {
   targetType: TargetType;
   totals: RevenueTotals;
 }
+
+export type MatchResult = CrewMatch & {
+  /** Whether the caller may correct or delete the result. */
+  canEdit: boolean;
+  crewId: string;
+  id: string;
+  playedAt: string;
+  /** Everyone on either team. */
+  players: Player[];
+  recordedBy: string;
+};
 
 export interface MyCoachRole {
   clubId: string;
@@ -613,6 +1302,73 @@ export interface Me {
   /** @nullable */
   skill: number | null;
   staffClubs: MyStaffClub[];
+}
+
+export interface MemberCoach {
+  id: string;
+  published: boolean;
+  ratePerHour: number;
+}
+
+export interface Member {
+  /** False after the user has left the club. */
+  active: boolean;
+  coach: MemberCoach | null;
+  /** @nullable */
+  displayName: string | null;
+  email: string;
+  joinedAt: ClubTime;
+  /**
+     * Null when rewards are off.
+     * @nullable
+     */
+  rewardBalance: number | null;
+  role: MembershipRole;
+  /** @nullable */
+  skill: number | null;
+  suspended: boolean;
+  userId: string;
+}
+
+export interface MemberCounts {
+  coachCount: number;
+  memberCount: number;
+  staffCount: number;
+}
+
+/**
+ * Amounts are in minor units.
+ */
+export interface MemberStatistics {
+  /** Confirmed court bookings, past and upcoming. */
+  bookingCount: number;
+  /** What the member has yet to pay at the desk. */
+  dueAmount: number;
+  noShowCount: number;
+  /** What the club has yet to return. */
+  owedAmount: number;
+  /** Collected and not refunded. */
+  paidAmount: number;
+}
+
+export type MemberDetail = Member & MemberStatistics;
+
+/**
+ * A booking, session entry or lesson that a member checked out.
+ */
+export interface MemberPurchase {
+  end: ClubTime;
+  noShow: boolean;
+  receiptId: string;
+  settlement: Settlement;
+  start: ClubTime;
+  targetType: TargetType;
+  title: string;
+  total: number;
+}
+
+export interface MoveBookingBody {
+  courtId: string;
 }
 
 export type NotificationKind = typeof NotificationKind[keyof typeof NotificationKind];
@@ -677,8 +1433,38 @@ export interface PageBooking {
   nextCursor: string | null;
 }
 
+export interface PageClosure {
+  items: Closure[];
+  /** @nullable */
+  nextCursor: string | null;
+}
+
 export interface PageClubSummary {
   items: ClubSummary[];
+  /** @nullable */
+  nextCursor: string | null;
+}
+
+export interface PageCoach {
+  items: Coach[];
+  /** @nullable */
+  nextCursor: string | null;
+}
+
+export interface PageCoachRequest {
+  items: CoachRequest[];
+  /** @nullable */
+  nextCursor: string | null;
+}
+
+export interface PageCourtSearchResult {
+  items: CourtSearchResult[];
+  /** @nullable */
+  nextCursor: string | null;
+}
+
+export interface PageCrewSummary {
+  items: CrewSummary[];
   /** @nullable */
   nextCursor: string | null;
 }
@@ -697,6 +1483,30 @@ export interface PageDeskBalance {
 
 export interface PageDeskEvent {
   items: DeskEvent[];
+  /** @nullable */
+  nextCursor: string | null;
+}
+
+export interface PageGame {
+  items: Game[];
+  /** @nullable */
+  nextCursor: string | null;
+}
+
+export interface PageMatchResult {
+  items: MatchResult[];
+  /** @nullable */
+  nextCursor: string | null;
+}
+
+export interface PageMember {
+  items: Member[];
+  /** @nullable */
+  nextCursor: string | null;
+}
+
+export interface PageMemberPurchase {
+  items: MemberPurchase[];
   /** @nullable */
   nextCursor: string | null;
 }
@@ -818,16 +1628,6 @@ export interface SessionEntry {
   waitlistPos: number | null;
 }
 
-export type SessionStatus = typeof SessionStatus[keyof typeof SessionStatus];
-
-
-export const SessionStatus = {
-  scheduled: 'scheduled',
-  live: 'live',
-  ended: 'ended',
-  cancelled: 'cancelled',
-} as const;
-
 export interface SessionSummary {
   capacity: number;
   clubId: string;
@@ -908,21 +1708,19 @@ export const PaymentStatus = {
 } as const;
 
 /**
- * What other players may see of a user. `displayName` and `skill` are null until the user sets
- * them, and after the account is deleted.
+ * A JPEG, PNG or WebP file of at most 8 MB and 40 megapixels.
  */
-export interface Player {
-  /** @nullable */
-  displayName: string | null;
-  id: string;
-  /** @nullable */
-  skill: number | null;
-}
+export type PhotoFile = Blob;
 
 export interface PriceOption {
   discount: number;
   earnedPoints: number;
   total: number;
+}
+
+export interface ProposeLessonTimeBody {
+  date: LocalDate;
+  startTime: LocalTime;
 }
 
 export type PurchaseState = typeof PurchaseState[keyof typeof PurchaseState];
@@ -935,6 +1733,10 @@ export const PurchaseState = {
   expired: 'expired',
   cancelled: 'cancelled',
 } as const;
+
+export interface QueueEntryBody {
+  entryId: string;
+}
 
 export interface Quote {
   cancelDeadline: ClubTime;
@@ -973,9 +1775,39 @@ export interface Quote {
   title: string;
 }
 
+export interface RecordCrewResultBody {
+  /**
+     * Makes a retry return the result that the first request recorded.
+     * @nullable
+     */
+  id?: string | null;
+  scoreA: number;
+  scoreB: number;
+  teamA: string[];
+  teamB: string[];
+}
+
+export interface RemoveQueuePlayersBody {
+  playerIds: string[];
+}
+
+export interface RenameCrewBody {
+  name: string;
+}
+
 export interface ReorderCourtsBody {
   /** Courts that are not listed follow the listed ones. */
   courtIds: string[];
+}
+
+export interface ReorderQueueEntryBody {
+  entryId: string;
+  /**
+     * One-based. A position past the end means the back.
+     * @minimum 1
+     * @maximum 65535
+     */
+  position: number;
 }
 
 export interface Revenue {
@@ -994,915 +1826,6 @@ export interface Report {
 
 export interface RequestCodeBody {
   email: string;
-}
-
-export interface RewardRuleChanges {
-  /** @nullable */
-  pointsPerUnit?: number | null;
-  /** @nullable */
-  redeemRate?: number | null;
-}
-
-export interface SessionParty {
-  entryId: string;
-  /** Empty unless the caller is staff or the party's player. */
-  guestNames: string[];
-  partySize: number;
-  player: Player;
-  status: SessionEntryStatus;
-}
-
-/**
- * Where the caller's skill is, relative to the session's range.
- */
-export type SkillMismatch = typeof SkillMismatch[keyof typeof SkillMismatch];
-
-
-export const SkillMismatch = {
-  below: 'below',
-  above: 'above',
-} as const;
-
-export type SessionDetail = SessionSummary & ({
-  cancelDeadline: ClubTime | null;
-  clubAddress: string;
-  courts: Court[];
-  isStaff: boolean;
-  joinRestriction: JoinRestriction | null;
-  /** In joining order. Only staff see the parties that are held or waitlisted. */
-  parties: SessionParty[];
-  /** Whether the club has a queue and the session is live or about to start. */
-  queueOpen: boolean;
-  receipt: Receipt | null;
-  rotation: Rotation;
-  skillMismatch: SkillMismatch | null;
-});
-
-export interface SetPushTokenBody {
-  token: string;
-}
-
-export interface SettlePaymentsBody {
-  action: DeskAction;
-  /**
-     * @minItems 1
-     * @maxItems 500
-     */
-  paymentIds: string[];
-}
-
-export interface SignInResult {
-  token: string;
-  user: Me;
-}
-
-export interface UnreadCount {
-  count: number;
-}
-
-/**
- * An absent field keeps its value.
- */
-export interface UpdateClubBody {
-  /** @nullable */
-  address?: string | null;
-  /** @nullable */
-  bookingWindowDays?: number | null;
-  /** @nullable */
-  cancelHours?: number | null;
-  /** @nullable */
-  city?: string | null;
-  /**
-     * Immutable once the club has a booking, a session or a coach request.
-     * @nullable
-     */
-  currency?: string | null;
-  features?: FeatureChanges | null;
-  /** @nullable */
-  lat?: number | null;
-  /** @nullable */
-  lng?: number | null;
-  /** @nullable */
-  maxActiveBookings?: number | null;
-  /** @nullable */
-  name?: string | null;
-  /**
-     * Replaces every rule. Where rules overlap, the first applies.
-     * @nullable
-     */
-  priceRules?: PriceRule[] | null;
-  rewardRule?: RewardRuleChanges | null;
-  /** @nullable */
-  slotPrice?: number | null;
-  /**
-     * Immutable once the club has a booking, a session or a coach request.
-     * @nullable
-     */
-  timezone?: string | null;
-}
-
-export interface UpdateCourtBody {
-  /** @nullable */
-  indoor?: boolean | null;
-  /** @nullable */
-  label?: string | null;
-}
-
-export interface UpdateMeBody {
-  /** @nullable */
-  displayName?: string | null;
-  /**
-     * @minimum 2
-     * @maximum 5.5
-     * @nullable
-     */
-  skill?: number | null;
-}
-
-/**
- * An absent field keeps its value.
- */
-export interface UpdateSessionBody {
-  /** @nullable */
-  capacity?: number | null;
-  /** @nullable */
-  courtIds?: string[] | null;
-  date?: LocalDate | null;
-  endTime?: LocalTime | null;
-  /** @nullable */
-  format?: string | null;
-  /** @nullable */
-  price?: number | null;
-  rotation?: Rotation | null;
-  /** @nullable */
-  skillMax?: number | null;
-  /** @nullable */
-  skillMin?: number | null;
-  startTime?: LocalTime | null;
-  /** @nullable */
-  title?: string | null;
-}
-
-export interface VerifyCodeBody {
-  code: string;
-  email: string;
-}
-
-export interface AdjustPointsBody {
-  /**
-     * Client-generated. Repeating it has no second effect.
-     * @nullable
-     */
-  id?: string | null;
-  /** Negative to remove points. */
-  points: number;
-  /** Shown in the member's points history. */
-  reason: string;
-}
-
-export interface ClubPhoto {
-  /** @nullable */
-  photoUrl: string | null;
-}
-
-export interface MemberCoach {
-  id: string;
-  published: boolean;
-  ratePerHour: number;
-}
-
-export interface Member {
-  /** False after the user has left the club. */
-  active: boolean;
-  coach: MemberCoach | null;
-  /** @nullable */
-  displayName: string | null;
-  email: string;
-  joinedAt: ClubTime;
-  /**
-     * Null when rewards are off.
-     * @nullable
-     */
-  rewardBalance: number | null;
-  role: MembershipRole;
-  /** @nullable */
-  skill: number | null;
-  suspended: boolean;
-  userId: string;
-}
-
-export interface MemberCounts {
-  coachCount: number;
-  memberCount: number;
-  staffCount: number;
-}
-
-/**
- * Amounts are in minor units.
- */
-export interface MemberStatistics {
-  /** Confirmed court bookings, past and upcoming. */
-  bookingCount: number;
-  /** What the member has yet to pay at the desk. */
-  dueAmount: number;
-  noShowCount: number;
-  /** What the club has yet to return. */
-  owedAmount: number;
-  /** Collected and not refunded. */
-  paidAmount: number;
-}
-
-export type MemberDetail = Member & MemberStatistics;
-
-/**
- * A booking, session entry or lesson that a member checked out.
- */
-export interface MemberPurchase {
-  end: ClubTime;
-  noShow: boolean;
-  receiptId: string;
-  settlement: Settlement;
-  start: ClubTime;
-  targetType: TargetType;
-  title: string;
-  total: number;
-}
-
-export interface PageMember {
-  items: Member[];
-  /** @nullable */
-  nextCursor: string | null;
-}
-
-export interface PageMemberPurchase {
-  items: MemberPurchase[];
-  /** @nullable */
-  nextCursor: string | null;
-}
-
-/**
- * A JPEG, PNG or WebP file of at most 8 MB and 40 megapixels.
- */
-export type PhotoFile = Blob;
-
-export interface UpdateMemberBody {
-  role?: MembershipRole | null;
-  /** @nullable */
-  suspended?: boolean | null;
-}
-
-export interface AbsentParty {
-  /** The party checked in earlier. */
-  hasLeft: boolean;
-  name: string;
-  /** @minimum 0 */
-  partySize: number;
-  sessionEntryId: string;
-}
-
-export type QueueAlertReason = typeof QueueAlertReason[keyof typeof QueueAlertReason];
-
-
-export const QueueAlertReason = {
-  courtIdle: 'courtIdle',
-  entrySkipped: 'entrySkipped',
-} as const;
-
-/**
- * A situation that the automatic order cannot resolve, with the remedies that staff can choose.
- */
-export interface QueueAlert {
-  entryId: string;
-  reason: QueueAlertReason;
-  /**
-     * The size of the short-handed game on offer; null below two players.
-     * @minimum 0
-     * @nullable
-     */
-  shortHandedPlayerCount: number | null;
-  /**
-     * The entry to offer to split; null if no split would make a four.
-     * @nullable
-     */
-  splitEntryId: string | null;
-}
-
-export type StaffCommandKind = typeof StaffCommandKind[keyof typeof StaffCommandKind];
-
-
-export const StaffCommandKind = {
-  start: 'start',
-  advance: 'advance',
-  assignCourt: 'assignCourt',
-  callShortHanded: 'callShortHanded',
-  reorder: 'reorder',
-  substitute: 'substitute',
-  remove: 'remove',
-  split: 'split',
-} as const;
-
-export type QueuePlayerKind = typeof QueuePlayerKind[keyof typeof QueuePlayerKind];
-
-
-export const QueuePlayerKind = {
-  member: 'member',
-  guest: 'guest',
-  unnamedGuest: 'unnamedGuest',
-  walkIn: 'walkIn',
-} as const;
-
-export interface QueuePlayer {
-  gameCount: number;
-  /**
-     * One-based, for a guest.
-     * @nullable
-     */
-  guestIndex: number | null;
-  id: string;
-  /** The player leaves when the current game ends. */
-  isLeaving: boolean;
-  isMe: boolean;
-  kind: QueuePlayerKind;
-  name: string;
-}
-
-export interface StaffCommand {
-  /** @nullable */
-  courtId: string | null;
-  kind: StaffCommandKind;
-  /** The players whom the command moved. */
-  players: QueuePlayer[];
-}
-
-export interface QueueConsole {
-  /** Joined parties with someone who is not in the queue, in joining order. */
-  absentParties: AbsentParty[];
-  alert: QueueAlert | null;
-  lastCommand: StaffCommand | null;
-}
-
-export interface QueueCourt {
-  gameStartedAt: ClubTime | null;
-  id: string;
-  label: string;
-}
-
-export type QueueEntryState = typeof QueueEntryState[keyof typeof QueueEntryState];
-
-
-export const QueueEntryState = {
-  waiting: 'waiting',
-  onDeck: 'onDeck',
-  onCourt: 'onCourt',
-  done: 'done',
-} as const;
-
-export interface QueueEntry {
-  /** @nullable */
-  courtId: string | null;
-  /** @nullable */
-  crewId: string | null;
-  /** @nullable */
-  crewName: string | null;
-  estimatedStart: ClubTime | null;
-  id: string;
-  /** On court, the break starts when the game ends. */
-  isOnBreak: boolean;
-  /** @minimum 0 */
-  playerCount: number;
-  players: QueuePlayer[];
-  /**
-     * One-based, in the stack. Null on court and when done.
-     * @minimum 0
-     * @nullable
-     */
-  position: number | null;
-  state: QueueEntryState;
-  /** The players who have an account. */
-  userIds: string[];
-  waitingSince: ClubTime;
-}
-
-/**
- * The caller's last game, which a crew played and nobody has recorded as a match.
- */
-export interface MatchOffer {
-  crewId: string;
-  crewName: string;
-  /** The crew's members in that game: at least two. */
-  userIds: string[];
-}
-
-export interface Queue {
-  canCheckIn: boolean;
-  checkInOpensAt: ClubTime | null;
-  clubId: string;
-  clubName: string;
-  console: QueueConsole | null;
-  courts: QueueCourt[];
-  end: ClubTime;
-  /** The entries on court, then the stack in position order. */
-  entries: QueueEntry[];
-  /**
-     * Finished games.
-     * @minimum 0
-     */
-  gameCount: number;
-  matchOffer: MatchOffer | null;
-  myEntry: QueueEntry | null;
-  sessionId: string;
-  start: ClubTime;
-  status: SessionStatus;
-  title: string;
-  version: number;
-}
-
-export interface ActiveQueue {
-  queue: Queue | null;
-}
-
-export interface AddWalkInBody {
-  /**
-     * Makes a retry safe.
-     * @nullable
-     */
-  id?: string | null;
-  name: string;
-}
-
-export interface AdvanceQueueBody {
-  courtId: string;
-  /** Stale only if this court's game changed after it. */
-  expectedVersion: number;
-}
-
-export interface AssignQueueCourtBody {
-  courtId: string;
-  /** Waiting entries that total two to four players. */
-  entryIds: string[];
-  expectedVersion: number;
-}
-
-export interface CheckInToQueueBody {
-  /**
-     * For staff: the party to check in. The caller's own by default.
-     * @nullable
-     */
-  sessionEntryId?: string | null;
-}
-
-export interface CombineCrewEntriesBody {
-  crewId: string;
-  /** The caller is always included, and every member brings their guests. */
-  userIds: string[];
-}
-
-export interface CrewMatchGame {
-  crewId: string;
-  crewName: string;
-  /** False after the user has left the crew. */
-  isMember: boolean;
-  opponentNames: string[];
-  opponentScore: number;
-  ownScore: number;
-  partnerNames: string[];
-}
-
-export interface OpenPlayGame {
-  clubName: string;
-  coPlayers: QueuePlayer[];
-  courtLabel: string;
-  minutes: number;
-  sessionId: string;
-  sessionTitle: string;
-  start: ClubTime;
-}
-
-/**
- * Exactly one of `openPlay` and `crewMatch` is set.
- */
-export interface Game {
-  crewMatch: CrewMatchGame | null;
-  id: string;
-  openPlay: OpenPlayGame | null;
-  playedAt: string;
-}
-
-export interface PageGame {
-  items: Game[];
-  /** @nullable */
-  nextCursor: string | null;
-}
-
-export interface QueueEntryBody {
-  entryId: string;
-}
-
-export interface RemoveQueuePlayersBody {
-  playerIds: string[];
-}
-
-export interface ReorderQueueEntryBody {
-  entryId: string;
-  /**
-     * One-based. A position past the end means the back.
-     * @minimum 1
-     * @maximum 65535
-     */
-  position: number;
-}
-
-export interface SetQueueBreakBody {
-  isOnBreak: boolean;
-  /**
-     * For staff: a player of the entry. The caller by default.
-     * @nullable
-     */
-  playerId?: string | null;
-}
-
-export interface StartQueueBody {
-  /** Also checks in every joined party, in joining order. */
-  checkInAll?: boolean;
-}
-
-export interface SubstituteQueuePlayerBody {
-  courtId: string;
-  incomingPlayerId: string;
-  /**
-     * Takes the incoming player's position. Omit it to fill a vacancy.
-     * @nullable
-     */
-  outgoingPlayerId?: string | null;
-}
-
-export interface UndoQueueCommandBody {
-  /** Stale only if another staff command came after it. */
-  expectedVersion: number;
-}
-
-export interface CreateCrewBody {
-  /**
-     * Makes a retry return the crew that the first request created.
-     * @nullable
-     */
-  id?: string | null;
-  name: string;
-}
-
-export interface HeadToHead {
-  /** @minimum 0 */
-  losses: number;
-  opponentId: string;
-  /** @minimum 0 */
-  wins: number;
-}
-
-export interface CrewStanding {
-  /** One record for each opponent met, the most frequent first. */
-  headToHead: HeadToHead[];
-  /** @minimum 0 */
-  losses: number;
-  /**
-     * From 1. Players with equal records share a rank. Null with no games.
-     * @minimum 0
-     * @nullable
-     */
-  rank: number | null;
-  /** The current run: positive for wins and negative for losses. */
-  streak: number;
-  userId: string;
-  /**
-     * Wins divided by games played. Null with no games.
-     * @nullable
-     */
-  winRatio: number | null;
-  /** @minimum 0 */
-  wins: number;
-}
-
-export interface Crew {
-  /** Those who have left and appear in `standings`. */
-  formerMembers: Player[];
-  id: string;
-  inviteCode: string;
-  /**
-     * The number of matches that `standings` covers.
-     * @minimum 0
-     */
-  matchCount: number;
-  /** In joining order. */
-  members: Player[];
-  name: string;
-  ownerId: string;
-  standings: CrewStanding[];
-}
-
-/**
- * Two teams of user IDs, one against one or two against two, and their scores.
- */
-export interface CrewMatch {
-  scoreA: number;
-  scoreB: number;
-  teamA: string[];
-  teamB: string[];
-}
-
-export interface CrewSummary {
-  id: string;
-  /** @nullable */
-  lastPlayedAt: string | null;
-  /** In joining order. Empty for a member who has set no name. */
-  memberNames: string[];
-  myLosses: number;
-  myWins: number;
-  name: string;
-}
-
-export interface JoinCrewBody {
-  /** Case and spaces are ignored. */
-  inviteCode: string;
-}
-
-export type MatchResult = CrewMatch & {
-  /** Whether the caller may correct or delete the result. */
-  canEdit: boolean;
-  crewId: string;
-  id: string;
-  playedAt: string;
-  /** Everyone on either team. */
-  players: Player[];
-  recordedBy: string;
-};
-
-export interface PageCrewSummary {
-  items: CrewSummary[];
-  /** @nullable */
-  nextCursor: string | null;
-}
-
-export interface PageMatchResult {
-  items: MatchResult[];
-  /** @nullable */
-  nextCursor: string | null;
-}
-
-export interface RecordCrewResultBody {
-  /**
-     * Makes a retry return the result that the first request recorded.
-     * @nullable
-     */
-  id?: string | null;
-  scoreA: number;
-  scoreB: number;
-  teamA: string[];
-  teamB: string[];
-}
-
-export interface RenameCrewBody {
-  name: string;
-}
-
-export type ReservationKind = typeof ReservationKind[keyof typeof ReservationKind];
-
-
-export const ReservationKind = {
-  booking: 'booking',
-  session: 'session',
-  lesson: 'lesson',
-  closure: 'closure',
-} as const;
-
-export interface AffectedReservation {
-  /** False for a session that keeps some of its courts. */
-  cancelled: boolean;
-  courtIds: string[];
-  courtLabels: string[];
-  end: ClubTime;
-  id: string;
-  kind: ReservationKind;
-  playerCount: number;
-  refundAmount: number;
-  start: ClubTime;
-  /**
-     * The player's name or the session's title.
-     * @nullable
-     */
-  title: string | null;
-}
-
-export interface AppointCoachBody {
-  /** The email of one of the club's members. */
-  email: string;
-  ratePerHour: number;
-}
-
-export interface Closure {
-  courtIds: string[];
-  courtLabels: string[];
-  end: ClubTime;
-  id: string;
-  reason: string;
-  start: ClubTime;
-}
-
-export interface LiveSession {
-  id: string;
-  playingCount: number;
-  title: string;
-  waitingCount: number;
-}
-
-export interface ClubToday {
-  /** @minimum 0 */
-  bookingCount: number;
-  /** The share of today's available court time that bookings, sessions and lessons use. */
-  courtUsePercent: number;
-  currency: Currency;
-  date: LocalDate;
-  /** Everything that is due at the club, whatever its date. */
-  dueAmount: number;
-  liveSessions: LiveSession[];
-  owedAmount: number;
-}
-
-export interface LessonPrice {
-  minutes: number;
-  price: number;
-}
-
-export interface Coach {
-  bio: string;
-  clubId: string;
-  clubName: string;
-  currency: Currency;
-  id: string;
-  /** One price for each lesson length, court included. */
-  lessonPrices: LessonPrice[];
-  published: boolean;
-  ratePerHour: number;
-  user: Player;
-}
-
-export type CoachRequestParty = typeof CoachRequestParty[keyof typeof CoachRequestParty];
-
-
-export const CoachRequestParty = {
-  player: 'player',
-  coach: 'coach',
-} as const;
-
-export type CoachRequestOverlap = typeof CoachRequestOverlap[keyof typeof CoachRequestOverlap];
-
-
-export const CoachRequestOverlap = {
-  lesson: 'lesson',
-  request: 'request',
-} as const;
-
-export type CoachRequestStatus = typeof CoachRequestStatus[keyof typeof CoachRequestStatus];
-
-
-export const CoachRequestStatus = {
-  requested: 'requested',
-  accepted: 'accepted',
-  declined: 'declined',
-  proposed: 'proposed',
-  paid: 'paid',
-  completed: 'completed',
-  cancelled: 'cancelled',
-} as const;
-
-export interface CoachRequest {
-  /** Whether the caller can accept or decline. A coach who can may also propose a time. */
-  canAnswer: boolean;
-  canCancel: boolean;
-  canPay: boolean;
-  cancelDeadline: ClubTime;
-  clubAddress: string;
-  clubId: string;
-  clubName: string;
-  coach: Player;
-  coachId: string;
-  /** @nullable */
-  courtLabel: string | null;
-  currency: Currency;
-  end: ClubTime;
-  expiresAt: ClubTime | null;
-  id: string;
-  minutes: number;
-  /** Which of the two the caller is. */
-  myParty: CoachRequestParty;
-  note: string;
-  overlap: CoachRequestOverlap | null;
-  player: Player;
-  price: number;
-  proposedStart: ClubTime | null;
-  /**
-     * Shown to the player only.
-     * @nullable
-     */
-  receiptId: string | null;
-  requestedStart: ClubTime;
-  /** The proposed time while the status is `proposed`, otherwise the requested or agreed one. */
-  start: ClubTime;
-  status: CoachRequestStatus;
-}
-
-export interface ConfirmationBody {
-  confirmed?: boolean;
-}
-
-export interface CreateClosureBody {
-  confirmed?: boolean;
-  courtIds: string[];
-  date: LocalDate;
-  /** `endTime <= startTime` means the next day. */
-  endTime: LocalTime;
-  /**
-     * Makes a retry safe.
-     * @nullable
-     */
-  id?: string | null;
-  /** Shown to the affected players. */
-  reason: string;
-  startTime: LocalTime;
-}
-
-export interface CreateCoachRequestBody {
-  coachId: string;
-  date: LocalDate;
-  /**
-     * Makes a retry safe.
-     * @nullable
-     */
-  id?: string | null;
-  /** 30, 60 or 90. */
-  minutes: number;
-  /** @nullable */
-  note?: string | null;
-  startTime: LocalTime;
-}
-
-export interface CreateDeskBookingBody {
-  courtId: string;
-  end: RequestTime;
-  /**
-     * A caller with no account.
-     * @nullable
-     */
-  guestName?: string | null;
-  /**
-     * Makes a retry safe.
-     * @nullable
-     */
-  id?: string | null;
-  start: RequestTime;
-  /**
-     * A member. Give this or `guestName`.
-     * @nullable
-     */
-  userId?: string | null;
-  /**
-     * How many consecutive weeks to book, 1 by default.
-     * @minimum 1
-     * @maximum 26
-     * @nullable
-     */
-  weekCount?: number | null;
-}
-
-export interface DeskBookingResult {
-  bookingIds: string[];
-  /** The starts of the weeks that were skipped because the court is taken or closed. */
-  conflicts: ClubTime[];
-}
-
-export interface MoveBookingBody {
-  courtId: string;
-}
-
-export interface PageClosure {
-  items: Closure[];
-  /** @nullable */
-  nextCursor: string | null;
-}
-
-export interface PageCoach {
-  items: Coach[];
-  /** @nullable */
-  nextCursor: string | null;
-}
-
-export interface PageCoachRequest {
-  items: CoachRequest[];
-  /** @nullable */
-  nextCursor: string | null;
-}
-
-export interface ProposeLessonTimeBody {
-  date: LocalDate;
-  startTime: LocalTime;
 }
 
 export interface ReservationPayment {
@@ -1937,6 +1860,13 @@ export interface Reservation {
   title: string | null;
   /** @nullable */
   userId: string | null;
+}
+
+export interface RewardRuleChanges {
+  /** @nullable */
+  pointsPerUnit?: number | null;
+  /** @nullable */
+  redeemRate?: number | null;
 }
 
 export interface ScheduleBlock {
@@ -1985,140 +1915,70 @@ export interface ScheduleImpact {
   refundTotal: number;
 }
 
+export interface SessionParty {
+  entryId: string;
+  /** Empty unless the caller is staff or the party's player. */
+  guestNames: string[];
+  partySize: number;
+  player: Player;
+  status: SessionEntryStatus;
+}
+
+/**
+ * Where the caller's skill is, relative to the session's range.
+ */
+export type SkillMismatch = typeof SkillMismatch[keyof typeof SkillMismatch];
+
+
+export const SkillMismatch = {
+  below: 'below',
+  above: 'above',
+} as const;
+
+export type SessionDetail = SessionSummary & ({
+  cancelDeadline: ClubTime | null;
+  clubAddress: string;
+  courts: Court[];
+  isStaff: boolean;
+  joinRestriction: JoinRestriction | null;
+  /** In joining order. Only staff see the parties that are held or waitlisted. */
+  parties: SessionParty[];
+  /** Whether the club has a queue and the session is live or about to start. */
+  queueOpen: boolean;
+  receipt: Receipt | null;
+  rotation: Rotation;
+  skillMismatch: SkillMismatch | null;
+});
+
 export interface SetNoShowBody {
   noShow: boolean;
 }
 
-export interface StaffCancellationBody {
-  /** Also cancels the later weeks of a weekly booking. */
-  includeFollowing?: boolean;
+export interface SetPushTokenBody {
+  token: string;
+}
+
+export interface SetQueueBreakBody {
+  isOnBreak: boolean;
   /**
-     * Shown to the player.
+     * For staff: a player of the entry. The caller by default.
      * @nullable
      */
-  reason?: string | null;
+  playerId?: string | null;
 }
 
-export interface UpdateCoachBody {
-  /** @nullable */
-  bio?: string | null;
-  /** @nullable */
-  published?: boolean | null;
-}
-
-export interface UpdateOpeningHoursBody {
-  confirmed?: boolean;
-  /** A weekday that is not listed is closed. */
-  openingHours: OpeningHours[];
-}
-
-export interface AvailabilitySlot {
-  end: ClubTime;
-  /** True once the slot has started. */
-  past: boolean;
-  price: number;
-  start: ClubTime;
-}
-
-export interface CourtAvailability {
-  id: string;
-  indoor: boolean;
-  label: string;
+export interface SettlePaymentsBody {
+  action: DeskAction;
   /**
-     * Ascending indexes into `slots`.
-     * @items.minimum 0
+     * @minItems 1
+     * @maxItems 500
      */
-  takenSlots: number[];
+  paymentIds: string[];
 }
 
-export interface ClubAvailability {
-  clubName: string;
-  /** The active courts, in display order. */
-  courts: CourtAvailability[];
-  currency: Currency;
-  date: LocalDate;
-  /** Today, or yesterday while its opening hours still have slots after midnight. */
-  firstDate: LocalDate;
-  /** The last date of the booking window. */
-  lastDate: LocalDate;
-  /** @minimum 0 */
-  maxSlotsPerBooking: number;
-  /** Empty when the club is closed on `date`. */
-  slots: AvailabilitySlot[];
-}
-
-/**
- * A free court that `POST /bookings` can hold.
- */
-export interface CourtOffer {
-  clubId: string;
-  courtId: string;
-  courtLabel: string;
-  currency: Currency;
-  end: ClubTime;
-  /**
-     * The number of the club's courts that are free for this period, this one included.
-     * @minimum 0
-     */
-  freeCourtCount: number;
-  indoor: boolean;
-  price: number;
-  start: ClubTime;
-}
-
-export interface CourtOffers {
-  items: CourtOffer[];
-}
-
-export type CourtSearchResult = CourtOffer & ({
-  city: string;
-  clubName: string;
-  /**
-     * Null in a city search.
-     * @nullable
-     */
-  distanceMeters: number | null;
-  /** @nullable */
-  photoUrl: string | null;
-});
-
-export type SlotStatus = typeof SlotStatus[keyof typeof SlotStatus];
-
-
-export const SlotStatus = {
-  free: 'free',
-  taken: 'taken',
-  past: 'past',
-} as const;
-
-export interface CourtSlot {
-  end: ClubTime;
-  price: number;
-  start: ClubTime;
-  status: SlotStatus;
-}
-
-export interface CourtSlots {
-  currency: Currency;
-  date: LocalDate;
-  slots: CourtSlot[];
-}
-
-export interface CreateSlotAlertBody {
-  clubId: string;
-  /**
-     * Omit it to watch every court of the club.
-     * @nullable
-     */
-  courtId?: string | null;
-  end: RequestTime;
-  start: RequestTime;
-}
-
-export interface PageCourtSearchResult {
-  items: CourtSearchResult[];
-  /** @nullable */
-  nextCursor: string | null;
+export interface SignInResult {
+  token: string;
+  user: Me;
 }
 
 export interface SlotAlert {
@@ -2140,6 +2000,173 @@ export interface SlotAlerts {
   /** At most 20. */
   items: SlotAlert[];
 }
+
+export interface StaffCancellationBody {
+  /** Also cancels the later weeks of a weekly booking. */
+  includeFollowing?: boolean;
+  /**
+     * Shown to the player.
+     * @nullable
+     */
+  reason?: string | null;
+}
+
+export interface StartQueueBody {
+  /** Also checks in every joined party, in joining order. */
+  checkInAll?: boolean;
+}
+
+export interface SubstituteQueuePlayerBody {
+  courtId: string;
+  incomingPlayerId: string;
+  /**
+     * Takes the incoming player's position. Omit it to fill a vacancy.
+     * @nullable
+     */
+  outgoingPlayerId?: string | null;
+}
+
+export interface UndoQueueCommandBody {
+  /** Stale only if another staff command came after it. */
+  expectedVersion: number;
+}
+
+export interface UnreadCount {
+  count: number;
+}
+
+/**
+ * An absent field keeps its value.
+ */
+export interface UpdateClubBody {
+  /** @nullable */
+  address?: string | null;
+  /** @nullable */
+  bookingWindowDays?: number | null;
+  /** @nullable */
+  cancelHours?: number | null;
+  /** @nullable */
+  city?: string | null;
+  /**
+     * Immutable once the club has a booking, a session or a coach request.
+     * @nullable
+     */
+  currency?: string | null;
+  features?: FeatureChanges | null;
+  /** @nullable */
+  lat?: number | null;
+  /** @nullable */
+  lng?: number | null;
+  /** @nullable */
+  maxActiveBookings?: number | null;
+  /** @nullable */
+  name?: string | null;
+  /**
+     * Replaces every rule. Where rules overlap, the first applies.
+     * @nullable
+     */
+  priceRules?: PriceRule[] | null;
+  rewardRule?: RewardRuleChanges | null;
+  /** @nullable */
+  slotPrice?: number | null;
+  /**
+     * Immutable once the club has a booking, a session or a coach request.
+     * @nullable
+     */
+  timezone?: string | null;
+}
+
+export interface UpdateCoachBody {
+  /** @nullable */
+  bio?: string | null;
+  /** @nullable */
+  published?: boolean | null;
+}
+
+export interface UpdateCourtBody {
+  /** @nullable */
+  indoor?: boolean | null;
+  /** @nullable */
+  label?: string | null;
+}
+
+export interface UpdateMeBody {
+  /** @nullable */
+  displayName?: string | null;
+  /**
+     * @minimum 2
+     * @maximum 5.5
+     * @nullable
+     */
+  skill?: number | null;
+}
+
+export interface UpdateMemberBody {
+  role?: MembershipRole | null;
+  /** @nullable */
+  suspended?: boolean | null;
+}
+
+export interface UpdateOpeningHoursBody {
+  confirmed?: boolean;
+  /** A weekday that is not listed is closed. */
+  openingHours: OpeningHours[];
+}
+
+/**
+ * An absent field keeps its value.
+ */
+export interface UpdateSessionBody {
+  /** @nullable */
+  capacity?: number | null;
+  /** @nullable */
+  courtIds?: string[] | null;
+  date?: LocalDate | null;
+  endTime?: LocalTime | null;
+  /** @nullable */
+  format?: string | null;
+  /** @nullable */
+  price?: number | null;
+  rotation?: Rotation | null;
+  /** @nullable */
+  skillMax?: number | null;
+  /** @nullable */
+  skillMin?: number | null;
+  startTime?: LocalTime | null;
+  /** @nullable */
+  title?: string | null;
+}
+
+export interface VerifyCodeBody {
+  code: string;
+  email: string;
+}
+
+export type SearchAvailabilityParams = {
+  /** Latitude to measure from. Requires `lng`. */
+  lat?: number;
+  /** Longitude to measure from. Requires `lat`. */
+  lng?: number;
+  /** The start of a city's name, ignoring case and accents. Overrides `lat` and `lng`. */
+  city?: string;
+  /** A date in the club's timezone. */
+  date: string;
+  /**
+   * A time of day in the club's timezone, as `HH:MM`. `24:00` is read as `00:00`.
+   * @pattern ^\d{1,2}:\d{2}$
+   */
+  startTime: string;
+  /** 30, 60, 90 or 120. */
+  minutes: number;
+  /**
+   * Items per page, 50 by default.
+   * @minimum 1
+   * @maximum 100
+   */
+  limit?: number;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+};
 
 export type GetCheckoutQuoteParams = {
   targetType: GetCheckoutQuoteTargetType;
@@ -2178,6 +2205,33 @@ export type GetClubParams = {
   lat?: number;
   /** Longitude to measure `distanceMeters` from. */
   lng?: number;
+};
+
+export type GetClubAvailabilityParams = {
+  /** A date in the club's timezone. */
+  date?: string;
+};
+
+export type ListClosuresParams = {
+  /**
+   * Items per page, 50 by default.
+   * @minimum 1
+   * @maximum 100
+   */
+  limit?: number;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+};
+
+export type ListCoachesParams = {
+  /**
+   * Items per page, 50 by default.
+   * @minimum 1
+   * @maximum 100
+   */
+  limit?: number;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
 };
 
 export type ListDeskEventsParams = {
@@ -2284,11 +2338,44 @@ export type ListMyRewardEntriesParams = {
   cursor?: string;
 };
 
+export type GetScheduleParams = {
+  /** The club's today by default. */
+  date?: LocalDate;
+};
+
 export type ListClubSessionsParams = {
   /** Only sessions that start on this club-local date. */
   date?: LocalDate;
   /** Only sessions whose range includes this rating. */
   skill?: number;
+  /**
+   * Items per page, 50 by default.
+   * @minimum 1
+   * @maximum 100
+   */
+  limit?: number;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+};
+
+export type ListCourtAlternativesParams = {
+  /** An RFC 3339 instant with any UTC offset. */
+  start: string;
+  /** An RFC 3339 instant with any UTC offset. */
+  end: string;
+};
+
+export type ListCourtSlotsParams = {
+  /** A date in the club's timezone. */
+  date?: string;
+};
+
+export type GetCrewParams = {
+  /** Limits the standings to the matches played from this instant. */
+  since?: RequestTime;
+};
+
+export type ListCrewResultsParams = {
   /**
    * Items per page, 50 by default.
    * @minimum 1
@@ -2321,6 +2408,50 @@ export const ListMyBookingsScope = {
 } as const;
 
 export type ListMyClubsParams = {
+  /**
+   * Items per page, 50 by default.
+   * @minimum 1
+   * @maximum 100
+   */
+  limit?: number;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+};
+
+export type ListCoachInboxParams = {
+  /**
+   * Items per page, 50 by default.
+   * @minimum 1
+   * @maximum 100
+   */
+  limit?: number;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+};
+
+export type ListMyCoachRequestsParams = {
+  /**
+   * Items per page, 50 by default.
+   * @minimum 1
+   * @maximum 100
+   */
+  limit?: number;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+};
+
+export type ListMyCrewsParams = {
+  /**
+   * Items per page, 50 by default.
+   * @minimum 1
+   * @maximum 100
+   */
+  limit?: number;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+};
+
+export type ListMyGamesParams = {
   /**
    * Items per page, 50 by default.
    * @minimum 1
@@ -2394,135 +2525,5 @@ export type SearchSessionsParams = {
   limit?: number;
   /** The `nextCursor` of the previous page. */
   cursor?: string;
-};
-
-export type ListMyGamesParams = {
-  /**
-   * Items per page, 50 by default.
-   * @minimum 1
-   * @maximum 100
-   */
-  limit?: number;
-  /** The `nextCursor` of the previous page. */
-  cursor?: string;
-};
-
-export type GetCrewParams = {
-  /** Limits the standings to the matches played from this instant. */
-  since?: RequestTime;
-};
-
-export type ListCrewResultsParams = {
-  /**
-   * Items per page, 50 by default.
-   * @minimum 1
-   * @maximum 100
-   */
-  limit?: number;
-  /** The `nextCursor` of the previous page. */
-  cursor?: string;
-};
-
-export type ListMyCrewsParams = {
-  /**
-   * Items per page, 50 by default.
-   * @minimum 1
-   * @maximum 100
-   */
-  limit?: number;
-  /** The `nextCursor` of the previous page. */
-  cursor?: string;
-};
-
-export type ListClosuresParams = {
-  /**
-   * Items per page, 50 by default.
-   * @minimum 1
-   * @maximum 100
-   */
-  limit?: number;
-  /** The `nextCursor` of the previous page. */
-  cursor?: string;
-};
-
-export type ListCoachesParams = {
-  /**
-   * Items per page, 50 by default.
-   * @minimum 1
-   * @maximum 100
-   */
-  limit?: number;
-  /** The `nextCursor` of the previous page. */
-  cursor?: string;
-};
-
-export type GetScheduleParams = {
-  /** The club's today by default. */
-  date?: LocalDate;
-};
-
-export type ListCoachInboxParams = {
-  /**
-   * Items per page, 50 by default.
-   * @minimum 1
-   * @maximum 100
-   */
-  limit?: number;
-  /** The `nextCursor` of the previous page. */
-  cursor?: string;
-};
-
-export type ListMyCoachRequestsParams = {
-  /**
-   * Items per page, 50 by default.
-   * @minimum 1
-   * @maximum 100
-   */
-  limit?: number;
-  /** The `nextCursor` of the previous page. */
-  cursor?: string;
-};
-
-export type SearchAvailabilityParams = {
-  /** Latitude to measure from. Requires `lng`. */
-  lat?: number;
-  /** Longitude to measure from. Requires `lat`. */
-  lng?: number;
-  /** The start of a city's name, ignoring case and accents. Overrides `lat` and `lng`. */
-  city?: string;
-  /** A date in the club's timezone. */
-  date: string;
-  /**
-   * A time of day in the club's timezone, as `HH:MM`. `24:00` is read as `00:00`.
-   * @pattern ^\d{1,2}:\d{2}$
-   */
-  startTime: string;
-  /** 30, 60, 90 or 120. */
-  minutes: number;
-  /**
-   * Items per page, 50 by default.
-   * @minimum 1
-   * @maximum 100
-   */
-  limit?: number;
-  /** The `nextCursor` of the previous page. */
-  cursor?: string;
-};
-
-export type GetClubAvailabilityParams = {
-  /** A date in the club's timezone. */
-  date?: string;
-};
-
-export type ListCourtAlternativesParams = {
-  /** An RFC 3339 instant with any UTC offset. */
-  start: string;
-  /** An RFC 3339 instant with any UTC offset. */
-  end: string;
-};
-
-export type ListCourtSlotsParams = {
-  /** A date in the club's timezone. */
-  date?: string;
 };
 

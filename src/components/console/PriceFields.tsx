@@ -39,15 +39,29 @@ export function PriceFields({ currency }: { currency: string }) {
   return (
     <>
       <SlotPriceField name="slotPrice" label="Standard price" currency={currency} />
-{fields.map(({ id }, index) => (
-<PriceRuleFields key={id} index={index} currency={currency} onRemove={() => remove(index)} />
-))}
-{fields.length < MAX_RULE_COUNT && (
-<Button variant="tonal" size="small" icon="plus" label="Add a peak price" onPress={() => append(NEW_RULE)} />
-)}
-<Caption>
-{fields.length > 1 ? 'Where two peak prices overlap, the first applies.' : "Charge more when you're busy, or less when you're quiet."} Existing bookings keep their price.
-</Caption>
+      {fields.map(({ id }, index) => (
+        <PriceRuleFields
+          key={id}
+          index={index}
+          currency={currency}
+          onRemove={() => remove(index)}
+        />
+      ))}
+      {fields.length < MAX_RULE_COUNT && (
+        <Button
+          variant="tonal"
+          size="small"
+          icon="plus"
+          label="Add a peak price"
+          onPress={() => append(NEW_RULE)}
+        />
+      )}
+      <Caption>
+        {fields.length > 1
+          ? 'Where two peak prices overlap, the first applies.'
+          : "Charge more when you're busy, or less when you're quiet."}{' '}
+        Existing bookings keep their price.
+      </Caption>
     </>
   );
 }
@@ -65,7 +79,7 @@ function PriceRuleFields({ index, currency, onRemove }: PriceRuleFieldsProps) {
 
   return (
     <Stack gap="sm">
-<Divider bold />
+      <Divider bold />
       <SectionHeader title={title} action={{ label: 'Remove', onPress: onRemove }} />
       <WeekdaysField hideLabel control={control} name={`${path}.weekdays`} label="Days" />
       <Row>

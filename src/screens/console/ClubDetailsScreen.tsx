@@ -17,7 +17,7 @@ const TITLE = 'Club details';
 
 export function ClubDetailsScreen({ route }: ScreenProps<'ConsoleClubDetails'>) {
   return (
-    <StaffClubLoader clubId={route.params.clubId} title={TITLE}>
+    <StaffClubLoader waitForRefresh clubId={route.params.clubId} title={TITLE}>
       {(club) => <ClubDetailsForm club={club} />}
     </StaffClubLoader>
   );

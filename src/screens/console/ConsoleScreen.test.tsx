@@ -42,7 +42,9 @@ test('opens the queue of the live session', async () => {
 
   await userEvent.press(await screen.findByRole('button', { name: 'Run queue' }));
 
-  expect(navigationActions).toEqual([{ type: 'NAVIGATE', name: 'RunQueue', params: { sessionId: 'session-1' } }]);
+  expect(navigationActions).toEqual([
+    { type: 'NAVIGATE', name: 'RunQueue', params: { sessionId: 'session-1' } },
+  ]);
 });
 
 test('switches to another club', async () => {

@@ -67,7 +67,9 @@ test('saves a new order', async () => {
 
   await pressButton('Save order');
 
-  expect(await waitForRequestBodies('PUT', '/clubs/club-1/court-order')).toEqual([{ courtIds: ['court-2', 'court-1'] }]);
+  expect(await waitForRequestBodies('PUT', '/clubs/club-1/court-order')).toEqual([
+    { courtIds: ['court-2', 'court-1'] },
+  ]);
 });
 
 test('previews whom a deactivation affects', async () => {
@@ -82,7 +84,9 @@ test('sends no confirmation when staff go back from the preview', async () => {
 
   await pressButton('Go back');
 
-  expect(await waitForRequestBodies('POST', '/courts/court-2/deactivate')).toEqual([{ confirmed: false }]);
+  expect(await waitForRequestBodies('POST', '/courts/court-2/deactivate')).toEqual([
+    { confirmed: false },
+  ]);
 });
 
 test('deactivates the court after confirmation', async () => {

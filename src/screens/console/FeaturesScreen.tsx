@@ -9,7 +9,7 @@ const TITLE = 'Features and rewards';
 
 export function FeaturesScreen({ route }: ScreenProps<'ConsoleFeatures'>) {
   return (
-    <StaffClubLoader clubId={route.params.clubId} title={TITLE}>
+    <StaffClubLoader waitForRefresh clubId={route.params.clubId} title={TITLE}>
       {(club) => <FeaturesForm club={club} />}
     </StaffClubLoader>
   );

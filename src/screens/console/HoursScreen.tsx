@@ -17,7 +17,7 @@ const TITLE = 'Opening hours';
 
 export function HoursScreen({ route }: ScreenProps<'ConsoleHours'>) {
   return (
-    <StaffClubLoader clubId={route.params.clubId} title={TITLE}>
+    <StaffClubLoader waitForRefresh clubId={route.params.clubId} title={TITLE}>
       {(club) => <HoursForm club={club} />}
     </StaffClubLoader>
   );

@@ -18,7 +18,7 @@ const TITLE = 'Booking limits';
 
 export function LimitsScreen({ route }: ScreenProps<'ConsoleLimits'>) {
   return (
-    <StaffClubLoader clubId={route.params.clubId} title={TITLE}>
+    <StaffClubLoader waitForRefresh clubId={route.params.clubId} title={TITLE}>
       {(club) => <LimitsForm club={club} />}
     </StaffClubLoader>
   );

@@ -10,7 +10,7 @@ const TITLE = 'Prices';
 
 export function PricesScreen({ route }: ScreenProps<'ConsolePrices'>) {
   return (
-    <StaffClubLoader clubId={route.params.clubId} title={TITLE}>
+    <StaffClubLoader waitForRefresh clubId={route.params.clubId} title={TITLE}>
       {(club) => <PricesForm club={club} />}
     </StaffClubLoader>
   );

@@ -29,7 +29,9 @@ describe('prices', () => {
 
     expect(await saveSettings()).toEqual({
       slotPrice: 1250,
-      priceRules: [{ weekdays: [1, 2, 3, 4, 5], startTime: '17:00', endTime: '20:00', price: 1450 }],
+      priceRules: [
+        { weekdays: [1, 2, 3, 4, 5], startTime: '17:00', endTime: '20:00', price: 1450 },
+      ],
     });
   });
 
@@ -43,7 +45,9 @@ describe('prices', () => {
   });
 
   test('removes a peak price', async () => {
-    mockStaffClub({ priceRules: [{ weekdays: [6], startTime: '09:00', endTime: '12:00', price: 1400 }] });
+    mockStaffClub({
+      priceRules: [{ weekdays: [6], startTime: '09:00', endTime: '12:00', price: 1400 }],
+    });
     await renderScreen(PricesScreen, { params });
 
     await pressButton('Remove');
@@ -58,7 +62,11 @@ describe('booking limits', () => {
 
     await fillField('Free cancellation', ' 48 ');
 
-    expect(await saveSettings()).toEqual({ bookingWindowDays: 14, maxActiveBookings: 4, cancelHours: 48 });
+    expect(await saveSettings()).toEqual({
+      bookingWindowDays: 14,
+      maxActiveBookings: 4,
+      cancelHours: 48,
+    });
   });
 
   test('keeps the input after a failed save', async () => {
@@ -79,7 +87,9 @@ describe('features and rewards', () => {
 
     await fireEvent(await screen.findByLabelText('Open play'), 'valueChange', false);
 
-    expect(await saveSettings()).toMatchObject({ features: { ...ALL_FEATURES, openPlay: false, queue: false } });
+    expect(await saveSettings()).toMatchObject({
+      features: { ...ALL_FEATURES, openPlay: false, queue: false },
+    });
   });
 
   test('updates the percentage given back while staff type', async () => {
@@ -109,7 +119,11 @@ describe('opening hours', () => {
     await pressButton('Change hours');
 
     await screen.findByText('Opening hours saved');
-    const openingHours = [1, 2, 3, 5, 6, 0].map((weekday) => ({ weekday, opens: '06:00', closes: '22:00' }));
+    const openingHours = [1, 2, 3, 5, 6, 0].map((weekday) => ({
+      weekday,
+      opens: '06:00',
+      closes: '22:00',
+    }));
     expect(await waitForRequestBodies('PUT', '/clubs/club-1/opening-hours')).toEqual([
       { openingHours, confirmed: false },
       { openingHours, confirmed: true },

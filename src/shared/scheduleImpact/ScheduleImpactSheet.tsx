@@ -6,13 +6,12 @@ import {
   ListCard,
   ListRow,
   Notice,
-  Tag,
   Text,
 } from '@/shared/components';
 import { formatClubTimeRange } from '@/shared/helpers/clubTime';
 import { getDatePart } from '@/shared/helpers/dates';
 import { formatMoney } from '@/shared/helpers/money';
-import { formatCount, joinDetails } from '@/shared/helpers/text';
+import { formatCount, formatNameList, joinDetails } from '@/shared/helpers/text';
 
 import type { ScheduleChange } from './useScheduleChange';
 
@@ -62,20 +61,25 @@ function getConsequenceText({ refundTotal, currency }: ScheduleImpact): string {
 }
 
 function AffectedRow({ item, currency }: { item: AffectedReservation; currency: string }) {
+  const courts = formatNameList(item.courtLabels);
   return (
     <ListRow
       leading={<DateTile date={getDatePart(item.start)} caption="month" />}
       title={item.title ?? 'A player'}
-subtitle={formatClubTimeRange(item.start, item.end)}
+      subtitle={joinDetails(
+        formatClubTimeRange(item.start, item.end),
+        item.kind === 'lesson' && 'Lesson',
+        item.kind === 'session' && formatCount(item.playerCount, 'player'),
+      )}
       trailing={
-        item.cancelled ? (
-          <Text variant="bodyStrong">
-            {item.refundAmount > 0 ? formatMoney(item.refundAmount, currency) : 'Cancelled'}
-          </Text>
-        ) : (
-          <Tag label="Fewer courts" tone="neutral" />
+        item.refundAmount > 0 && (
+          <Text variant="bodyStrong">{formatMoney(item.refundAmount, currency)}</Text>
         )
       }
-    ><Caption>{joinDetails(item.courtLabels.join(', '), item.kind === 'lesson' && 'Lesson', item.kind === 'session' && formatCount(item.playerCount, 'player'))}</Caption></ListRow>
+    >
+      <Caption color={item.cancelled ? 'error' : 'textSecondary'}>
+        {item.cancelled ? `Cancelled on ${courts}` : `Goes ahead without ${courts}`}
+      </Caption>
+    </ListRow>
   );
 }

@@ -3,7 +3,7 @@
 use std::ops::RangeInclusive;
 
 use super::{OpeningHours, PriceRule};
-use crate::error::{Error, Result};
+use crate::error::{Error, ErrorCode, Result};
 use crate::validation::{PRICE_RANGE, validate_range};
 
 pub const ADDRESS_LENGTH: RangeInclusive<usize> = 1..=200;
@@ -27,7 +27,9 @@ pub fn validate_opening_hours(hours: &[OpeningHours]) -> Result<()> {
         let next_day = hours.iter().find(|other| other.weekday == (day.weekday + 1) % 7);
         if day.closes <= day.opens && next_day.is_some_and(|next| next.opens < day.closes) {
             let field = format!("openingHours[{index}].closes");
-            return Err(Error::invalid_value(&field, "must not be after the next day's opening")
+            let message = format!("{field} must not be after the next day's opening");
+            return Err(Error::new(ErrorCode::OpeningHoursOverlap, message)
+                .with_field(&field)
                 .with_detail("weekday", day.weekday));
         }
     }
