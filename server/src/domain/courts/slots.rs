@@ -48,11 +48,15 @@ pub fn list_slots(club: &Club, date: Date) -> Result<Vec<Slot>> {
 }
 
 /// Returns the date whose opening hours contain all of `period`. After midnight this can be the
-/// day before the period's own date.
+/// day before the period's own date. Hours that end when the next day's begin count as one.
 pub fn find_opening_date(club: &Club, period: Period) -> Result<Option<Date>> {
     let start_date = club.timezone.to_date(period.start);
     for date in [start_date, start_date.yesterday()?] {
-        if get_opening_period(club, date)?.is_some_and(|opening| opening.contains(period)) {
+        let Some(opening) = get_opening_period(club, date)? else { continue };
+        let closing_time = get_opening_period(club, date.tomorrow()?)?
+            .filter(|next_opening| next_opening.start == opening.end)
+            .map_or(opening.end, |next_opening| next_opening.end);
+        if (opening.start..opening.end).contains(&period.start) && period.end <= closing_time {
             return Ok(Some(date));
         }
     }
@@ -61,14 +65,17 @@ pub fn find_opening_date(club: &Club, period: Period) -> Result<Option<Date>> {
 
 /// Returns the 1 to 4 consecutive slots that make up exactly `period`, and their opening date.
 pub fn select_slots(club: &Club, period: Period) -> Result<(Date, Vec<Slot>)> {
-    validate_duration(period)?;
+    let slot_count = validate_duration(period)?;
     let date = find_opening_date(club, period)?.ok_or_else(|| {
         let message = format!("{} to {} is outside the opening hours", period.start, period.end);
         Error::new(ErrorCode::OutsideOpeningHours, message).with_field("start")
     })?;
     let mut slots = list_slots(club, date)?;
+    if slots.last().is_some_and(|slot| slot.period.end < period.end) {
+        slots.extend(list_slots(club, date.tomorrow()?)?);
+    }
     slots.retain(|slot| period.contains(slot.period));
-    if slots.first().is_none_or(|slot| slot.period.start != period.start) {
+    if slots.len() != slot_count {
         let requirement = format!("must be the start of a slot, got {}", period.start);
         return Err(Error::invalid_value("start", requirement));
     }

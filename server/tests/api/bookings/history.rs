@@ -1,11 +1,11 @@
 use jiff::SignedDuration;
 use serde_json::{Value, json};
 
-use crate::support::{BOOKING_START, TestApp, TestClient, get_id};
+use crate::support::{BOOKING_START, TestApp, TestClient, get_id, pluck_items};
 
 async fn list_starts(player: &TestClient, query: &str) -> Vec<Value> {
     let page = player.get(&format!("/me/bookings?{query}")).await.assert_status(200);
-    page["items"].as_array().unwrap().iter().map(|item| item["start"].clone()).collect()
+    pluck_items(&page, "start")
 }
 
 /// At the returned app's time, 1 June has ended, 3 June is cancelled and 4 and 5 June are ahead.
@@ -23,8 +23,7 @@ async fn create_history() -> (TestApp, TestClient) {
 
 #[tokio::test]
 async fn get_booking_returns_the_receipt_after_checkout() {
-    let app = TestApp::start().await;
-    let (club, player) = (app.create_club().await, app.create_user("Pat").await);
+    let (_app, club, player) = TestApp::start_with_player().await;
 
     let booking = player.book_court(club.court_ids[0], BOOKING_START, 60).await;
 
@@ -94,8 +93,7 @@ async fn list_continues_from_the_cursor() {
 
 #[tokio::test]
 async fn list_omits_replaced_dropped_and_expired_holds() {
-    let app = TestApp::start().await;
-    let (club, player) = (app.create_club().await, app.create_user("Pat").await);
+    let (app, club, player) = TestApp::start_with_player().await;
     player.hold_court(club.court_ids[0], BOOKING_START, 60).await;
     let dropped = player.hold_court(club.court_ids[1], BOOKING_START, 60).await;
     player.cancel_booking(&dropped).await.assert_status(200);
@@ -108,8 +106,7 @@ async fn list_omits_replaced_dropped_and_expired_holds() {
 
 #[tokio::test]
 async fn rebooking_is_the_first_weekly_repeat_in_the_future() {
-    let app = TestApp::start().await;
-    let (club, player) = (app.create_club().await, app.create_user("Pat").await);
+    let (app, club, player) = TestApp::start_with_player().await;
     let booking = player.book_court(club.court_ids[0], BOOKING_START, 90).await;
 
     app.set_time("2027-06-17T10:00:00-05:00");
@@ -133,8 +130,7 @@ async fn rebooking_keeps_the_local_time_across_a_clock_change() {
 
 #[tokio::test]
 async fn rebooking_is_null_outside_the_booking_window() {
-    let app = TestApp::start().await;
-    let (club, player) = (app.create_club().await, app.create_user("Pat").await);
+    let (_app, club, player) = TestApp::start_with_player().await;
 
     let booking = player.book_court(club.court_ids[0], "2027-06-09T10:00:00-05:00", 60).await;
 

@@ -1,1 +1,10 @@
+mod availability;
+mod cancellation;
 mod history;
+mod hold_validation;
+mod holds;
+mod offers;
+mod pricing;
+mod races;
+mod slot_alerts;
+mod slots;

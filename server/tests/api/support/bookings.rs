@@ -1,8 +1,9 @@
+use dinkline_server::time::ClubTimeZone;
 use jiff::SignedDuration;
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use super::{TestClient, TestResponse, get_id, parse_time};
+use super::{TestApp, TestClient, TestClub, TestResponse, create_daily_hours, get_id, parse_time};
 
 /// Thursday 10:00 at the default test club: 51 hours after `START_TIME`, so it can be cancelled.
 pub const BOOKING_START: &str = "2027-06-03T10:00:00-05:00";
@@ -39,7 +40,43 @@ impl TestClient {
         self.get(&format!("/bookings/{}", get_id(booking))).await.assert_status(200)
     }
 
+    /// Returns the JSON array of the court's slots.
+    pub async fn list_slots(&self, court_id: Uuid, date: &str) -> Value {
+        let path = format!("/courts/{court_id}/slots?date={date}");
+        self.get(&path).await.assert_status(200)["slots"].take()
+    }
+
     pub async fn cancel_booking(&self, booking: &Value) -> TestResponse {
         self.post(&format!("/bookings/{}/cancel", get_id(booking)), json!({})).await
     }
+}
+
+impl TestApp {
+    /// Starts an app with the default club and one player.
+    pub async fn start_with_player() -> (Self, TestClub, TestClient) {
+        let app = Self::start().await;
+        let (club, player) = (app.create_club().await, app.create_user("Pat").await);
+        (app, club, player)
+    }
+
+    /// Creates a club that has the same hours every day.
+    pub async fn create_club_in_zone(&self, timezone: &str, opens: &str, closes: &str) -> TestClub {
+        self.create_club_with(|club| {
+            club.timezone = ClubTimeZone::parse(timezone).unwrap();
+            club.opening_hours = create_daily_hours(opens, closes);
+        })
+        .await
+    }
+}
+
+impl TestClub {
+    /// Sends `changes` to `PATCH /clubs/{id}` as staff.
+    pub async fn change_settings(&self, changes: Value) {
+        self.patch_settings(changes).await.assert_status(200);
+    }
+}
+
+/// Returns the value of `field` in each element of the JSON array `items`.
+pub fn pluck_field(items: &Value, field: &str) -> Vec<Value> {
+    items.as_array().unwrap().iter().map(|item| item[field].clone()).collect()
 }

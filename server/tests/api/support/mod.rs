@@ -20,7 +20,7 @@ mod sessions;
 
 pub use accounts::RESEND_INTERVAL;
 pub use app::{START_TIME, TestApp, parse_time};
-pub use bookings::BOOKING_START;
+pub use bookings::{BOOKING_START, pluck_field};
 pub use client::{TestClient, TestResponse, get_id};
 pub use clubs::{TestClub, create_daily_hours};
 pub use coaching::TestCoach;
