@@ -25,6 +25,7 @@ CREATE TABLE bookings (
 );
 CREATE INDEX bookings_user_id ON bookings (user_id, start_at, id);
 CREATE INDEX bookings_club_id ON bookings (club_id, start_at);
+CREATE INDEX bookings_series_id ON bookings (series_id) WHERE series_id IS NOT NULL;
 CREATE UNIQUE INDEX bookings_one_pending ON bookings (user_id, club_id) WHERE status = 'pending';
 
 -- A row is deleted when its notification is created or its time starts.

@@ -138,10 +138,11 @@ async fn require_below_booking_limit(
     user_id: Uuid,
     now: Timestamp,
 ) -> Result<()> {
+    // A weekly series is the staff's decision, and counting it would lock the member out.
     // A booking lasts at most 2 hours, which bounds the index range.
     let active_count = sqlx::query_scalar!(
         r#"SELECT count(*) AS "count!" FROM bookings
-           WHERE user_id = $1 AND club_id = $2 AND status = 'confirmed'
+           WHERE user_id = $1 AND club_id = $2 AND status = 'confirmed' AND series_id IS NULL
              AND start_at > $3::timestamptz - interval '2 hours' AND end_at > $3"#,
         user_id,
         club.id,

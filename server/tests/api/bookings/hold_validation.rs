@@ -95,6 +95,18 @@ async fn ended_booking_does_not_count_toward_the_limit() {
 }
 
 #[tokio::test]
+async fn hold_returns_403_for_a_suspended_member() {
+    let app = TestApp::start().await;
+    let club = app.create_club().await;
+    let member = app.create_member(&club, "Pat").await;
+    club.patch_member(&member, json!({ "suspended": true })).await.assert_status(200);
+
+    let response = member.request_hold(club.court_ids[0], BOOKING_START, 60).await;
+
+    response.assert_error(403, "member_suspended");
+}
+
+#[tokio::test]
 async fn hold_returns_403_when_booking_is_disabled() {
     let (_app, club, player) = TestApp::start_with_player().await;
     club.change_settings(json!({ "features": { "booking": false } })).await;

@@ -111,7 +111,6 @@ async fn sixty_four_racing_clients_cause_no_overlap_or_server_error() {
     let responses: Vec<_> = join_all(clients).await.into_iter().flat_map(Result::unwrap).collect();
 
     let mut outcomes = count_outcomes(&responses);
-    eprintln!("DBG {outcomes:?}");
     for required_outcome in ["200", "201", "409 slot_taken"] {
         assert!(outcomes.remove(required_outcome).is_some(), "no {required_outcome} response");
     }
