@@ -1,6 +1,6 @@
 import type { Booking } from '@/api/generated/api.schemas';
-import { HoldCountdown } from '@/components/checkout/HoldCountdown';
 import { Tag } from '@/shared/components';
+import { HoldCountdown } from '@/shared/payments/HoldCountdown';
 import { SettlementTag } from '@/shared/payments/SettlementTag';
 
 export function BookingStatusTag({ booking }: { booking: Booking }) {

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { CourtSearchResult } from '@/api/generated/api.schemas';
 import { getServerNow } from '@/api/serverClock';
 import { spacing } from '@/constants/layout';
 import { useCourtSearch } from '@/hooks/apis/booking/useCourtSearch';
@@ -16,9 +17,16 @@ import { CourtSearchFilters } from './CourtSearchFilters';
 import { CourtSearchResultRow } from './CourtSearchResultRow';
 import { createInitialCriteria } from './searchCriteria';
 
+const NEARBY_METERS = 50_000;
+
+function getSectionLabel({ city, distanceMeters }: CourtSearchResult): string {
+  if (distanceMeters === null) return `Free in ${city}`;
+  return distanceMeters <= NEARBY_METERS ? 'Free near you' : 'Farther away';
+}
+
 /** Find a court: one free court at each club of the search area. */
 export function CourtSearch() {
-  const { area, city, isLocating } = useSearchArea();
+  const { area, isLocating } = useSearchArea();
   const [criteria, setCriteria] = useState(() => createInitialCriteria(new Date(getServerNow())));
   const query = useCourtSearch(criteria);
   const hold = useHoldCourt();
@@ -38,7 +46,7 @@ export function CourtSearch() {
           query={query}
           header={<CourtSearchFilters criteria={criteria} onChange={setCriteria} />}
           getKey={({ clubId }) => clubId}
-          getSectionLabel={() => (city === null ? 'Free near you' : `Free in ${city}`)}
+          getSectionLabel={getSectionLabel}
           renderItem={(result) => <CourtSearchResultRow result={result} hold={hold} />}
           empty={
             <EmptyState

@@ -4,8 +4,8 @@ import type { PriceOption, Quote } from '@/api/generated/api.schemas';
 import { ActionBar, Screen } from '@/shared/components';
 import { formatMoney } from '@/shared/helpers/money';
 import { formatCount } from '@/shared/helpers/text';
+import { HoldCountdown } from '@/shared/payments/HoldCountdown';
 
-import { HoldCountdown } from './HoldCountdown';
 import { PaymentInProgress } from './PaymentInProgress';
 import { PaymentNotice } from './PaymentNotice';
 import { PriceCard } from './PriceCard';
