@@ -16,6 +16,7 @@ export function buildQuote(overrides: Partial<Quote> = {}): Quote {
   return {
     ...PURCHASE,
     clubAddress: '100 River Road',
+    clubPhotoUrl: null,
     clubLat: 30.26,
     clubLng: -97.74,
     state: 'held',

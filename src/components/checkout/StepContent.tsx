@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Quote } from '@/api/generated/api.schemas';
 import { spacing } from '@/constants/layout';
-import { Card, ListCard, ListRow, OptionCard, Stack, Text } from '@/shared/components';
+import { Card, ClubImage, ListCard, ListRow, OptionCard, Stack, Text } from '@/shared/components';
 import { formatClubTimeRange } from '@/shared/helpers/clubTime';
 import { formatLongDate } from '@/shared/helpers/dates';
 import { countMinutesBetween, formatDuration } from '@/shared/helpers/duration';
@@ -30,6 +30,12 @@ export function SummaryStep({ quote }: { quote: Quote }) {
   const duration = formatDuration(countMinutesBetween(start, end));
   return (
     <>
+      <ClubImage
+        variant="banner"
+        clubId={quote.clubId}
+        photoUrl={quote.clubPhotoUrl}
+        style={styles.image}
+      />
       <StepHeading title={quote.title} message="Check the details. It's held for you." />
       <ListCard>
         <ListRow
@@ -99,5 +105,6 @@ export function PaymentStep({ quote }: { quote: Quote }) {
 }
 
 const styles = StyleSheet.create({
+  image: { height: 132 },
   heading: { marginTop: spacing.sm },
 });

@@ -1,17 +1,16 @@
 import type { DeskBalance } from '@/api/generated/api.schemas';
 import { Avatar, Icon, ListRow, Row, Text } from '@/shared/components';
-import { formatClubDay } from '@/shared/helpers/clubTime';
 import { formatMoney } from '@/shared/helpers/money';
 import { joinDetails } from '@/shared/helpers/text';
 
-import { getPlayerName } from './deskText';
+import { formatPaymentStart, getPlayerName } from './deskText';
 
 type BalanceRowProps = { balance: DeskBalance; currency: string; onPress: () => void };
 
 function describePayments({ payments: [first, ...others] }: DeskBalance): string {
   return joinDetails(
     first?.title,
-    first && formatClubDay(first.start),
+    first && formatPaymentStart(first),
     others.length > 0 && `${others.length} more`,
   );
 }

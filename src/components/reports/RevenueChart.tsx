@@ -57,7 +57,6 @@ export function RevenueChart({ bars, currency, selectedIndex, onSelect }: Revenu
           height={Math.abs(axis.toY(amount) - axis.toY(0))}
           rx={Math.min(5, barWidth / 2)}
           fill={amount < 0 ? colors.error : colors.primary}
-          opacity={index === selectedIndex ? 1 : 0.45}
         />
         {hasLabel && (
           <AxisLabel x={centerX} y={CHART_HEIGHT - 4} anchor="middle" text={axisLabel} />
@@ -80,6 +79,13 @@ export function RevenueChart({ bars, currency, selectedIndex, onSelect }: Revenu
     >
       {(width) => (
         <>
+          <Rect
+            x={axis.width + selectedIndex * getSlotWidth(width)}
+            width={getSlotWidth(width)}
+            height={PLOT_TOP + PLOT_HEIGHT}
+            rx={4}
+            fill={colors.outline}
+          />
           {axis.ticks.map(({ amount, text }) => (
             <Fragment key={amount}>
               <Line

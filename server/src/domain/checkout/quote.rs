@@ -19,6 +19,8 @@ pub struct Quote {
     pub club_id: Uuid,
     pub club_name: String,
     pub club_address: String,
+    #[schema(required)]
+    pub club_photo_url: Option<String>,
     pub club_lat: f64,
     pub club_lng: f64,
     pub title: String,
@@ -83,6 +85,7 @@ pub async fn create_quote(
         discounted_price: rewards::calculate_price(&club, subtotal, max_redeemable_points),
         payment_status: attempt.map(|attempt| attempt.status),
         receipt_id: attempt.and_then(|attempt| attempt.receipt_id),
+        club_photo_url: club.get_photo_url(),
         club_lat: club.lat,
         club_lng: club.lng,
         club_name: club.name,
