@@ -1747,6 +1747,8 @@ export interface Quote {
   clubLat: number;
   clubLng: number;
   clubName: string;
+  /** @nullable */
+  clubPhotoUrl: string | null;
   currency: Currency;
   /** The price with `maxRedeemablePoints` redeemed. */
   discountedPrice: PriceOption;

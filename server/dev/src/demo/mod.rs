@@ -7,6 +7,7 @@ mod clubs;
 mod coaching;
 mod context;
 mod crews;
+mod desk;
 mod queue;
 mod sessions;
 mod users;
@@ -36,5 +37,6 @@ pub async fn load_demo_data_if_empty(pool: &PgPool) -> anyhow::Result<()> {
     coaching::load_coaching(&demo).await?;
     sessions::load_sessions(&demo).await?;
     bookings::load_bookings(&demo).await?;
+    desk::load_desk_activity(&demo).await?;
     Ok(())
 }
