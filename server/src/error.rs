@@ -27,6 +27,7 @@ pub enum ErrorCode {
     // Accounts
     InvalidCode,
     SignInLocked,
+    BalanceUnsettled,
 
     // Clubs
     FeatureDisabled,

@@ -43,6 +43,7 @@ export const ERROR_CODE_TEXT: Record<ErrorCode, string | ((error: ErrorBody) => 
       ? 'That code is wrong or has expired. One more wrong code pauses sign-in for 10 minutes.'
       : 'That code is wrong or has expired. Try again, or ask for a new one.',
   sign_in_locked: (error) => `Too many wrong codes. Try again in ${formatRetryDelay(error)}.`,
+  balance_unsettled: 'Settle up with your clubs before you delete your account.',
 
   // Clubs
   feature_disabled: 'This club has switched that off.',

@@ -8,6 +8,7 @@ mod middleware;
 mod openapi;
 mod refunds;
 
+mod account_deletion;
 mod auth;
 mod availability;
 mod bookings;
@@ -48,6 +49,7 @@ use crate::state::AppState;
 /// Routes whose request body, if any, is JSON of at most 64 KB.
 fn create_json_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
+        .merge(account_deletion::create_routes())
         .merge(auth::create_routes())
         .merge(availability::create_routes())
         .merge(bookings::create_routes())

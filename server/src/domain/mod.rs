@@ -7,7 +7,8 @@
 //! 2. the user (`users::lock_user`),
 //! 3. the booking, the session or the coach request,
 //! 4. the payment,
-//! 5. the reward balance.
+//! 5. the reward balance,
+//! 6. the crew.
 
 pub mod rate_limits;
 
@@ -38,6 +39,7 @@ pub mod sessions;
 pub mod coaching;
 
 pub mod crews;
+
 pub mod queue;
 
 // Workflows that span features.
@@ -51,5 +53,7 @@ pub mod cancellations;
 pub mod schedule;
 
 pub mod court_closures;
+
+pub mod account_deletion;
 
 pub mod reports;

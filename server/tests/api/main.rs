@@ -2,6 +2,8 @@
 
 mod support;
 
+mod account_deletion;
+mod account_erasure;
 mod authorisation;
 mod bookings;
 mod club_creation;
@@ -26,3 +28,4 @@ mod sessions;
 mod sign_in;
 mod sign_in_limits;
 mod smtp;
+mod upcoming;

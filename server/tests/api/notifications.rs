@@ -1,17 +1,13 @@
 use jiff::SignedDuration;
 use serde_json::{Value, json};
 
-use crate::support::{TestApp, TestClient, get_id};
+use crate::support::{TestApp, TestClient, get_id, pluck_items};
 
 async fn start_with_notifications(titles: &[&str]) -> (TestApp, TestClient) {
     let app = TestApp::start().await;
     let player = app.create_user("Maya").await;
     app.create_notifications(&player, titles).await;
     (app, player)
-}
-
-fn list_field<'a>(page: &'a Value, name: &str) -> Vec<&'a Value> {
-    page["items"].as_array().unwrap().iter().map(|item| &item[name]).collect()
 }
 
 async fn get_unread_count(user: &TestClient) -> Value {
@@ -26,8 +22,8 @@ async fn list_pages_from_newest_to_oldest() {
     let cursor = first_page["nextCursor"].as_str().unwrap();
     let last_page = player.get(&format!("/me/notifications?cursor={cursor}")).await.body;
 
-    assert_eq!(list_field(&first_page, "title"), ["Third", "Second"]);
-    assert_eq!(list_field(&last_page, "title"), ["First"]);
+    assert_eq!(pluck_items(&first_page, "title"), ["Third", "Second"]);
+    assert_eq!(pluck_items(&last_page, "title"), ["First"]);
 }
 
 #[tokio::test]
@@ -46,7 +42,7 @@ async fn mark_read_changes_one_notification() {
 
     player.post(&format!("/notifications/{id}/read"), json!({})).await.assert_status(204);
 
-    assert_eq!(list_field(&player.get("/me/notifications").await.body, "read"), [true, false]);
+    assert_eq!(pluck_items(&player.get("/me/notifications").await.body, "read"), [true, false]);
 }
 
 #[tokio::test]

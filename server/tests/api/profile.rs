@@ -88,3 +88,17 @@ async fn sign_out_clears_the_push_token() {
 
     assert_eq!(find_push_token(&app, &player).await, None);
 }
+
+#[tokio::test]
+async fn me_counts_only_the_coachs_unanswered_requests() {
+    let app = TestApp::start().await;
+    let coach = app.create_coach(&app.create_club().await).await;
+    let player = app.create_user("Maya").await;
+    player.request_lesson(&coach, "10:00").await;
+    player.book_lesson(&coach, "15:00").await;
+
+    let me = coach.user.get("/me").await.assert_status(200);
+
+    assert_eq!(me["coachProfiles"][0]["id"], json!(coach.id));
+    assert_eq!(me["pendingCoachRequestCount"], 1);
+}

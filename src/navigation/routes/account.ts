@@ -1,3 +1,4 @@
+import { DeleteAccountScreen } from '@/screens/account/DeleteAccountScreen';
 import { EditProfileScreen } from '@/screens/account/EditProfileScreen';
 import { ProfileScreen } from '@/screens/account/ProfileScreen';
 import { NotificationsScreen } from '@/screens/notifications/NotificationsScreen';
@@ -18,5 +19,6 @@ declare global {
 export const accountRoutes: StackRoutes = {
   Profile: { component: ProfileScreen, path: 'profile' },
   EditProfile: { component: EditProfileScreen, path: 'profile/edit' },
+  DeleteAccount: { component: DeleteAccountScreen, path: 'profile/delete' },
   Notifications: { component: NotificationsScreen, path: 'notifications' },
 };

@@ -1,0 +1,36 @@
+import { createBooking } from '@/api/generated/bookings';
+import { createCheckout } from '@/api/generated/checkout';
+
+import { createTestClub } from './support/clubs';
+import { expect, test } from './support/fixtures';
+import { createUser } from './support/users';
+
+test('a player sees their refund, deletes their account and is signed out', async ({ openApp }) => {
+  const club = await createTestClub(await createUser('Owen Hart'));
+  const player = await createUser();
+  const period = { start: '2027-06-03T10:00:00-05:00', end: '2027-06-03T11:00:00-05:00' };
+  const booking = await createBooking(
+    { courtId: club.courts[0]?.id ?? '', ...period },
+    player.auth,
+  );
+  await createCheckout({ targetType: 'booking', targetId: booking.id }, player.auth);
+  const page = await openApp(player, '/profile');
+
+  await page.getByRole('button', { name: 'Delete account' }).click();
+  await expect(page.getByText('$20.00 refund')).toBeVisible();
+  await page.getByRole('button', { name: 'Delete my account' }).click();
+  await page.getByRole('button', { name: 'Delete for good' }).click();
+
+  await expect(page.getByText('Your account has been deleted')).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'Email' })).toBeVisible();
+});
+
+test("a club's only staff member is told why they cannot delete", async ({ openApp }) => {
+  const staff = await createUser('Owen Hart');
+  await createTestClub(staff);
+
+  const page = await openApp(staff, '/profile/delete');
+
+  await expect(page.getByText("You're the only staff at Riverside Pickleball")).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
+});
