@@ -1188,6 +1188,7 @@ export const ErrorCode = {
   duplicate_player: 'duplicate_player',
   player_not_in_crew: 'player_not_in_crew',
   export_too_large: 'export_too_large',
+  balance_unsettled: 'balance_unsettled',
 } as const;
 
 /**
@@ -2142,6 +2143,60 @@ export interface UpdateSessionBody {
 export interface VerifyCodeBody {
   code: string;
   email: string;
+}
+
+export type DeletionBlockerReason = typeof DeletionBlockerReason[keyof typeof DeletionBlockerReason];
+
+
+export const DeletionBlockerReason = {
+  paymentDue: 'paymentDue',
+  refundOwed: 'refundOwed',
+  refundAtClub: 'refundAtClub',
+  paymentInProgress: 'paymentInProgress',
+  lastStaffMember: 'lastStaffMember',
+} as const;
+
+export interface DeletionBlocker {
+  /** 0 for `lastStaffMember`. */
+  amount: number;
+  clubId: string;
+  clubName: string;
+  currency: Currency;
+  reason: DeletionBlockerReason;
+}
+
+export type DeletionOutcome = typeof DeletionOutcome[keyof typeof DeletionOutcome];
+
+
+export const DeletionOutcome = {
+  cancelled: 'cancelled',
+  cancelledAsCoach: 'cancelledAsCoach',
+  notRefunded: 'notRefunded',
+} as const;
+
+export interface DeletionItem {
+  /** What has been paid for it. */
+  amount: number;
+  clubId: string;
+  clubName: string;
+  currency: Currency;
+  /** True if staff took the payment, so only they can return it. */
+  isPaidAtClub: boolean;
+  outcome: DeletionOutcome;
+  start: ClubTime;
+  targetId: string;
+  targetType: TargetType;
+  title: string;
+}
+
+export interface DeletionPreview {
+  /** Deletion is refused unless this is empty. */
+  blockers: DeletionBlocker[];
+  clubCount: number;
+  crewCount: number;
+  items: DeletionItem[];
+  /** The points that the user loses, over all clubs with rewards on. */
+  rewardPoints: number;
 }
 
 export type SearchAvailabilityParams = {

@@ -1,0 +1,50 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { buildCrew, CREW_ID, mockCrew } from '@test/builders/crews';
+import { mockApi } from '@test/mockApi';
+import { renderScreen } from '@test/renderScreen';
+
+import { CrewMembersScreen } from './CrewMembersScreen';
+
+const renderMembers = () => renderScreen(CrewMembersScreen, { params: { crewId: CREW_ID } });
+
+test('lets the owner remove a member', async () => {
+  const path = `/crews/${CREW_ID}/members/dana`;
+  mockCrew();
+  mockApi.delete(path);
+  await renderMembers();
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Remove Dana Cho' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Remove from crew' }));
+
+  await waitFor(() => expect(mockApi.getRequests('DELETE', path)).toHaveLength(1));
+});
+
+test('lets the owner replace the invite code', async () => {
+  mockCrew();
+  mockApi.post(`/crews/${CREW_ID}/invite-code`, buildCrew({ inviteCode: 'W9XA4D' }));
+  await renderMembers();
+
+  await userEvent.press(await screen.findByText('Get a new invite code'));
+  await userEvent.press(screen.getByRole('button', { name: 'Replace the code' }));
+
+  expect(await screen.findByText('Your new code is W9XA4D')).toBeOnTheScreen();
+});
+
+test("hides the owner's actions from a member", async () => {
+  mockCrew({ ownerId: 'alex' });
+
+  await renderMembers();
+
+  await screen.findByText('Leave crew');
+  expect(screen.queryByText(/^Remove$|Rename crew|new invite code/)).not.toBeOnTheScreen();
+});
+
+test('tells a leaving owner who takes over', async () => {
+  mockCrew();
+  await renderMembers();
+
+  await userEvent.press(await screen.findByText('Leave crew'));
+
+  expect(screen.getByText(/^Alex Whitfield becomes the owner/)).toBeOnTheScreen();
+});
