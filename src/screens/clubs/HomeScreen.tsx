@@ -5,6 +5,7 @@ import { ProfileButton } from '@/components/account/ProfileButton';
 import { getGreeting } from '@/components/clubs/clubText';
 import { MyClubsSection } from '@/components/clubs/MyClubsSection';
 import { NearbyClubsSection } from '@/components/clubs/NearbyClubsSection';
+import { CoachInboxCard } from '@/components/coaching/CoachInboxCard';
 import { NotificationsButton } from '@/components/notifications/NotificationsButton';
 import { ActiveQueueCard } from '@/components/queue/ActiveQueueCard';
 import { useMe } from '@/hooks/apis/account/useMe';
@@ -43,6 +44,7 @@ export function HomeScreen() {
       }
     >
       <ActiveQueueCard />
+      <CoachInboxCard />
       <MyClubsSection />
       <UpcomingSessions />
       <NearbyClubsSection />

@@ -1,0 +1,44 @@
+import { RequestList } from '@/components/coaching/RequestList';
+import { useMe } from '@/hooks/apis/account/useMe';
+import { useCoachInbox } from '@/hooks/apis/coaching/useCoachInbox';
+import type { ScreenProps } from '@/navigation/types';
+import { EmptyState, ListCard, ListRow, Screen, Tag } from '@/shared/components';
+import { formatClubDay } from '@/shared/helpers/clubTime';
+
+export function CoachInboxScreen({ navigation }: ScreenProps<'CoachInbox'>) {
+  const profiles = useMe().data?.coachProfiles ?? [];
+  const isPublished = profiles.some(({ published }) => published);
+
+  const profileRows = profiles.map(({ id, clubName, published }) => (
+    <ListRow
+      key={id}
+      icon="card-account-details-outline"
+      title="Your coach profile"
+      subtitle={clubName}
+      trailing={
+        <Tag tone={published ? 'success' : 'warning'} label={published ? 'Published' : 'Hidden'} />
+      }
+      onPress={() => navigation.navigate('CoachProfile', { coachId: id })}
+    />
+  ));
+
+  return (
+    <Screen title="Coach inbox" scroll={false}>
+      <RequestList
+        query={useCoachInbox()}
+        header={profileRows.length > 0 && <ListCard>{profileRows}</ListCard>}
+        getSectionLabel={({ start }) => formatClubDay(start)}
+        empty={
+          <EmptyState
+            title="No requests yet"
+            message={
+              isPublished
+                ? 'New requests and your upcoming lessons show up here.'
+                : 'Publish your profile so that players can find you.'
+            }
+          />
+        }
+      />
+    </Screen>
+  );
+}
