@@ -5,6 +5,9 @@ import { formatCount, joinDetails } from '@/shared/helpers/text';
 import { formatClubDistance, formatOpenStatus } from './clubText';
 import { MembershipButton } from './MembershipButton';
 
+/** A longer name would take more than two lines at headline size. */
+const MAX_HEADLINE_LENGTH = 36;
+
 export function ClubHeading({ club }: { club: Club }) {
   const indoorCount = club.courts.filter((court) => court.indoor).length;
   const tags = [
@@ -18,7 +21,10 @@ export function ClubHeading({ club }: { club: Club }) {
     <>
       <Row gap="md" align="flex-start">
         <Stack fill gap="xxs">
-          <Text role="heading" variant="headline">
+          <Text
+            role="heading"
+            variant={club.name.length > MAX_HEADLINE_LENGTH ? 'title' : 'headline'}
+          >
             {club.name}
           </Text>
           <Caption>

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/constants/layout';
 import { useAppTheme } from '@/shared/hooks/useAppTheme';
+import { useIsOnline } from '@/shared/hooks/useIsOnline';
 
 import { OfflineBanner } from '../feedback/OfflineBanner';
 import { Header, type HeaderProps, LargeHeader, type LargeHeaderProps } from './Header';
@@ -33,6 +34,8 @@ export function Screen(props: ScreenProps) {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const [reportedUpdatedAt, setUpdatedAt] = useState(0);
+  const isOnline = useIsOnline();
+  const hasTopContent = header !== 'none' || !isOnline;
   const hasFooter = Boolean(footer);
   const context = useMemo(() => ({ hasFooter, setUpdatedAt }), [hasFooter]);
   const frameStyle = {
@@ -49,7 +52,7 @@ export function Screen(props: ScreenProps) {
         style={[styles.fill, frameStyle]}
       >
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <View style={[styles.top, header !== 'none' && styles.topWithHeader]}>
+          <View style={[styles.top, hasTopContent && styles.topWithContent]}>
             <OfflineBanner updatedAt={query?.dataUpdatedAt ?? reportedUpdatedAt} />
             {header === 'standard' && <Header {...props} />}
             {header === 'large' && <LargeHeader {...props} />}
@@ -70,5 +73,5 @@ export function Screen(props: ScreenProps) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   top: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
-  topWithHeader: { paddingBottom: spacing.sm },
+  topWithContent: { paddingBottom: spacing.sm },
 });
