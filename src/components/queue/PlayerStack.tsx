@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native';
 
 import type { Queue, QueueEntry } from '@/api/generated/api.schemas';
-import { EmptyState, ListRow, Row, Tag, Text } from '@/shared/components';
+import { spacing } from '@/constants/layout';
+import { Caption, EmptyState, ListRow, Row, Stack, Tag, Text } from '@/shared/components';
 
 import { EntryAvatars } from './EntryAvatars';
 import { GROUP_SIZE, listDeck, listPlayers, listWaiting } from './queueSelectors';
@@ -11,12 +12,15 @@ import { EntryTag, StackList } from './StackList';
 function DeckRow({ queue }: { queue: Queue }) {
   const players = listPlayers(listDeck(queue));
   return (
-    <ListRow
-      leading={<EntryAvatars players={players} maxCount={GROUP_SIZE} />}
-      title={players.length === GROUP_SIZE ? 'Next four' : 'Next game'}
-      subtitle={formatCallNames(queue, players)}
-      trailing={<Tag tone="accent" label="On deck" />}
-    />
+    <Stack gap="xs" style={styles.deck}>
+      <ListRow
+        flush
+        leading={<EntryAvatars players={players} maxCount={GROUP_SIZE} />}
+        title={players.length === GROUP_SIZE ? 'Next four' : 'Next game'}
+        trailing={<Tag tone="accent" label="On deck" />}
+      />
+      <Caption>{`${formatCallNames(queue, players)} take the next free court.`}</Caption>
+    </Stack>
   );
 }
 
@@ -62,4 +66,4 @@ export function PlayerStack({ queue, now }: { queue: Queue; now: number }) {
   );
 }
 
-const styles = StyleSheet.create({ position: { minWidth: 18 } });
+const styles = StyleSheet.create({ deck: { paddingVertical: spacing.md }, position: { minWidth: 18 } });

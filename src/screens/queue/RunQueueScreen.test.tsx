@@ -113,7 +113,7 @@ test('moves an entry to the front', async () => {
   stubCommand('reorder');
 
   await pressButton('Options for Alex');
-  await pressButton('Move to the front');
+  await pressButton(/Move to the front/);
 
   await expectCommand('reorder', { entryId: 'entry-Alex', position: 1 });
 });

@@ -28,17 +28,22 @@ const GAME_ENDS: [(i64, usize); 12] = [
     (56, 2),
     (59, 3),
 ];
-/// Members who have joined the session but have not arrived.
-const ABSENT_COUNT: usize = 3;
+/// Indexes in the joining order that are waiting, and not on deck, after `GAME_ENDS`.
+const WAITING_INDEXES: [usize; 3] = [2, 10, 20];
+const HOST_INDEX: usize = 6;
 
 pub async fn load_queue(demo: &Demo) -> anyhow::Result<()> {
     let started_at = demo.now - SignedDuration::from_hours(1);
     let session_id = create_session(demo, started_at).await?;
     let members = &demo.users.members;
-    let (crew_mates, others) = members[..26].split_at(2);
-    let (present, absent) = others.split_at(others.len() - ABSENT_COUNT);
-    for (index, &user_id) in present.iter().enumerate() {
-        let guest_names = if index == 6 { vec!["Marco".to_owned()] } else { Vec::new() };
+    let (late, absent) = (&members[20..23], &members[23..26]);
+    let mut present = members[2..20].to_vec();
+    let crew = [members[0], demo.users.player, members[1]];
+    for (index, user_id) in WAITING_INDEXES.into_iter().zip(crew) {
+        present.insert(index, user_id);
+    }
+    for (index, user_id) in present.into_iter().enumerate() {
+        let guest_names = if index == HOST_INDEX { vec!["Marco".to_owned()] } else { Vec::new() };
         join_session(demo, session_id, user_id, guest_names, started_at).await?;
     }
     run_command(demo, session_id, started_at, |state| state.create_start(true)).await?;
@@ -60,7 +65,7 @@ pub async fn load_queue(demo: &Demo) -> anyhow::Result<()> {
     }
 
     let arrived_at = demo.now - SignedDuration::from_mins(1);
-    for &user_id in [demo.users.player].iter().chain(crew_mates) {
+    for &user_id in late {
         join_session(demo, session_id, user_id, Vec::new(), started_at).await?;
         run_command(demo, session_id, arrived_at, |state| {
             state.create_own_check_in(user_id, arrived_at)

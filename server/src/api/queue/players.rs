@@ -4,11 +4,12 @@ use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 use uuid::Uuid;
 
-use super::{commit_command, run_command};
+use super::{commit_command, load_view, run_command};
 use crate::api::extract::{Caller, Json, Path};
+use crate::domain::crews;
+use crate::domain::queue::QueueView;
 use crate::domain::queue::rules::{Command, GROUP_SIZE};
-use crate::domain::queue::{self, QueueView};
-use crate::error::Result;
+use crate::error::{Error, Result};
 use crate::state::AppState;
 use crate::validation::validate_range;
 
@@ -97,19 +98,24 @@ async fn combine_crew_entries(
     Path(session_id): Path<Uuid>,
     Json(body): Json<CombineCrewEntriesBody>,
 ) -> Result<Json<QueueView>> {
-    let Caller { user_id, now, .. } = caller;
+    let user_id = caller.user_id;
     let CombineCrewEntriesBody { crew_id, user_ids } = body;
+    let member_ids = crews::list_member_ids(&mut caller.connection, crew_id).await?;
+    if !member_ids.contains(&user_id) {
+        return Err(Error::not_found("crew", crew_id));
+    }
     validate_range("userIds", user_ids.len(), 1..=GROUP_SIZE)?;
-    let crew_name =
-        queue::require_crew_members(&mut caller.connection, crew_id, user_id, &user_ids).await?;
-    let mut state = commit_command(&mut caller, session_id, |state| {
+    if let Some(id) = user_ids.iter().find(|id| !member_ids.contains(id)) {
+        return Err(Error::invalid_value("userIds", format!("must be crew members, got {id}")));
+    }
+    commit_command(&mut caller, session_id, |state| {
         let players =
             user_ids.iter().chain([&user_id]).map(|&id| Ok(state.get_active_player(id)?.id));
         Ok(Command::Combine { crew_id, player_ids: players.collect::<Result<_>>()? })
     })
     .await?;
-    state.crew_names.insert(crew_id, crew_name);
-    queue::create_view(&mut caller.connection, &state, user_id, now).await.map(Json)
+    // The state that the command loaded lacks the name of a crew that was not yet in the queue.
+    load_view(&mut caller, session_id).await.map(Json)
 }
 
 /// Separate the caller's crew entry into its parties

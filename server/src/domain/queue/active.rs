@@ -4,7 +4,7 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::session_queue::CHECK_IN_WINDOW;
-use super::workflow::MAX_OVERRUN;
+use crate::domain::sessions::MAX_OVERRUN;
 use crate::error::Result;
 
 /// The session in whose queue the user is or, failing that, the earliest that they can check in to.

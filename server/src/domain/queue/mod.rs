@@ -4,9 +4,9 @@ pub mod rules;
 
 mod active;
 mod console;
-mod crews;
 mod games;
 mod load;
+mod match_offers;
 mod messages;
 mod players;
 mod rows;
@@ -16,7 +16,6 @@ mod view;
 mod workflow;
 
 pub use active::find_active_session_id;
-pub use crews::require_crew_members;
 pub use games::{PlayedGame, list_games};
 pub use load::load_queue;
 pub use session_queue::{Party, SessionQueue};

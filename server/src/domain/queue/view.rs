@@ -7,7 +7,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::console::{QueueConsole, create_console};
-use super::crews::{MatchOffer, find_match_offer};
+use super::match_offers::{MatchOffer, find_match_offer};
 use super::players::QueuePlayer;
 use super::rows::{EntryRow, EntryState, to_entry_rows};
 use super::rules::{Court, estimate_turns};

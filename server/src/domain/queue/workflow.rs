@@ -1,4 +1,4 @@
-use jiff::{SignedDuration, Timestamp};
+use jiff::Timestamp;
 use jiff_sqlx::ToSqlx;
 use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;
@@ -9,12 +9,10 @@ use super::rules::Command;
 use super::save::save_queue;
 use super::session_queue::SessionQueue;
 use crate::domain::notifications::create_notifications;
-use crate::domain::sessions;
+use crate::domain::sessions::{self, MAX_OVERRUN};
 use crate::error::Result;
 use crate::events::{Delivery, Event, publish_events};
 
-/// How long a live session may run past its end time.
-pub(super) const MAX_OVERRUN: SignedDuration = SignedDuration::from_hours(1);
 const JOB_BATCH_SIZE: i64 = 200;
 
 /// Applies the command that `create_command` authorises and builds from the locked queue, then stores

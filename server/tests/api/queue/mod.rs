@@ -1,3 +1,4 @@
+mod crews;
 mod games;
 mod lifecycle;
 mod morning;

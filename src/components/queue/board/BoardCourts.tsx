@@ -24,12 +24,12 @@ function BoardCourt({ queue, court, now, unit }: BoardProps & { court: QueueCour
   const frame = {
     backgroundColor: colors[isCalled ? 'accent' : 'court'],
     borderRadius: unit * 2.5,
-    padding: unit * 2,
+    paddingHorizontal: unit * 2,
   };
   return (
     <View accessible style={[styles.court, frame]}>
-      <View style={[styles.header, { gap: unit, borderColor: colors[color], paddingBottom: unit }]}>
-        <BoardText size={unit * 6} color={color}>
+      <View style={[styles.label, { width: unit * 24, borderColor: colors[color], marginRight: unit * 2 }]}>
+        <BoardText size={unit * 5.6} color={color}>
           {court.label}
         </BoardText>
         <BoardText size={unit * 4} color={color}>
@@ -39,7 +39,7 @@ function BoardCourt({ queue, court, now, unit }: BoardProps & { court: QueueCour
       <View style={styles.players}>
         {players.map((player) => (
           <Animated.View key={player.id} entering={FadeIn} style={styles.player}>
-            <BoardText size={unit * 5.6} color={color}>
+            <BoardText size={unit * 7.4} color={color}>
               {getCallName(queue, player)}
             </BoardText>
           </Animated.View>
@@ -51,33 +51,19 @@ function BoardCourt({ queue, court, now, unit }: BoardProps & { court: QueueCour
 
 export function BoardCourts(props: BoardProps) {
   const { queue, now, unit } = props;
-  const page = selectPage(queue.courts, COURTS_PER_PAGE, now);
-  const rows = [page.slice(0, 2), page.slice(2)];
   return (
-    <View style={[styles.grid, { gap: unit * 2 }]}>
-      {rows
-        .filter((courts) => courts.length > 0)
-        .map((courts, index) => (
-          <View key={index} style={[styles.row, { gap: unit * 2 }]}>
-            {courts.map((court) => (
-              <BoardCourt key={court.id} court={court} {...props} />
-            ))}
-          </View>
-        ))}
+    <View style={[styles.column, { gap: unit }]}>
+      {selectPage(queue.courts, COURTS_PER_PAGE, now).map((court) => (
+        <BoardCourt key={court.id} court={court} {...props} />
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flex: 2 },
-  row: { flex: 1, flexDirection: 'row' },
-  court: { flex: 1 },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    borderBottomWidth: 2,
-  },
-  players: { flex: 1, justifyContent: 'space-evenly' },
-  player: { flexDirection: 'row' },
+  column: { flex: 2.4 },
+  court: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  label: { borderRightWidth: 2 },
+  players: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
+  player: { width: '50%', flexDirection: 'row' },
 });

@@ -9,7 +9,7 @@ import { formatCallNames, formatWait, getCallName } from '../queueText';
 import { BoardText } from './BoardText';
 import { selectPage } from './selectPage';
 
-const ROWS_PER_PAGE = 6;
+const ROWS_PER_PAGE = 5;
 
 export function BoardStack({ queue, now, unit }: { queue: Queue; now: number; unit: number }) {
   const { colors } = useAppTheme();
@@ -23,7 +23,7 @@ export function BoardStack({ queue, now, unit }: { queue: Queue; now: number; un
           UP NEXT
         </BoardText>
         {deckPlayers.map((player) => (
-          <BoardText key={player.id} size={unit * 6}>
+          <BoardText key={player.id} size={unit * 7.4}>
             {getCallName(queue, player)}
           </BoardText>
         ))}
@@ -41,10 +41,10 @@ export function BoardStack({ queue, now, unit }: { queue: Queue; now: number; un
         >
           <View style={styles.name}>
             <BoardText
-              size={unit * 4.4}
+              size={unit * 5}
             >{`${entry.position}  ${formatCallNames(queue, entry.players)}`}</BoardText>
           </View>
-          <BoardText size={unit * 3.4} color="onInverseSecondary">
+          <BoardText size={unit * 3} color="onInverseSecondary">
             {entry.isOnBreak ? 'Break' : (formatWait(entry, now) ?? '')}
           </BoardText>
         </Animated.View>
@@ -54,7 +54,7 @@ export function BoardStack({ queue, now, unit }: { queue: Queue; now: number; un
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1.1, overflow: 'hidden' },
+  column: { flex: 1, overflow: 'hidden' },
   deck: { borderWidth: 3 },
   row: { flexDirection: 'row', alignItems: 'center' },
   name: { flex: 1 },

@@ -21,7 +21,9 @@ import { WalkInSheet } from './WalkInSheet';
 
 const SEARCH_THRESHOLD = 8;
 
-function PartyRow({ sessionId, party }: { sessionId: string; party: AbsentParty }) {
+type PartyRowProps = { sessionId: string; party: AbsentParty; isAbsent: boolean };
+
+function PartyRow({ sessionId, party, isAbsent }: PartyRowProps) {
   const checkIn = useQueueCommand(sessionId, checkInToQueue, { errorToast: false });
   return (
     <ListRow
@@ -29,15 +31,16 @@ function PartyRow({ sessionId, party }: { sessionId: string; party: AbsentParty 
       title={party.name}
       subtitle={joinDetails(
         party.partySize > 1 && `Party of ${party.partySize}`,
-        party.hasLeft && 'Left earlier',
+        isAbsent && party.hasLeft && 'Left earlier',
       )}
       action={
         <Button
           requiresNetwork
           variant="tonal"
           size="small"
-          label="Check in"
-          aria-label={`Check in ${party.name}`}
+          label={isAbsent ? 'Check in' : 'Checked in'}
+          aria-label={isAbsent ? `Check in ${party.name}` : `${party.name} is checked in`}
+          disabled={!isAbsent}
           loading={checkIn.isPending}
           onPress={() => checkIn.mutate({ sessionEntryId: party.sessionEntryId })}
         />
@@ -53,7 +56,10 @@ type ArrivalsProps = { queue: Queue; parties: AbsentParty[] };
 function CheckInSheet({ queue, parties, onClose }: ArrivalsProps & { onClose: () => void }) {
   const [searchText, setSearchText] = useState('');
   const searchTerm = searchText.trim().toLowerCase();
-  const matches = parties.filter(({ name }) => name.toLowerCase().includes(searchTerm));
+  // Rows stay where they are after a check-in, so the next tap cannot land on another player.
+  const [listedParties] = useState(parties);
+  const absentIds = parties.map((party) => party.sessionEntryId);
+  const matches = listedParties.filter(({ name }) => name.toLowerCase().includes(searchTerm));
   return (
     <BottomSheet
       visible
@@ -61,19 +67,17 @@ function CheckInSheet({ queue, parties, onClose }: ArrivalsProps & { onClose: ()
       subtitle="They join the back of the stack."
       onClose={onClose}
     >
-      {(parties.length > SEARCH_THRESHOLD || searchText !== '') && (
+      {listedParties.length > SEARCH_THRESHOLD && (
         <SearchField label="Search by name" value={searchText} onChangeText={setSearchText} />
       )}
       <View>
         {matches.map((party) => (
-          <PartyRow key={party.sessionEntryId} sessionId={queue.sessionId} party={party} />
+          <PartyRow key={party.sessionEntryId} sessionId={queue.sessionId} party={party} isAbsent={absentIds.includes(party.sessionEntryId)} />
         ))}
       </View>
       {matches.length === 0 && (
         <Caption align="center">
-          {parties.length === 0
-            ? 'Everyone who joined is here.'
-            : 'Nobody by that name is still to arrive.'}
+          Nobody by that name is still to arrive.
         </Caption>
       )}
     </BottomSheet>

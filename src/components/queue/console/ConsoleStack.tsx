@@ -1,4 +1,7 @@
+import { StyleSheet, View } from 'react-native';
+
 import type { Queue, QueueEntry } from '@/api/generated/api.schemas';
+import { spacing } from '@/constants/layout';
 import { EmptyState, ListRow } from '@/shared/components';
 import { formatCount, joinDetails } from '@/shared/helpers/text';
 
@@ -33,9 +36,11 @@ export function ConsoleStack({ queue, now }: { queue: Queue; now: number }) {
           title={getEntryName(queue, entry)}
           subtitle={describeEntry(queue, entry, now)}
           trailing={<EntryTag entry={entry} now={now} />}
-          action={<EntryMenu queue={queue} entry={entry} />}
+          action={<View style={styles.menu}><EntryMenu queue={queue} entry={entry} /></View>}
         />
       )}
     />
   );
 }
+
+const styles = StyleSheet.create({ menu: { marginHorizontal: -spacing.md } });

@@ -1,4 +1,4 @@
-//! Where the queue meets crews: who may combine, and the offer to record a crew's game.
+//! The offer to record a crew's game as a match.
 
 use jiff_sqlx::ToSqlx;
 use serde::Serialize;
@@ -7,7 +7,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::session_queue::SessionQueue;
-use crate::error::{Error, Result};
+use crate::error::Result;
 
 /// The caller's last game, which a crew played and nobody has recorded as a match.
 #[derive(Debug, Serialize, ToSchema)]
@@ -48,28 +48,4 @@ pub(super) async fn find_match_offer(
     )
     .fetch_optional(connection)
     .await?)
-}
-
-/// Returns the crew's name. A caller outside the crew gets the same error as for an unknown crew.
-pub async fn require_crew_members(
-    connection: &mut PgConnection,
-    crew_id: Uuid,
-    caller_id: Uuid,
-    user_ids: &[Uuid],
-) -> Result<String> {
-    let crew = sqlx::query!(
-        r#"SELECT name, ARRAY(SELECT user_id FROM crew_members WHERE crew_id = $1) AS "member_ids!"
-           FROM crews WHERE id = $1"#,
-        crew_id,
-    )
-    .fetch_optional(connection)
-    .await?
-    .filter(|crew| crew.member_ids.contains(&caller_id))
-    .ok_or_else(|| Error::not_found("crew", crew_id))?;
-    match user_ids.iter().find(|id| !crew.member_ids.contains(id)) {
-        Some(id) => {
-            Err(Error::invalid_value("userIds", format!("must be members of the crew, got {id}")))
-        }
-        None => Ok(crew.name),
-    }
 }
