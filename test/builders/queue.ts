@@ -14,7 +14,7 @@ export function buildQueuePlayer(name: string): QueuePlayer {
     id: `player-${name}`,
     kind: 'member',
     name,
-    guestIndex: null,
+    partyId: `party-${name}`,
     isMe: name === OWN_NAME,
     gameCount: 2,
     isLeaving: false,

@@ -68,17 +68,14 @@ export const QueuePlayerKind = {
 
 export interface QueuePlayer {
   gameCount: number;
-  /**
-     * One-based, for a guest.
-     * @nullable
-     */
-  guestIndex: number | null;
   id: string;
   /** The player leaves when the current game ends. */
   isLeaving: boolean;
   isMe: boolean;
   kind: QueuePlayerKind;
   name: string;
+  /** Shared by a member and their guests. */
+  partyId: string;
 }
 
 export interface StaffCommand {

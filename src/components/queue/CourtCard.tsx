@@ -8,8 +8,9 @@ import { COMPACT_FONT_SCALE_LIMIT } from '@/constants/typography';
 import { Caption, Card, Icon, Row, Text, Touchable } from '@/shared/components';
 import { useAppTheme } from '@/shared/hooks/useAppTheme';
 
+import { getCallName } from './playerNames';
 import { GROUP_SIZE, listCourtPlayers } from './queueSelectors';
-import { formatElapsed, getCallName } from './queueText';
+import { formatElapsed } from './queueText';
 
 type CourtProps = { queue: Queue; court: QueueCourt };
 
@@ -43,7 +44,7 @@ function CourtDiagram({ queue, court }: CourtProps) {
                   numberOfLines={1}
                   maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
                 >
-                  {player.isMe ? 'You' : getCallName(queue, player)}
+                  {player.isMe ? 'You' : getCallName(queue, player, players)}
                 </Text>
               </Animated.View>
             )}

@@ -10,8 +10,9 @@ import { useDisclosure } from '@/shared/hooks/useDisclosure';
 
 import { EntryPickerSheet } from './EntryPickerSheet';
 import { MatchOfferNotice } from './MatchOfferNotice';
+import { formatCallNames } from './playerNames';
 import { getActiveEntry, GROUP_SIZE } from './queueSelectors';
-import { formatCallNames, getStatusHeadline } from './queueText';
+import { getStatusHeadline } from './queueText';
 
 type CrewProps = { crewId: string; memberIds: string[] };
 

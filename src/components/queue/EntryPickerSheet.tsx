@@ -7,8 +7,9 @@ import { formatOrdinal } from '@/shared/helpers/numbers';
 import { formatCount, joinDetails } from '@/shared/helpers/text';
 
 import { EntryAvatars } from './EntryAvatars';
+import { getEntryName } from './playerNames';
 import { GROUP_SIZE, listPlayers } from './queueSelectors';
-import { getEntryName, getStatusLabel } from './queueText';
+import { getStatusLabel } from './queueText';
 
 type EntryPickerSheetProps = {
   queue: Queue;

@@ -7,6 +7,8 @@ import { fromCalendarDate } from '@/shared/helpers/dates';
 import { formatDuration } from '@/shared/helpers/duration';
 import { formatNameList, getFirstName, joinDetails } from '@/shared/helpers/text';
 
+import { formatPlayerNames } from './playerNames';
+
 function formatFirstNames(names: string[]): string {
   return formatNameList(names.map(getFirstName));
 }
@@ -40,16 +42,12 @@ export function GameRow({ game }: { game: Game }) {
     );
   }
   if (!openPlay) return null;
-  const { sessionId } = openPlay;
-  const coPlayerNames = openPlay.coPlayers.map(({ kind, name }) =>
-    kind === 'unnamedGuest' ? 'guest' : name,
-  );
+  const { sessionId, coPlayers } = openPlay;
+  const coPlayerNames = formatPlayerNames(coPlayers, ({ name }) => getFirstName(name));
   return (
     <ListRow
       leading={leading}
-      title={
-        coPlayerNames.length > 0 ? `With ${formatFirstNames(coPlayerNames)}` : openPlay.sessionTitle
-      }
+      title={coPlayers.length > 0 ? `With ${coPlayerNames}` : openPlay.sessionTitle}
       subtitle={`${joinDetails(openPlay.courtLabel, openPlay.clubName)}\n${joinDetails(formatClubTime(openPlay.start), formatDuration(openPlay.minutes))}`}
       onPress={() => navigation.navigate('SessionDetail', { sessionId })}
     />

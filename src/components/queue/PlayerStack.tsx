@@ -5,8 +5,8 @@ import { spacing } from '@/constants/layout';
 import { Caption, EmptyState, ListRow, Row, Stack, Tag, Text } from '@/shared/components';
 
 import { EntryAvatars } from './EntryAvatars';
+import { formatCallNames, getEntryName } from './playerNames';
 import { GROUP_SIZE, listDeck, listPlayers, listWaiting } from './queueSelectors';
-import { formatCallNames, getEntryName } from './queueText';
 import { EntryTag, StackList } from './StackList';
 
 function DeckRow({ queue }: { queue: Queue }) {
@@ -19,7 +19,7 @@ function DeckRow({ queue }: { queue: Queue }) {
         title={players.length === GROUP_SIZE ? 'Next four' : 'Next game'}
         trailing={<Tag tone="accent" label="On deck" />}
       />
-      <Caption>{`${formatCallNames(queue, players)} take the next free court.`}</Caption>
+      <Caption>{`Next free court: ${formatCallNames(queue, players)}`}</Caption>
     </Stack>
   );
 }
@@ -66,4 +66,7 @@ export function PlayerStack({ queue, now }: { queue: Queue; now: number }) {
   );
 }
 
-const styles = StyleSheet.create({ deck: { paddingVertical: spacing.md }, position: { minWidth: 18 } });
+const styles = StyleSheet.create({
+  deck: { paddingVertical: spacing.md },
+  position: { minWidth: 18 },
+});

@@ -22,7 +22,7 @@ function getTurnOnPhoneClock(entry: QueueEntry): number | null {
   return Date.parse(entry.estimatedStart) - getServerNow() + Date.now();
 }
 
-function createContent(queue: Queue, entry: QueueEntry): LiveStatusContent {
+function createContent(queue: Queue, entry: QueueEntry, updatedAt: number): LiveStatusContent {
   const turnAt = getTurnOnPhoneClock(entry);
   return {
     label: getStatusLabel(entry),
@@ -30,7 +30,7 @@ function createContent(queue: Queue, entry: QueueEntry): LiveStatusContent {
     detail: getStatusNote(queue, entry) || queue.title,
     path: `queue/${queue.sessionId}`,
     turnAt,
-    staleAt: turnAt === null ? Date.now() + STALE_WITHOUT_TURN_MS : turnAt + STALE_AFTER_TURN_MS,
+    staleAt: turnAt === null ? updatedAt + STALE_WITHOUT_TURN_MS : turnAt + STALE_AFTER_TURN_MS,
   };
 }
 
@@ -50,19 +50,21 @@ function createReminders(content: LiveStatusContent | null): Reminder[] {
 /** Mirrors the user's active queue to the system's live status and to a reminder before their turn. */
 export function QueueStatusSync() {
   const { liveStatus, reminderScheduler } = useServices();
-  const { data: queue } = useActiveQueue();
+  const { data: queue, dataUpdatedAt } = useActiveQueue();
   const isOnCourt = queue?.myEntry?.state === 'onCourt';
 
   useEffect(() => {
     if (queue === undefined) return;
     const entry = queue && getActiveEntry(queue);
-    const content = queue && entry && createContent(queue, entry);
+    const content = queue && entry && createContent(queue, entry, dataUpdatedAt);
+    // A cached queue from an earlier day must not start a live status.
+    if (content && content.staleAt <= Date.now()) return;
     // The user can switch off either surface in Settings, and the queue works without them.
     void Promise.allSettled([
       content ? liveStatus.show(content) : liveStatus.hide(),
       reminderScheduler.replaceGroup(REMINDER_GROUP, createReminders(content)),
     ]);
-  }, [queue, liveStatus, reminderScheduler]);
+  }, [queue, dataUpdatedAt, liveStatus, reminderScheduler]);
 
   useEffect(() => {
     if (isOnCourt) playSuccessHaptic();

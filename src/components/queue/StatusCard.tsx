@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import Animated, { FadeInDown } from 'react-native-reanimated';
+import Animated, { FadeInDown, LayoutAnimationConfig } from 'react-native-reanimated';
 
 import type { Queue, QueueEntry } from '@/api/generated/api.schemas';
 import { Caption, HighlightCard, Row, Stack, Tag, Text } from '@/shared/components';
@@ -84,9 +84,11 @@ export function StatusCard({ queue, now }: { queue: Queue; now: number }) {
           <Caption color="onInverseSecondary">{formatCount(gameCount, 'game')} played</Caption>
         )}
       </Row>
-      <Animated.View key={entry?.state} entering={FadeInDown}>
-        {entry ? <Turn queue={queue} entry={entry} now={now} /> : <Absence queue={queue} />}
-      </Animated.View>
+      <LayoutAnimationConfig skipEntering>
+        <Animated.View key={entry?.state} entering={FadeInDown}>
+          {entry ? <Turn queue={queue} entry={entry} now={now} /> : <Absence queue={queue} />}
+        </Animated.View>
+      </LayoutAnimationConfig>
     </HighlightCard>
   );
 }

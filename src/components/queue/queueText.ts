@@ -1,9 +1,10 @@
-import type { Queue, QueueEntry, QueuePlayer } from '@/api/generated/api.schemas';
+import type { Queue, QueueEntry } from '@/api/generated/api.schemas';
 import { formatClubTime } from '@/shared/helpers/clubTime';
 import { countMinutesBetween, formatDuration } from '@/shared/helpers/duration';
 import { formatOrdinal } from '@/shared/helpers/numbers';
-import { formatNameList, formatShortName, getFirstName, joinDetails } from '@/shared/helpers/text';
+import { joinDetails } from '@/shared/helpers/text';
 
+import { formatCallNames } from './playerNames';
 import {
   getCourtLabel,
   getOwnPlayer,
@@ -13,39 +14,6 @@ import {
 } from './queueSelectors';
 
 const MS_PER_MINUTE = 60_000;
-
-/** The first name, with the last initial when another player in the queue shares it. */
-export function getCallName(queue: Queue, player: QueuePlayer): string {
-  const firstName = getFirstName(player.name);
-  if (player.kind === 'unnamedGuest') return `${firstName} +${player.guestIndex}`;
-  const isShared = listPlayers(queue.entries).some(
-    (other) =>
-      other.id !== player.id &&
-      other.kind !== 'unnamedGuest' &&
-      getFirstName(other.name) === firstName,
-  );
-  return isShared ? formatShortName(player.name) : firstName;
-}
-
-export function formatCallNames(queue: Queue, players: QueuePlayer[]): string {
-  return formatNameList(players.map((player) => getCallName(queue, player)));
-}
-
-export function getPlayerName(player: QueuePlayer): string {
-  return player.kind === 'unnamedGuest'
-    ? `${getFirstName(player.name)}'s guest ${player.guestIndex}`
-    : player.name;
-}
-
-export function getEntryName(queue: Queue, entry: QueueEntry): string {
-  const [first, ...others] = entry.players;
-  if (entry.crewName !== null) return entry.crewName;
-  if (first && others.length === 0) return getPlayerName(first);
-  if (first?.kind === 'member' && others.every((player) => player.kind === 'unnamedGuest')) {
-    return `${first.name} +${others.length}`;
-  }
-  return formatCallNames(queue, entry.players);
-}
 
 /** Exact up to 10 minutes and to the nearest 5 beyond, because later turns are less certain. */
 export function getWaitMinutes(entry: QueueEntry, now: number): number | null {

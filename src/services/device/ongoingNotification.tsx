@@ -35,8 +35,7 @@ export function createQueueNotification(): LiveStatus {
   return {
     async show({ headline: title, detail, path, turnAt, staleAt }) {
       const text = joinDetails(turnAt !== null && `On at about ${formatPhoneTime(turnAt)}`, detail);
-      const timeoutAfter = staleAt - Date.now();
-      if (timeoutAfter <= 0) return factory.cancelAll();
+      const timeoutAfter = Math.max(1, staleAt - Date.now());
       await factory.post(
         { title, text, textColors },
         { id: 'queue', title, text, timeoutAfter, ongoing: true, url: createURL(path) },

@@ -3,8 +3,7 @@ use jiff_sqlx::ToSqlx;
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::session_queue::CHECK_IN_WINDOW;
-use crate::domain::sessions::MAX_OVERRUN;
+use crate::domain::sessions::{CHECK_IN_WINDOW, MAX_OVERRUN};
 use crate::error::Result;
 
 /// The session in whose queue the user is or, failing that, the earliest that they can check in to.

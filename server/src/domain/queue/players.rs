@@ -26,9 +26,8 @@ pub struct QueuePlayer {
     pub id: Uuid,
     pub kind: QueuePlayerKind,
     pub name: String,
-    /// One-based, for a guest.
-    #[schema(required)]
-    pub guest_index: Option<i32>,
+    /// Shared by a member and their guests.
+    pub party_id: Uuid,
     pub is_me: bool,
     pub game_count: i32,
     /// The player leaves when the current game ends.
@@ -53,7 +52,7 @@ impl QueuePlayer {
             id: player.id,
             kind,
             name: name.to_owned(),
-            guest_index: player.guest_index,
+            party_id: player.party_id,
             is_me: player.user_id == Some(viewer_id),
             game_count: player.game_count,
             is_leaving: player.is_leaving,

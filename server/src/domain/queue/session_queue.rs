@@ -1,16 +1,14 @@
 use std::collections::{HashMap, HashSet};
 
-use jiff::{SignedDuration, Timestamp};
+use jiff::Timestamp;
 use serde::Deserialize;
 use uuid::Uuid;
 
 use super::rules::{Command, Phase, Player, Queue, QueueError, calculate_median_duration};
 use crate::domain::clubs::{Club, Feature};
-use crate::domain::sessions::{Session, SessionStatus};
+use crate::domain::sessions::{CHECK_IN_WINDOW, Session, SessionStatus};
 use crate::error::{Error, ErrorCode, Result};
 
-/// How long before the start players can check themselves in. Staff can do it at any time.
-pub(super) const CHECK_IN_WINDOW: SignedDuration = SignedDuration::from_hours(1);
 /// Twice the largest capacity, which leaves room for walk-ins and for players who have left.
 const MAX_PLAYER_COUNT: usize = 1000;
 

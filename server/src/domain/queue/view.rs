@@ -11,8 +11,8 @@ use super::match_offers::{MatchOffer, find_match_offer};
 use super::players::QueuePlayer;
 use super::rows::{EntryRow, EntryState, to_entry_rows};
 use super::rules::{Court, estimate_turns};
-use super::session_queue::{CHECK_IN_WINDOW, SessionQueue};
-use crate::domain::sessions::SessionStatus;
+use super::session_queue::SessionQueue;
+use crate::domain::sessions::{CHECK_IN_WINDOW, SessionStatus};
 use crate::error::Result;
 use crate::time::ClubTime;
 

@@ -4,8 +4,9 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import type { Queue, QueueCourt } from '@/api/generated/api.schemas';
 import { useAppTheme } from '@/shared/hooks/useAppTheme';
 
+import { getCallName } from '../playerNames';
 import { listCourtPlayers } from '../queueSelectors';
-import { formatElapsed, getCallName } from '../queueText';
+import { formatElapsed } from '../queueText';
 import { BoardText } from './BoardText';
 import { selectPage } from './selectPage';
 
@@ -28,7 +29,12 @@ function BoardCourt({ queue, court, now, unit }: BoardProps & { court: QueueCour
   };
   return (
     <View accessible style={[styles.court, frame]}>
-      <View style={[styles.label, { width: unit * 24, borderColor: colors[color], marginRight: unit * 2 }]}>
+      <View
+        style={[
+          styles.label,
+          { width: unit * 24, borderColor: colors[color], marginRight: unit * 2 },
+        ]}
+      >
         <BoardText size={unit * 5.6} color={color}>
           {court.label}
         </BoardText>
@@ -40,7 +46,7 @@ function BoardCourt({ queue, court, now, unit }: BoardProps & { court: QueueCour
         {players.map((player) => (
           <Animated.View key={player.id} entering={FadeIn} style={styles.player}>
             <BoardText size={unit * 7.4} color={color}>
-              {getCallName(queue, player)}
+              {getCallName(queue, player, players)}
             </BoardText>
           </Animated.View>
         ))}

@@ -4,8 +4,9 @@ import Animated, { LinearTransition } from 'react-native-reanimated';
 import type { Queue } from '@/api/generated/api.schemas';
 import { useAppTheme } from '@/shared/hooks/useAppTheme';
 
+import { formatCallNames, getCallName } from '../playerNames';
 import { getEntryKey, listDeck, listPlayers, listWaiting } from '../queueSelectors';
-import { formatCallNames, formatWait, getCallName } from '../queueText';
+import { formatWait } from '../queueText';
 import { BoardText } from './BoardText';
 import { selectPage } from './selectPage';
 
@@ -24,7 +25,7 @@ export function BoardStack({ queue, now, unit }: { queue: Queue; now: number; un
         </BoardText>
         {deckPlayers.map((player) => (
           <BoardText key={player.id} size={unit * 7.4}>
-            {getCallName(queue, player)}
+            {getCallName(queue, player, deckPlayers)}
           </BoardText>
         ))}
         {deckPlayers.length === 0 && (

@@ -3,8 +3,8 @@ import { callShortHandedGame, splitQueueEntry } from '@/api/generated/queue';
 import { useQueueCommand } from '@/hooks/apis/queue/useQueueCommand';
 import { Button, Card, ListRow, Row } from '@/shared/components';
 
+import { getEntryName } from '../playerNames';
 import { GROUP_SIZE } from '../queueSelectors';
-import { getEntryName } from '../queueText';
 
 /** Offers a short-handed game or a split when the stack cannot make a four by itself. */
 export function AlertCard({ queue, alert }: { queue: Queue; alert: QueueAlert }) {

@@ -72,13 +72,16 @@ function CheckInSheet({ queue, parties, onClose }: ArrivalsProps & { onClose: ()
       )}
       <View>
         {matches.map((party) => (
-          <PartyRow key={party.sessionEntryId} sessionId={queue.sessionId} party={party} isAbsent={absentIds.includes(party.sessionEntryId)} />
+          <PartyRow
+            key={party.sessionEntryId}
+            sessionId={queue.sessionId}
+            party={party}
+            isAbsent={absentIds.includes(party.sessionEntryId)}
+          />
         ))}
       </View>
       {matches.length === 0 && (
-        <Caption align="center">
-          Nobody by that name is still to arrive.
-        </Caption>
+        <Caption align="center">Nobody by that name is still to arrive.</Caption>
       )}
     </BottomSheet>
   );

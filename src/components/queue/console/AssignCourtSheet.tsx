@@ -3,8 +3,8 @@ import { assignQueueCourt } from '@/api/generated/queue';
 import { useQueueCommand } from '@/hooks/apis/queue/useQueueCommand';
 
 import { EntryPickerSheet } from '../EntryPickerSheet';
+import { formatCallNames } from '../playerNames';
 import { listCourtPlayers, listStack } from '../queueSelectors';
-import { formatCallNames } from '../queueText';
 
 type AssignCourtSheetProps = { queue: Queue; court: QueueCourt; onClose: () => void };
 

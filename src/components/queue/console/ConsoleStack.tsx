@@ -6,8 +6,9 @@ import { EmptyState, ListRow } from '@/shared/components';
 import { formatCount, joinDetails } from '@/shared/helpers/text';
 
 import { EntryAvatars } from '../EntryAvatars';
-import { listStack } from '../queueSelectors';
-import { formatCallNames, formatElapsed, getEntryName } from '../queueText';
+import { formatCallNames, getEntryName } from '../playerNames';
+import { listDeck, listWaiting } from '../queueSelectors';
+import { formatElapsed } from '../queueText';
 import { EntryTag, StackList } from '../StackList';
 import { EntryMenu } from './EntryMenu';
 
@@ -21,7 +22,7 @@ function describeEntry(queue: Queue, entry: QueueEntry, now: number): string {
 }
 
 export function ConsoleStack({ queue, now }: { queue: Queue; now: number }) {
-  const entries = listStack(queue);
+  const entries = [...listDeck(queue), ...listWaiting(queue)];
   if (entries.length === 0) {
     return (
       <EmptyState compact title="Nobody is waiting" message="Check players in or add a walk-in." />
@@ -36,7 +37,11 @@ export function ConsoleStack({ queue, now }: { queue: Queue; now: number }) {
           title={getEntryName(queue, entry)}
           subtitle={describeEntry(queue, entry, now)}
           trailing={<EntryTag entry={entry} now={now} />}
-          action={<View style={styles.menu}><EntryMenu queue={queue} entry={entry} /></View>}
+          action={
+            <View style={styles.menu}>
+              <EntryMenu queue={queue} entry={entry} />
+            </View>
+          }
         />
       )}
     />

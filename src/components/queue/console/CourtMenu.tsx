@@ -5,8 +5,8 @@ import { removeQueuePlayers, substituteQueuePlayer } from '@/api/generated/queue
 import { useQueueCommand } from '@/hooks/apis/queue/useQueueCommand';
 import { ActionSheet, SelectSheet } from '@/shared/components';
 
+import { formatCallNames, getPlayerName } from '../playerNames';
 import { GROUP_SIZE, listCourtPlayers, listPlayers, listStack } from '../queueSelectors';
-import { formatCallNames, getPlayerName } from '../queueText';
 
 type Step =
   { kind: 'outgoing' } | { kind: 'remove' } | { kind: 'incoming'; outgoingPlayerId?: string };

@@ -10,8 +10,8 @@ import { ActionSheet, IconButton, SelectSheet, type SheetAction } from '@/shared
 import { formatOrdinal } from '@/shared/helpers/numbers';
 import { useDisclosure } from '@/shared/hooks/useDisclosure';
 
+import { getEntryName } from '../playerNames';
 import { listStack } from '../queueSelectors';
-import { getEntryName } from '../queueText';
 
 type EntryMenuProps = { queue: Queue; entry: QueueEntry };
 

@@ -1,5 +1,5 @@
 import type { Queue, QueueConsole as ConsoleData } from '@/api/generated/api.schemas';
-import { ActionBar, Notice, SectionHeader } from '@/shared/components';
+import { ActionBar, Caption, Notice, SectionHeader } from '@/shared/components';
 import { formatClubDateTimeRange } from '@/shared/helpers/clubTime';
 import { formatCount, joinDetails } from '@/shared/helpers/text';
 import { useNow } from '@/shared/hooks/useNow';
@@ -49,8 +49,12 @@ export function ConsoleBody({ queue, data }: ConsoleProps) {
 export function ConsoleFooter({ queue, data }: ConsoleProps) {
   if (queue.status === 'scheduled') return <StartBar queue={queue} parties={data.absentParties} />;
   return (
-    <ActionBar title={data.lastCommand ? undefined : 'Tap Game over as each game ends'}>
-      {data.lastCommand && <UndoBar queue={queue} command={data.lastCommand} />}
+    <ActionBar>
+      {data.lastCommand ? (
+        <UndoBar queue={queue} command={data.lastCommand} />
+      ) : (
+        <Caption align="center">Tap Game over as each game ends.</Caption>
+      )}
     </ActionBar>
   );
 }

@@ -8,8 +8,8 @@ import { Text, Touchable } from '@/shared/components';
 import { useAppTheme } from '@/shared/hooks/useAppTheme';
 import { useIsOnline } from '@/shared/hooks/useIsOnline';
 
+import { formatCallNames } from '../playerNames';
 import { getCourtLabel } from '../queueSelectors';
-import { formatCallNames } from '../queueText';
 
 function describeCommand(queue: Queue, { kind, courtId, players }: StaffCommand): string {
   const names = formatCallNames(queue, players);
