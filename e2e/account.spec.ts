@@ -1,27 +1,10 @@
-import type { Page } from '@playwright/test';
-
 import { getMe } from '@/api/generated/account';
 import { signOut } from '@/api/generated/auth';
 
-import { getSignInCode } from './support/devServer';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
+import { requestCode, signUp } from './support/signIn';
 import { createEmailAddress, createUser } from './support/users';
-
-async function requestCode(page: Page, email: string): Promise<string> {
-  await page.getByLabel('Email').fill(email);
-  await page.getByRole('button', { name: 'Send me a code' }).click();
-  await expect(page.getByText('Check your email')).toBeVisible();
-  return getSignInCode(email);
-}
-
-async function signUp(page: Page): Promise<void> {
-  const code = await requestCode(page, createEmailAddress());
-  await page.getByLabel('6-digit code').fill(`${code.slice(0, 3)} ${code.slice(3)}`);
-  await page.getByLabel('Your name').fill('Pat Lee');
-  await page.getByRole('radio', { name: '3.0' }).click();
-  await page.getByRole('button', { name: "Let's play" }).click();
-}
 
 test('a new player signs up and stays signed in after a restart', async ({ page }) => {
   await page.goto('/');

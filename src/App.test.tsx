@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildMe } from '@test/builders/account';
 import { dropConnection, mockApi, replyWithError } from '@test/mockApi';
 import { renderApp, renderSignedInApp } from '@test/renderApp';
 import { createTestServices, TEST_USER_ID } from '@test/testServices';
+import { fillField, pressButton } from '@test/userActions';
 
 const CACHE_KEY = `query-cache:${TEST_USER_ID}`;
 
@@ -24,14 +25,14 @@ async function openProfileAndWaitForCache() {
 async function signIn() {
   mockApi.post('/auth/code');
   mockApi.post('/auth/verify', { token: 'new-token', user: buildMe() });
-  await fireEvent.changeText(await screen.findByLabelText('Email'), 'maya@example.com');
-  await userEvent.press(screen.getByRole('button', { name: 'Send me a code' }));
-  await fireEvent.changeText(await screen.findByLabelText('6-digit code'), '123456');
+  await fillField('Email', 'maya@example.com');
+  await pressButton('Send me a code');
+  await fillField('6-digit code', '123456');
 }
 
 async function signOut() {
-  await userEvent.press(screen.getByRole('button', { name: /Sign out/ }));
-  await userEvent.press(screen.getByRole('button', { name: 'Yes, sign out' }));
+  await pressButton(/Sign out/);
+  await pressButton('Yes, sign out');
   await screen.findByLabelText('Email');
 }
 
@@ -58,7 +59,7 @@ describe('deep links', () => {
   test('Back from a launch link leads to the tabs', async () => {
     await renderSignedInApp(createServicesWithLaunchUrl('dinkline://notifications'));
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Back' }));
+    await pressButton('Back');
 
     expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
   });

@@ -1,12 +1,13 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildMe } from '@test/builders/account';
 import { mockApi, replyWithError } from '@test/mockApi';
 import { renderScreen } from '@test/renderScreen';
+import { fillField, pressButton } from '@test/userActions';
 
 import { EditProfileScreen } from './EditProfileScreen';
 
-const pressSave = () => userEvent.press(screen.getByRole('button', { name: 'Save' }));
+const pressSave = () => pressButton('Save');
 
 beforeEach(() => {
   mockApi.get('/me', buildMe());
@@ -28,7 +29,7 @@ test('saves the chosen skill and goes back', async () => {
 
 test('rejects a skill outside the range', async () => {
   await renderScreen(EditProfileScreen);
-  await fireEvent.changeText(await screen.findByLabelText('Skill rating'), '6');
+  await fillField('Skill rating', '6');
 
   await pressSave();
 
@@ -38,7 +39,7 @@ test('rejects a skill outside the range', async () => {
 test('keeps the typed name after a failed save', async () => {
   mockApi.patch('/me', replyWithError(503, 'unavailable'));
   await renderScreen(EditProfileScreen);
-  await fireEvent.changeText(await screen.findByLabelText('Your name'), 'Maya O.');
+  await fillField('Your name', 'Maya O.');
 
   await pressSave();
 

@@ -1,17 +1,18 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildMe } from '@test/builders/account';
 import { dropConnection, mockApi, replyWithError } from '@test/mockApi';
 import { renderApp } from '@test/renderApp';
 import { TEST_USER_ID } from '@test/testServices';
+import { fillField, pressButton } from '@test/userActions';
 
 async function submitEmail(email = 'maya@example.com') {
-  await fireEvent.changeText(await screen.findByLabelText('Email'), email);
-  await userEvent.press(screen.getByRole('button', { name: 'Send me a code' }));
+  await fillField('Email', email);
+  await pressButton('Send me a code');
 }
 
 async function pasteCode(code: string) {
-  await fireEvent.changeText(await screen.findByLabelText('6-digit code'), code);
+  await fillField('6-digit code', code);
 }
 
 beforeEach(() => {
@@ -120,9 +121,9 @@ test('asks a new user for a name and a skill, and accepts a decimal comma', asyn
   await submitEmail();
   await pasteCode('123456');
 
-  await fireEvent.changeText(await screen.findByLabelText('Your name'), ' Maya Ortiz ');
-  await fireEvent.changeText(screen.getByLabelText('Skill rating'), '3,5');
-  await userEvent.press(screen.getByRole('button', { name: "Let's play" }));
+  await fillField('Your name', ' Maya Ortiz ');
+  await fillField('Skill rating', '3,5');
+  await pressButton("Let's play");
 
   await screen.findByRole('tab', { name: 'Home' });
   expect(mockApi.getRequests('PATCH', '/me')[0]?.body).toEqual({
