@@ -7,9 +7,6 @@ import { pressButton, waitForRequestBodies } from '@test/userActions';
 
 import { CourtsScreen } from './CourtsScreen';
 
-// jest-expo's mock of randomUUID returns undefined.
-jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
-
 const THIRD_COURT = { id: 'court-3', label: 'Court 3', indoor: false, active: true };
 
 const renderCourts = () => renderScreen(CourtsScreen, { params: { clubId: 'club-1' } });

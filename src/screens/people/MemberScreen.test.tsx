@@ -8,9 +8,6 @@ import { fillField, pressButton, waitForRequestBodies } from '@test/userActions'
 import { MemberHistoryScreen } from './MemberHistoryScreen';
 import { MemberScreen } from './MemberScreen';
 
-// jest-expo's mock of randomUUID returns undefined.
-jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
-
 const MEMBER_PATH = '/clubs/club-1/members/user-2';
 const params = { clubId: 'club-1', userId: 'user-2' };
 
