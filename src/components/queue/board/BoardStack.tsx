@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 
-import type { Queue } from '@/api/generated/api.schemas';
+import type { Queue, QueueEntry } from '@/api/generated/api.schemas';
 import { useAppTheme } from '@/shared/hooks/useAppTheme';
 
 import { formatCallNames, getCallName } from '../playerNames';
@@ -11,6 +11,12 @@ import { BoardText } from './BoardText';
 import { selectPage } from './selectPage';
 
 const ROWS_PER_PAGE = 5;
+
+/** A row has space for one name: "Maya +1". */
+function formatEntryLabel(queue: Queue, { players }: QueueEntry): string {
+  const name = formatCallNames(queue, players.slice(0, 1));
+  return players.length > 1 ? `${name} +${players.length - 1}` : name;
+}
 
 export function BoardStack({ queue, now, unit }: { queue: Queue; now: number; unit: number }) {
   const { colors } = useAppTheme();
@@ -43,7 +49,7 @@ export function BoardStack({ queue, now, unit }: { queue: Queue; now: number; un
           <View style={styles.name}>
             <BoardText
               size={unit * 5}
-            >{`${entry.position}  ${formatCallNames(queue, entry.players)}`}</BoardText>
+            >{`${entry.position}  ${formatEntryLabel(queue, entry)}`}</BoardText>
           </View>
           <BoardText size={unit * 3} color="onInverseSecondary">
             {entry.isOnBreak ? 'Break' : (formatWait(entry, now) ?? '')}

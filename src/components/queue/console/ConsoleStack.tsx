@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Queue, QueueEntry } from '@/api/generated/api.schemas';
 import { spacing } from '@/constants/layout';
@@ -12,6 +12,9 @@ import { formatElapsed } from '../queueText';
 import { EntryTag, StackList } from '../StackList';
 import { EntryMenu } from './EntryMenu';
 
+/** Below this width, in points at the default text size, the text needs the avatars' space. */
+const MIN_WIDTH_FOR_AVATARS = 360;
+
 function describeEntry(queue: Queue, entry: QueueEntry, now: number): string {
   const [first] = entry.players;
   return joinDetails(
@@ -22,6 +25,8 @@ function describeEntry(queue: Queue, entry: QueueEntry, now: number): string {
 }
 
 export function ConsoleStack({ queue, now }: { queue: Queue; now: number }) {
+  const { width, fontScale } = useWindowDimensions();
+  const hasAvatars = width / fontScale >= MIN_WIDTH_FOR_AVATARS;
   const entries = [...listDeck(queue), ...listWaiting(queue)];
   if (entries.length === 0) {
     return (
@@ -33,7 +38,7 @@ export function ConsoleStack({ queue, now }: { queue: Queue; now: number }) {
       entries={entries}
       renderEntry={(entry) => (
         <ListRow
-          leading={<EntryAvatars players={entry.players} />}
+          leading={hasAvatars && <EntryAvatars players={entry.players} />}
           title={getEntryName(queue, entry)}
           subtitle={describeEntry(queue, entry, now)}
           trailing={<EntryTag entry={entry} now={now} />}
