@@ -23,15 +23,17 @@ pub struct ServerProcess {
 impl ServerProcess {
     pub async fn start(binary: &Path, variables: &[(&str, &str)]) -> anyhow::Result<Self> {
         let directory = TempDir::new()?;
-        let child = Command::new(binary.canonicalize().with_context(|| format!("cannot find {}", binary.display()))?)
-            .current_dir(directory.path())
-            .env_clear()
-            .envs([("BIND_ADDRESS", "127.0.0.1"), ("PORT", "0"), ("MAIL_FROM", "hello@example.com")])
-            .envs(variables.iter().copied())
-            .stdin(Stdio::null())
-            .stdout(File::create(directory.path().join("server.log"))?)
-            .kill_on_drop(true)
-            .spawn()?;
+        let child = Command::new(
+            binary.canonicalize().with_context(|| format!("cannot find {}", binary.display()))?,
+        )
+        .current_dir(directory.path())
+        .env_clear()
+        .envs([("BIND_ADDRESS", "127.0.0.1"), ("PORT", "0"), ("MAIL_FROM", "hello@example.com")])
+        .envs(variables.iter().copied())
+        .stdin(Stdio::null())
+        .stdout(File::create(directory.path().join("server.log"))?)
+        .kill_on_drop(true)
+        .spawn()?;
         let mut process = Self { base_url: String::new(), child, directory };
         let address = tokio::time::timeout(START_TIMEOUT, process.wait_for_address()).await??;
         process.base_url = format!("http://{address}");

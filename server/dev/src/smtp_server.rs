@@ -37,7 +37,13 @@ impl LoopbackSmtpServer {
     /// Oldest first.
     pub fn list_transcripts(&self, address: &str) -> Vec<Transcript> {
         let recipient = format!("RCPT TO:<{address}>");
-        self.transcripts.lock().unwrap().iter().filter(|lines| lines.contains(&recipient)).cloned().collect()
+        self.transcripts
+            .lock()
+            .unwrap()
+            .iter()
+            .filter(|lines| lines.contains(&recipient))
+            .cloned()
+            .collect()
     }
 
     pub fn find_last_sign_in_code(&self, address: &str) -> Option<String> {
@@ -52,7 +58,10 @@ impl Drop for LoopbackSmtpServer {
     }
 }
 
-async fn serve_connection(socket: TcpStream, transcripts: Arc<Mutex<Vec<Transcript>>>) -> io::Result<()> {
+async fn serve_connection(
+    socket: TcpStream,
+    transcripts: Arc<Mutex<Vec<Transcript>>>,
+) -> io::Result<()> {
     socket.set_nodelay(true)?;
     let (reader, mut writer) = socket.into_split();
     let mut lines = BufReader::new(reader).lines();

@@ -37,7 +37,9 @@ struct Schedule {
     courts: Vec<Court>,
     /// Empty on a day when the club is closed.
     slots: Vec<ScheduleSlot>,
-    blocks: Vec<ScheduleBlock>,
+    max_slots_per_booking: usize,
+    /// By start, including any outside the opening hours.
+    reservations: Vec<Reservation>,
 }
 
 #[derive(Serialize, ToSchema)]
@@ -47,17 +49,6 @@ struct ScheduleSlot {
     price: i64,
     /// Staff can book a slot until it ends.
     ended: bool,
-}
-
-#[derive(Serialize, ToSchema)]
-#[serde(rename_all = "camelCase")]
-struct ScheduleBlock {
-    reservation: Reservation,
-    /// The index of the first slot that the reservation touches.
-    slot_index: usize,
-    /// 0 for a reservation outside the opening hours.
-    slot_count: usize,
-    started: bool,
 }
 
 /// Get a day's courts with their bookings, sessions, lessons and closures
@@ -85,22 +76,14 @@ async fn get_schedule(
         price: slot.price,
         ended: slot.period.end <= now,
     };
-    let to_block = |reservation: Reservation| {
-        let period = reservation.period();
-        ScheduleBlock {
-            slot_index: slots.partition_point(|slot| slot.period.end <= period.start),
-            slot_count: slots.iter().filter(|slot| slot.period.overlaps(period)).count(),
-            started: period.start <= now,
-            reservation,
-        }
-    };
     Ok(Json(Schedule {
         date,
         today,
         currency: club.currency,
         courts: club.iter_active_courts().cloned().collect(),
         slots: slots.iter().map(to_schedule_slot).collect(),
-        blocks: reservations.into_iter().map(to_block).collect(),
+        max_slots_per_booking: courts::MAX_SLOTS_PER_BOOKING,
+        reservations,
     }))
 }
 

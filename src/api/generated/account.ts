@@ -55,6 +55,17 @@ export const updateMe = (
       options);
     }
   /**
+ * @summary Show what deleting the caller's account would cancel, and what prevents it
+ */
+export const getDeletionPreview = (
+
+ options?: SecondParameter<typeof sendRequest<DeletionPreview>>,) => {
+      return sendRequest<DeletionPreview>(
+      {url: `/me/deletion-preview`, method: 'GET'
+    },
+      options);
+    }
+  /**
  * @summary Store the push token of the caller's phone
  */
 export const setPushToken = (
@@ -79,20 +90,9 @@ export const listMyUpcoming = (
     },
       options);
     }
-  /**
- * @summary Show what deleting the caller's account would cancel, and what prevents it
- */
-export const getDeletionPreview = (
-
- options?: SecondParameter<typeof sendRequest<DeletionPreview>>,) => {
-      return sendRequest<DeletionPreview>(
-      {url: `/me/deletion-preview`, method: 'GET'
-    },
-      options);
-    }
   export type DeleteMeResult = NonNullable<Awaited<ReturnType<typeof deleteMe>>>
 export type GetMeResult = NonNullable<Awaited<ReturnType<typeof getMe>>>
 export type UpdateMeResult = NonNullable<Awaited<ReturnType<typeof updateMe>>>
+export type GetDeletionPreviewResult = NonNullable<Awaited<ReturnType<typeof getDeletionPreview>>>
 export type SetPushTokenResult = NonNullable<Awaited<ReturnType<typeof setPushToken>>>
 export type ListMyUpcomingResult = NonNullable<Awaited<ReturnType<typeof listMyUpcoming>>>
-export type GetDeletionPreviewResult = NonNullable<Awaited<ReturnType<typeof getDeletionPreview>>>

@@ -1050,6 +1050,60 @@ export interface DailyRevenue {
   totals: RevenueTotals;
 }
 
+export type DeletionBlockerReason = typeof DeletionBlockerReason[keyof typeof DeletionBlockerReason];
+
+
+export const DeletionBlockerReason = {
+  paymentDue: 'paymentDue',
+  refundOwed: 'refundOwed',
+  refundAtClub: 'refundAtClub',
+  paymentInProgress: 'paymentInProgress',
+  lastStaffMember: 'lastStaffMember',
+} as const;
+
+export interface DeletionBlocker {
+  /** 0 for `lastStaffMember`. */
+  amount: number;
+  clubId: string;
+  clubName: string;
+  currency: Currency;
+  reason: DeletionBlockerReason;
+}
+
+export type DeletionOutcome = typeof DeletionOutcome[keyof typeof DeletionOutcome];
+
+
+export const DeletionOutcome = {
+  cancelled: 'cancelled',
+  cancelledAsCoach: 'cancelledAsCoach',
+  notRefunded: 'notRefunded',
+} as const;
+
+export interface DeletionItem {
+  /** What has been paid for it. */
+  amount: number;
+  clubId: string;
+  clubName: string;
+  currency: Currency;
+  /** True if staff took the payment, so only they can return it. */
+  isPaidAtClub: boolean;
+  outcome: DeletionOutcome;
+  start: ClubTime;
+  targetId: string;
+  targetType: TargetType;
+  title: string;
+}
+
+export interface DeletionPreview {
+  /** Deletion is refused unless this is empty. */
+  blockers: DeletionBlocker[];
+  clubCount: number;
+  crewCount: number;
+  items: DeletionItem[];
+  /** The points that the user loses, over all clubs with rewards on. */
+  rewardPoints: number;
+}
+
 /**
  * What staff record about a payment that is settled in person.
  */
@@ -1151,6 +1205,7 @@ export const ErrorCode = {
   unavailable: 'unavailable',
   invalid_code: 'invalid_code',
   sign_in_locked: 'sign_in_locked',
+  balance_unsettled: 'balance_unsettled',
   feature_disabled: 'feature_disabled',
   member_suspended: 'member_suspended',
   last_staff_member: 'last_staff_member',
@@ -1185,7 +1240,6 @@ export const ErrorCode = {
   duplicate_player: 'duplicate_player',
   player_not_in_crew: 'player_not_in_crew',
   export_too_large: 'export_too_large',
-  balance_unsettled: 'balance_unsettled',
 } as const;
 
 /**
@@ -1869,21 +1923,6 @@ export interface RewardRuleChanges {
   redeemRate?: number | null;
 }
 
-export interface ScheduleBlock {
-  reservation: Reservation;
-  /**
-     * 0 for a reservation outside the opening hours.
-     * @minimum 0
-     */
-  slotCount: number;
-  /**
-     * The index of the first slot that the reservation touches.
-     * @minimum 0
-     */
-  slotIndex: number;
-  started: boolean;
-}
-
 export interface ScheduleSlot {
   end: ClubTime;
   /** Staff can book a slot until it ends. */
@@ -1893,11 +1932,14 @@ export interface ScheduleSlot {
 }
 
 export interface Schedule {
-  blocks: ScheduleBlock[];
   /** The active courts. */
   courts: Court[];
   currency: Currency;
   date: LocalDate;
+  /** @minimum 0 */
+  maxSlotsPerBooking: number;
+  /** By start, including any outside the opening hours. */
+  reservations: Reservation[];
   /** Empty on a day when the club is closed. */
   slots: ScheduleSlot[];
   today: LocalDate;
@@ -2140,60 +2182,6 @@ export interface UpdateSessionBody {
 export interface VerifyCodeBody {
   code: string;
   email: string;
-}
-
-export type DeletionBlockerReason = typeof DeletionBlockerReason[keyof typeof DeletionBlockerReason];
-
-
-export const DeletionBlockerReason = {
-  paymentDue: 'paymentDue',
-  refundOwed: 'refundOwed',
-  refundAtClub: 'refundAtClub',
-  paymentInProgress: 'paymentInProgress',
-  lastStaffMember: 'lastStaffMember',
-} as const;
-
-export interface DeletionBlocker {
-  /** 0 for `lastStaffMember`. */
-  amount: number;
-  clubId: string;
-  clubName: string;
-  currency: Currency;
-  reason: DeletionBlockerReason;
-}
-
-export type DeletionOutcome = typeof DeletionOutcome[keyof typeof DeletionOutcome];
-
-
-export const DeletionOutcome = {
-  cancelled: 'cancelled',
-  cancelledAsCoach: 'cancelledAsCoach',
-  notRefunded: 'notRefunded',
-} as const;
-
-export interface DeletionItem {
-  /** What has been paid for it. */
-  amount: number;
-  clubId: string;
-  clubName: string;
-  currency: Currency;
-  /** True if staff took the payment, so only they can return it. */
-  isPaidAtClub: boolean;
-  outcome: DeletionOutcome;
-  start: ClubTime;
-  targetId: string;
-  targetType: TargetType;
-  title: string;
-}
-
-export interface DeletionPreview {
-  /** Deletion is refused unless this is empty. */
-  blockers: DeletionBlocker[];
-  clubCount: number;
-  crewCount: number;
-  items: DeletionItem[];
-  /** The points that the user loses, over all clubs with rewards on. */
-  rewardPoints: number;
 }
 
 export type SearchAvailabilityParams = {

@@ -26,7 +26,6 @@ declare global {
       ConsoleMemberPoints: { clubId: string; userId: string };
       ConsoleMember: { clubId: string; userId: string };
       ConsolePeople: { clubId: string };
-      ConsoleSchedule: { clubId: string };
     }
   }
 }

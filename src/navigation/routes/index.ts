@@ -7,6 +7,7 @@ import { coachingRoutes } from './coaching';
 import { consoleRoutes } from './console';
 import { crewRoutes } from './crews';
 import { queueRoutes } from './queue';
+import { scheduleRoutes } from './schedule';
 import { sessionRoutes } from './sessions';
 
 /** Every screen that opens above the tabs. */
@@ -19,5 +20,6 @@ export const stackRoutes: StackRoutes = {
   ...consoleRoutes,
   ...crewRoutes,
   ...queueRoutes,
+  ...scheduleRoutes,
   ...sessionRoutes,
 };

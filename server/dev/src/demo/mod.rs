@@ -38,5 +38,7 @@ pub async fn load_demo_data_if_empty(pool: &PgPool) -> anyhow::Result<()> {
     sessions::load_sessions(&demo).await?;
     bookings::load_bookings(&demo).await?;
     desk::load_desk_activity(&demo).await?;
+    // The demo history's emails would scroll the test logins off the terminal.
+    sqlx::query!("DELETE FROM email_outbox").execute(pool).await?;
     Ok(())
 }

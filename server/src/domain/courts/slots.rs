@@ -7,7 +7,7 @@ use crate::error::{Error, ErrorCode, Result};
 use crate::time::Period;
 
 pub const SLOT_DURATION: SignedDuration = SignedDuration::from_mins(30);
-pub(super) const MAX_SLOTS_PER_BOOKING: usize = 4;
+pub const MAX_SLOTS_PER_BOOKING: usize = 4;
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq)]
 pub struct Slot {

@@ -96,11 +96,9 @@ async fn session_loses_only_the_closed_court() {
 
     club.request_closure(&club.court_ids[..1], "10:00", "18:00", true).await.assert_status(201);
 
-    let blocks = club.list_schedule_blocks(DATE).await;
-    let owners: Vec<_> = blocks
-        .iter()
-        .map(|block| json!([block["reservation"]["kind"], block["reservation"]["courtLabel"]]))
-        .collect();
+    let reservations = club.list_reservations(DATE).await;
+    let owners: Vec<_> =
+        reservations.iter().map(|item| json!([item["kind"], item["courtLabel"]])).collect();
     assert_eq!(json!(owners), json!([["session", "Court 2"], ["closure", "Court 1"]]));
 }
 
@@ -137,10 +135,10 @@ async fn reopening_keeps_what_an_overlapping_closure_covers() {
 
     club.staff.delete(&format!("/closures/{}", get_id(&first))).await.assert_status(204);
 
-    let blocks = club.list_schedule_blocks(DATE).await;
+    let reservations = club.list_reservations(DATE).await;
     let spans: Vec<_> =
-        blocks.iter().map(|block| json!([block["slotIndex"], block["slotCount"]])).collect();
-    assert_eq!(json!(spans), json!([[8, 2]]));
+        reservations.iter().map(|item| json!([item["start"], item["end"]])).collect();
+    assert_eq!(json!(spans), json!([[BOOKING_START, "2027-06-03T11:00:00-05:00"]]));
 }
 
 #[tokio::test]
@@ -178,8 +176,8 @@ async fn booking_that_races_a_closure_is_refused_or_refunded() {
 
     closure.assert_status(201);
     assert!(statuses.iter().all(|status| [200, 409].contains(status)), "{statuses:?}");
-    let blocks = club.list_schedule_blocks(DATE).await;
-    assert!(blocks.iter().all(|block| block["reservation"]["kind"] == "closure"), "{blocks:?}");
+    let reservations = club.list_reservations(DATE).await;
+    assert!(reservations.iter().all(|item| item["kind"] == "closure"), "{reservations:?}");
     let calls = app.fakes.payment_gateway.get_calls();
     assert_eq!(calls.refunds.len(), calls.charges.len());
     app.assert_invariants().await;

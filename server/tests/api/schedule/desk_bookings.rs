@@ -32,7 +32,7 @@ async fn booking_for_a_caller_shows_their_name() {
 
     club.request_desk_booking(json!({ "guestName": "  Pat   Lee " })).await.assert_status(201);
 
-    assert_eq!(club.list_schedule_blocks(DATE).await[0]["reservation"]["title"], "Pat Lee");
+    assert_eq!(club.list_reservations(DATE).await[0]["title"], "Pat Lee");
 }
 
 #[tokio::test]
@@ -75,8 +75,8 @@ async fn weekly_booking_keeps_its_local_time_across_a_clock_change() {
         .await
         .assert_status(201);
 
-    let blocks = club.list_schedule_blocks("2027-11-25").await;
-    assert_eq!(blocks[0]["reservation"]["start"], "2027-11-25T10:00:00-06:00");
+    let reservations = club.list_reservations("2027-11-25").await;
+    assert_eq!(reservations[0]["start"], "2027-11-25T10:00:00-06:00");
 }
 
 #[tokio::test]
@@ -139,7 +139,7 @@ async fn moving_a_booking_notifies_the_player() {
 
     move_booking(club, &booking, club.court_ids[2]).await.assert_status(204);
 
-    assert_eq!(club.list_schedule_blocks(DATE).await[0]["reservation"]["courtLabel"], "Court 3");
+    assert_eq!(club.list_reservations(DATE).await[0]["courtLabel"], "Court 3");
     assert_eq!(player.list_notification_titles().await[0], "Your booking moved to Court 3");
 }
 
@@ -171,7 +171,7 @@ async fn no_show_keeps_the_payment() {
 
     mark_no_show(club, &booking).await.assert_status(204);
 
-    let reservation = &club.list_schedule_blocks(DATE).await[0]["reservation"];
+    let reservation = &club.list_reservations(DATE).await[0];
     assert_eq!(
         json!([reservation["noShow"], reservation["payment"]["settlement"]]),
         json!([true, "collected"])

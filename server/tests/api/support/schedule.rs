@@ -34,8 +34,8 @@ impl TestClub {
         self.staff.post(&format!("/clubs/{}/bookings", self.id), body).await
     }
 
-    pub async fn list_schedule_blocks(&self, date: &str) -> Vec<Value> {
+    pub async fn list_reservations(&self, date: &str) -> Vec<Value> {
         let schedule = self.staff.get(&format!("/clubs/{}/schedule?date={date}", self.id)).await;
-        schedule.assert_status(200)["blocks"].as_array().unwrap().clone()
+        schedule.assert_status(200)["reservations"].as_array().unwrap().clone()
     }
 }

@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useMemo, useState } from 'react';
+
+import type { Reservation, Schedule } from '@/api/generated/api.schemas';
+import { ActionBar } from '@/shared/components';
+import { CourtGrid } from '@/shared/courtGrid/CourtGrid';
+import { type CourtRange, overlapsCourtRange } from '@/shared/courtGrid/model';
+import { updateSelection } from '@/shared/courtGrid/selection';
+import { formatClubTimeRange } from '@/shared/helpers/clubTime';
+
+import { ReopenCourtsSheet } from './ReopenCourtsSheet';
+import { ReservationSheet } from './ReservationSheet';
+import { createScheduleGrid, getReservationTitle, type ScheduleBlock } from './scheduleGrid';
+
+type ScheduleDayProps = { clubId: string; schedule: Schedule; onRefresh: () => Promise<unknown> };
+
+/** One date's grid, with its selection, action bar and sheets. */
+export function ScheduleDay({ clubId, schedule, onRefresh }: ScheduleDayProps) {
+  const navigation = useNavigation();
+  const { slots, blocks } = useMemo(() => createScheduleGrid(schedule), [schedule]);
+  const [selection, setSelection] = useState<CourtRange | null>(null);
+  const [opened, setOpened] = useState<Reservation | null>(null);
+  const { courts, date, maxSlotsPerBooking: maxSlotCount } = schedule;
+  if (selection && blocks.some((block) => overlapsCourtRange(block, selection))) setSelection(null);
+
+  const pressCell = useCallback(
+    (cell: CourtRange) =>
+      setSelection((current) => updateSelection(current, cell, { blocks, maxSlotCount })),
+    [blocks, maxSlotCount],
+  );
+  const pressBlock = useCallback(
+    ({ reservation }: ScheduleBlock) => {
+      if (reservation.kind === 'session')
+        navigation.navigate('SessionDetail', { sessionId: reservation.id });
+      else setOpened(reservation);
+    },
+    [navigation],
+  );
+  const closeSheet = () => setOpened(null);
+
+  return (
+    <>
+      <CourtGrid
+        {...{ courts, slots, blocks, selection, onRefresh }}
+        initialTime={slots.find(({ disabled }) => !disabled)?.start}
+        onCellPress={pressCell}
+        onBlockPress={pressBlock}
+      />
+      {selection ? (
+        <ActionBar
+          title={courts.find(({ id }) => id === selection.courtId)?.label}
+          subtitle={formatClubTimeRange(selection.start, selection.end)}
+          action={{
+            label: 'Book',
+            requiresNetwork: true,
+            onPress: () => navigation.navigate('DeskBooking', { clubId, date, ...selection }),
+          }}
+        />
+      ) : (
+        <ActionBar
+          title="Book for someone"
+          subtitle="Tap free slots to start"
+          action={{
+            label: 'Close courts',
+            variant: 'tonal',
+            requiresNetwork: true,
+            onPress: () => navigation.navigate('CreateClosure', { clubId, date }),
+          }}
+        />
+      )}
+      {opened?.kind === 'closure' && (
+        <ReopenCourtsSheet
+          closureId={opened.id}
+          reason={getReservationTitle(opened)}
+          onClose={closeSheet}
+        />
+      )}
+      {opened && opened.kind !== 'closure' && (
+        <ReservationSheet {...{ clubId, schedule }} reservation={opened} onClose={closeSheet} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import { screen } from '@testing-library/react-native';
+
+import type { Reservation } from '@/api/generated/api.schemas';
+import { mockStaffClub } from '@test/builders/console';
+import { buildReservation, buildSchedule, SCHEDULE_DATE } from '@test/builders/schedule';
+import { mockApi } from '@test/mockApi';
+import { renderScreen } from '@test/renderScreen';
+import { pressButton, waitForRequestBodies } from '@test/userActions';
+
+import { ScheduleScreen } from './ScheduleScreen';
+
+async function openBooking(reservations: Reservation[]) {
+  mockStaffClub({ today: SCHEDULE_DATE });
+  mockApi.get('/clubs/club-1/schedule', buildSchedule(reservations));
+  await renderScreen(ScheduleScreen, { params: { clubId: 'club-1' } });
+  await pressButton(/Dana Cho/);
+}
+
+test('collects a due payment from its booking', async () => {
+  mockApi.post('/clubs/club-1/desk/settlements', {});
+  await openBooking([buildReservation()]);
+
+  await pressButton('Collect $20.00');
+
+  expect(await waitForRequestBodies('POST', '/clubs/club-1/desk/settlements')).toEqual([
+    { action: 'collect', paymentIds: ['payment-1'] },
+  ]);
+});
+
+test('offers no move to a court that is taken', async () => {
+  const other = buildReservation({ id: 'booking-2', courtId: 'court-2', title: 'Sam Kim' });
+  await openBooking([buildReservation(), other]);
+
+  await pressButton(/Move to another court/);
+
+  expect(screen.queryByRole('radio', { name: /Court 2/ })).toBeNull();
+});
+
+test('states the refund before cancelling a paid booking', async () => {
+  await openBooking([
+    buildReservation({ payment: { id: 'payment-1', amount: 2000, settlement: 'collected' } }),
+  ]);
+
+  await pressButton(/Cancel booking/);
+
+  expect(await screen.findByText(/Dana Cho gets \$20\.00 back/)).toBeOnTheScreen();
+});
+
+test('offers no no-show before the booking starts', async () => {
+  await openBooking([buildReservation()]);
+
+  await screen.findByRole('button', { name: /Cancel booking/ });
+
+  expect(screen.queryByRole('button', { name: /no-show/ })).toBeNull();
+});
