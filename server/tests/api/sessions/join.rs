@@ -81,9 +81,10 @@ async fn double_submit_creates_one_entry_one_charge_and_one_receipt() {
     let fixture = Fixture::create().await;
     let player = fixture.app.create_user("Sam").await;
 
-    let entries = join_all([(); 2].map(|()| player.join_session(fixture.session_id, 2))).await;
-    let checkouts = join_all(entries.iter().map(|entry| player.pay_session_entry(get_id(entry))));
-    for response in checkouts.await {
+    let joins = [(); 2].map(|()| player.join_session(fixture.session_id, 2));
+    let entries = fixture.app.race_writes("session_entries", joins).await;
+    let checkouts = entries.iter().map(|entry| player.pay_session_entry(get_id(entry)));
+    for response in fixture.app.race_writes("payments", checkouts).await {
         response.assert_status(200);
     }
 
@@ -97,11 +98,11 @@ async fn double_submit_creates_one_entry_one_charge_and_one_receipt() {
 async fn concurrent_joins_for_the_last_spots_hold_one_party() {
     let fixture = Fixture::create_with(json!({ "capacity": 2 })).await;
     let players = fixture.app.create_users(10).await;
-    // Opens the pool's connections, so that connecting does not spread the joins out.
+    // Opens the pool's connections, so that no join reaches its lock timeout while others connect.
     join_all(players.iter().map(|player| player.get_session(fixture.session_id))).await;
 
-    let entries =
-        join_all(players.iter().map(|player| player.join_session(fixture.session_id, 2))).await;
+    let joins = players.iter().map(|player| player.join_session(fixture.session_id, 2));
+    let entries = fixture.app.race_writes("session_entries", joins).await;
 
     let mut positions: Vec<u64> =
         entries.iter().filter_map(|entry| entry["waitlistPos"].as_u64()).collect();

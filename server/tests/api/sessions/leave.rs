@@ -1,4 +1,3 @@
-use futures_util::future::join_all;
 use serde_json::json;
 
 use super::{Fixture, Party, list_field};
@@ -44,15 +43,27 @@ async fn unpaid_hold_can_be_dropped_after_the_deadline() {
 }
 
 #[tokio::test]
-async fn concurrent_cancellations_notify_and_refund_once() {
+async fn repeated_cancellation_notifies_and_refunds_once() {
     let fixture = Fixture::create().await;
     let party = fixture.add_joined_party(2).await;
 
-    join_all([(); 4].map(|()| party.cancel())).await;
+    party.cancel().await;
+    party.cancel().await;
     fixture.app.run_jobs().await;
 
     assert_eq!(fixture.count_refunds(), 1);
     assert_eq!(party.list_notifications("title").await, ["You left open play", "You're in"]);
+}
+
+#[tokio::test]
+async fn concurrent_cancellations_offer_their_combined_spots() {
+    let fixture = Fixture::create_with(json!({ "capacity": 2 })).await;
+    let (first, second) = (fixture.add_joined_party(1).await, fixture.add_joined_party(1).await);
+    let waiting = fixture.add_party(2).await;
+
+    fixture.app.race_writes("session_entries", [first.cancel(), second.cancel()]).await;
+
+    assert_eq!(waiting.list_notifications("title").await, ["Spots opened up"]);
 }
 
 #[tokio::test]

@@ -1,5 +1,4 @@
 use dinkline_dev::payment_gateway::GatewayBehaviour;
-use futures_util::future::join_all;
 use serde_json::json;
 
 use super::{Fixture, Party};
@@ -70,7 +69,7 @@ async fn job_cancels_an_expired_offer_and_notifies_the_next_party_once() {
     let (fixture, first, second) = create_offer().await;
     fixture.app.set_time("2027-06-01T12:15:00Z");
 
-    join_all([fixture.app.run_jobs(), fixture.app.run_jobs()]).await;
+    fixture.app.race_writes("session_entries", [(); 2].map(|()| fixture.app.run_jobs())).await;
 
     assert_eq!(first.list_notifications("title").await, ["Your offer ran out", "A spot opened up"]);
     assert_eq!(second.list_notifications("title").await, ["A spot opened up"]);

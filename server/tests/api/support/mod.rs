@@ -15,6 +15,7 @@ mod invariants;
 mod lists;
 mod operations;
 mod queue;
+mod races;
 mod schedule;
 mod sessions;
 
