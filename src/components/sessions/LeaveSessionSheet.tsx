@@ -3,20 +3,12 @@ import { useLeaveSession } from '@/hooks/apis/sessions/useLeaveSession';
 import { ConfirmSheet } from '@/shared/components';
 import { formatMoney } from '@/shared/helpers/money';
 import { showSuccessToast } from '@/shared/helpers/toast';
+import { describeRefund } from '@/shared/payments/refundText';
 
 export function getLeaveLabel(entry: SessionEntry): string {
   if (entry.status === 'waitlisted') return 'Leave waitlist';
   if (entry.status === 'held') return entry.isOffer ? 'Decline' : 'Cancel';
   return entry.canRelease ? 'Release' : 'Leave';
-}
-
-function describeRefund(receipt: Receipt | null): string {
-  if (!receipt || receipt.total === 0) return 'There is nothing to refund.';
-  const total = formatMoney(receipt.total, receipt.currency);
-  if (receipt.settlement !== 'collected') return `You won't owe the ${total}.`;
-  return receipt.settlementMode === 'atClub'
-    ? `You can collect your ${total} refund at the club.`
-    : `You'll get ${total} back.`;
 }
 
 function describeRelease(receipt: Receipt | null): string {
@@ -42,7 +34,7 @@ function getLeaveText(entry: SessionEntry, receipt: Receipt | null) {
     const message = describeRelease(receipt);
     return { title: `Release your ${spots}?`, message, confirmLabel: `Release my ${spots}` };
   }
-  const message = describeRefund(receipt);
+  const message = receipt ? describeRefund(receipt, receipt.currency) : undefined;
   return { title: 'Leave this session?', message, confirmLabel: 'Leave session' };
 }
 
