@@ -53,7 +53,7 @@ test('Find a court lists the clubs that are free and books one', async ({ page, 
   await page.getByRole('radio', { name: 'Find a court' }).click();
   await page.getByLabel('Search by city').fill(city);
   await getButton(page, /^Start time/).click();
-  await page.getByText('10:00 AM', { exact: true }).click();
+  await page.getByRole('radio', { name: '10:00 AM' }).click();
   await page.getByRole('radio', { name: '90 min' }).click();
   const bookButton = getButton(page, 'Book Free Club at 10:00 AM, $30');
   await expect(bookButton).toBeVisible();
@@ -73,7 +73,7 @@ test('Book again holds the same court and time next week', async ({ page, openAp
   await getButton(page, 'Book again').click();
 
   await expectCheckout(page, '10:00–11:00 AM');
-  await expect(page.getByRole('img', { name: 'Thursday, June 10' })).toBeVisible();
+  await expect(page.getByText('Thursday, June 10')).toBeVisible();
 });
 
 test('a lost slot offers the nearest free times', async ({ page, openApp }) => {

@@ -5,8 +5,7 @@ import { formatClubDateTimeRange } from '@/shared/helpers/clubTime';
 import { joinDetails } from '@/shared/helpers/text';
 import { showSuccessToast } from '@/shared/helpers/toast';
 import { useDisclosure } from '@/shared/hooks/useDisclosure';
-
-import { describeRefund } from './bookingText';
+import { describeRefund } from '@/shared/payments/refundText';
 
 type CancelBookingButtonProps = Omit<ButtonProps, 'onPress'> & { booking: Booking };
 

@@ -13,7 +13,7 @@ import { formatTime } from '@/shared/helpers/clubTime';
 import { CitySearchField } from '@/shared/searchArea/CitySearchField';
 import { LocationNotice } from '@/shared/searchArea/LocationNotice';
 
-import { CourtSearchFilters } from './CourtSearchFilters';
+import { CourtSearchFilters, CourtSearchPickers, type SearchPicker } from './CourtSearchFilters';
 import { CourtSearchResultRow } from './CourtSearchResultRow';
 import { createInitialCriteria } from './searchCriteria';
 
@@ -28,6 +28,8 @@ function getSectionLabel({ city, distanceMeters }: CourtSearchResult): string {
 export function CourtSearch() {
   const { area, isLocating } = useSearchArea();
   const [criteria, setCriteria] = useState(() => createInitialCriteria(new Date(getServerNow())));
+  const [picker, setPicker] = useState<SearchPicker>(null);
+  const filterProps = { criteria, onChange: setCriteria, onPickerChange: setPicker };
   const query = useCourtSearch(criteria);
   const hold = useHoldCourt();
   const searchMore = { label: 'Search more clubs', onPress: () => void query.fetchNextPage() };
@@ -44,7 +46,7 @@ export function CourtSearch() {
       ) : (
         <PagedList
           query={query}
-          header={<CourtSearchFilters criteria={criteria} onChange={setCriteria} />}
+          header={<CourtSearchFilters {...filterProps} />}
           getKey={({ clubId }) => clubId}
           getSectionLabel={getSectionLabel}
           renderItem={(result) => <CourtSearchResultRow result={result} hold={hold} />}
@@ -57,6 +59,7 @@ export function CourtSearch() {
           }
         />
       )}
+      <CourtSearchPickers {...filterProps} picker={picker} />
       <LostTimeSheet hold={hold} />
     </>
   );

@@ -2,20 +2,24 @@ import type { CourtSearchCriteria } from '@/hooks/apis/booking/useCourtSearch';
 import { DateSheet, PickerButton, Row, Stack, TimeSheet } from '@/shared/components';
 import { formatTime } from '@/shared/helpers/clubTime';
 import { formatRelativeDate, fromCalendarDate } from '@/shared/helpers/dates';
-import { useDisclosure } from '@/shared/hooks/useDisclosure';
 import { useNow } from '@/shared/hooks/useNow';
 
 import { DurationChips } from './DurationChips';
 
+export type SearchPicker = 'date' | 'time' | null;
+
 type CourtSearchFiltersProps = {
   criteria: CourtSearchCriteria;
   onChange: (criteria: CourtSearchCriteria) => void;
+  onPickerChange: (picker: SearchPicker) => void;
 };
 
-export function CourtSearchFilters({ criteria, onChange }: CourtSearchFiltersProps) {
+export function CourtSearchFilters({
+  criteria,
+  onChange,
+  onPickerChange,
+}: CourtSearchFiltersProps) {
   const today = fromCalendarDate(useNow());
-  const dateSheet = useDisclosure();
-  const timeSheet = useDisclosure();
 
   return (
     <Stack gap="sm">
@@ -25,7 +29,7 @@ export function CourtSearchFilters({ criteria, onChange }: CourtSearchFiltersPro
             label="Day"
             icon="calendar-blank-outline"
             valueText={formatRelativeDate(criteria.date, today)}
-            onPress={dateSheet.open}
+            onPress={() => onPickerChange('date')}
           />
         </Stack>
         <Stack fill>
@@ -33,7 +37,7 @@ export function CourtSearchFilters({ criteria, onChange }: CourtSearchFiltersPro
             label="Start time"
             icon="clock-outline"
             valueText={formatTime(criteria.startTime)}
-            onPress={timeSheet.open}
+            onPress={() => onPickerChange('time')}
           />
         </Stack>
       </Row>
@@ -41,21 +45,33 @@ export function CourtSearchFilters({ criteria, onChange }: CourtSearchFiltersPro
         minutes={criteria.minutes}
         onChange={(minutes) => onChange({ ...criteria, minutes })}
       />
+    </Stack>
+  );
+}
+
+/** Render it outside the results list: a list nested in another does not scroll by itself. */
+export function CourtSearchPickers(props: CourtSearchFiltersProps & { picker: SearchPicker }) {
+  const { criteria, picker, onChange } = props;
+  const today = fromCalendarDate(useNow());
+  const closePicker = () => props.onPickerChange(null);
+
+  return (
+    <>
       <DateSheet
         title="Pick a day"
-        visible={dateSheet.isOpen}
+        visible={picker === 'date'}
         value={criteria.date}
         minDate={today}
         onSelect={(date) => onChange({ ...criteria, date })}
-        onClose={dateSheet.close}
+        onClose={closePicker}
       />
       <TimeSheet
         title="Start time"
-        visible={timeSheet.isOpen}
+        visible={picker === 'time'}
         value={criteria.startTime}
         onSelect={(startTime) => onChange({ ...criteria, startTime })}
-        onClose={timeSheet.close}
+        onClose={closePicker}
       />
-    </Stack>
+    </>
   );
 }

@@ -52,7 +52,7 @@ function createPrompt({ slots, maxSlotsPerBooking }: ClubAvailability) {
 export function SelectionBar(props: SelectionBarProps) {
   const { clubId, availability, selection, lostRange, hold } = props;
 
-  // The user's own new hold can look taken until their bookings have been refetched.
+  // A poll can report the user's own new hold before its request has returned.
   if (lostRange && !hold.isPending) {
     return (
       <ActionBar

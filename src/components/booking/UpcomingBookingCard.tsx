@@ -3,9 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { Booking } from '@/api/generated/api.schemas';
 import { useAddToCalendar } from '@/hooks/useAddToCalendar';
 import { Button, Caption, Card, Row } from '@/shared/components';
+import { describeCancelDeadline } from '@/shared/payments/refundText';
 
 import { BookingRow } from './BookingRow';
-import { createCalendarEvent, describeCancellation } from './bookingText';
+import { createCalendarEvent } from './bookingText';
 import { CancelBookingButton } from './CancelBookingButton';
 
 type BookingProps = { booking: Booking };
@@ -44,7 +45,7 @@ function ConfirmedActions({ booking }: BookingProps) {
   const addToCalendar = useAddToCalendar();
   return (
     <>
-      <Caption>{describeCancellation(booking)}</Caption>
+      <Caption>{describeCancelDeadline(booking, 'booking')}</Caption>
       <Row>
         <Button
           fill

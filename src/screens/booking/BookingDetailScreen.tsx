@@ -1,11 +1,12 @@
 import { BookingActionBar } from '@/components/booking/BookingActionBar';
 import { BookingDetails } from '@/components/booking/BookingDetails';
 import { BookingStatusTag } from '@/components/booking/BookingStatusTag';
-import { describeCancellation } from '@/components/booking/bookingText';
 import { CancelBookingButton } from '@/components/booking/CancelBookingButton';
 import { useBooking } from '@/hooks/apis/booking/useBooking';
+import { useClub } from '@/hooks/apis/clubs/useClub';
 import type { ScreenProps } from '@/navigation/types';
 import { Caption, ClubImage, Row, Screen, ScreenLoader, Stack, Text } from '@/shared/components';
+import { describeCancelDeadline } from '@/shared/payments/refundText';
 
 const BANNER_HEIGHT = 132;
 
@@ -16,7 +17,7 @@ export function BookingDetailScreen({ route }: ScreenProps<'BookingDetail'>) {
     <ScreenLoader query={query} title="Booking">
       {(booking) => (
         <Screen title="Booking" query={query} footer={<BookingActionBar booking={booking} />}>
-          <ClubImage variant="banner" clubId={booking.clubId} style={{ height: BANNER_HEIGHT }} />
+          <ClubBanner clubId={booking.clubId} />
           <Row>
             <Stack fill>
               <Text role="heading" variant="headline">
@@ -27,7 +28,7 @@ export function BookingDetailScreen({ route }: ScreenProps<'BookingDetail'>) {
           </Row>
           <BookingDetails booking={booking} />
           {booking.upcoming && booking.receipt && (
-            <Caption align="center">{describeCancellation(booking)}</Caption>
+            <Caption align="center">{describeCancelDeadline(booking, 'booking')}</Caption>
           )}
           {booking.upcoming && (
             <CancelBookingButton
@@ -40,5 +41,17 @@ export function BookingDetailScreen({ route }: ScreenProps<'BookingDetail'>) {
         </Screen>
       )}
     </ScreenLoader>
+  );
+}
+
+function ClubBanner({ clubId }: { clubId: string }) {
+  const photoUrl = useClub(clubId).data?.photoUrl;
+  return (
+    <ClubImage
+      variant="banner"
+      clubId={clubId}
+      photoUrl={photoUrl}
+      style={{ height: BANNER_HEIGHT }}
+    />
   );
 }

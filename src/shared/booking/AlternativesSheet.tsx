@@ -60,7 +60,12 @@ export function AlternativesSheet(props: AlternativesSheetProps) {
       footer={
         alternatives.data &&
         sameTimeOffer?.courtId !== time.courtId && (
-          <SlotAlertButton time={time} anyCourt={!sameTimeOffer} onCreated={onClose} />
+          <SlotAlertButton
+            time={time}
+            anyCourt={!sameTimeOffer}
+            disabled={alternatives.isPlaceholderData}
+            onCreated={onClose}
+          />
         )
       }
     >

@@ -11,10 +11,11 @@ type SlotAlertButtonProps = {
   time: CourtTime;
   /** Watches every court of the club instead of `time.courtId`. */
   anyCourt: boolean;
+  disabled: boolean;
   onCreated: () => void;
 };
 
-export function SlotAlertButton({ time, anyCourt, onCreated }: SlotAlertButtonProps) {
+export function SlotAlertButton({ time, anyCourt, disabled, onCreated }: SlotAlertButtonProps) {
   const { clubId, start, end } = time;
   const courtId = anyCourt ? null : time.courtId;
   const createAlert = useCreateSlotAlert();
@@ -44,6 +45,7 @@ export function SlotAlertButton({ time, anyCourt, onCreated }: SlotAlertButtonPr
         variant="outline"
         icon="bell-plus-outline"
         label={anyCourt ? 'Alert me if a court opens' : 'Alert me if this court opens'}
+        disabled={disabled}
         loading={createAlert.isPending}
         onPress={() => createAlert.mutate({ clubId, courtId, start, end }, { onSuccess })}
       />

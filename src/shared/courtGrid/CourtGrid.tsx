@@ -39,7 +39,10 @@ export function CourtGrid<Block extends GridBlock>(props: CourtGridProps<Block>)
 
   return (
     <View aria-busy={props.stale} style={[styles.grid, props.stale && styles.stale]}>
-      <CourtHeaders {...{ courts, timeWidth, courtWidth, scrollX }} />
+      <CourtHeaders
+        {...{ courts, timeWidth, courtWidth, scrollX }}
+        hasHiddenCourts={courts.length > visibleCount}
+      />
       <ScrollView
         ref={scrollRef}
         refreshControl={refreshControl}

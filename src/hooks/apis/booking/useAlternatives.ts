@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import type { CreateBookingBody } from '@/api/generated/api.schemas';
 import { listCourtAlternatives } from '@/api/generated/availability';
@@ -7,6 +7,7 @@ export function useAlternatives({ courtId, start, end }: CreateBookingBody) {
   return useQuery({
     queryKey: ['alternatives', courtId, start, end],
     queryFn: async () => (await listCourtAlternatives(courtId, { start, end })).items,
+    placeholderData: keepPreviousData,
     // An earlier answer can include the time that was just lost.
     gcTime: 0,
   });

@@ -1,6 +1,6 @@
 import { buildBookingReceipt } from '@test/builders/bookings';
 
-import { describeRefund } from './bookingText';
+import { describeRefund } from './refundText';
 
 test('a card refund states the amount and both point changes', () => {
   const receipt = buildBookingReceipt({ total: 2100, redeemedPoints: 420, earnedPoints: 21 });
