@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useWindowDimensions } from 'react-native';
 
 import type { CourtSearchResult } from '@/api/generated/api.schemas';
 import { BookOfferButton } from '@/shared/booking/BookOfferButton';
@@ -9,16 +10,21 @@ import { getDatePart } from '@/shared/helpers/dates';
 import { formatDistance } from '@/shared/helpers/distance';
 import { formatCount, joinDetails } from '@/shared/helpers/text';
 
+/** Below this, the text needs the thumbnail's space. */
+const THUMBNAIL_MIN_WIDTH = 360;
+
 type CourtSearchResultRowProps = { result: CourtSearchResult; hold: CourtHold };
 
 export function CourtSearchResultRow({ result, hold }: CourtSearchResultRowProps) {
   const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const hasThumbnail = width / fontScale >= THUMBNAIL_MIN_WIDTH;
   const { clubId, clubName, distanceMeters, start, end } = result;
   const gridParams = { clubId, date: getDatePart(start), time: getTimePart(start) };
 
   return (
     <ListRow
-      leading={<ClubImage clubId={clubId} photoUrl={result.photoUrl} />}
+      leading={hasThumbnail && <ClubImage clubId={clubId} photoUrl={result.photoUrl} />}
       title={clubName}
       subtitle={joinDetails(
         distanceMeters === null ? result.city : formatDistance(distanceMeters),
