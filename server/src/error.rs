@@ -50,6 +50,7 @@ pub enum ErrorCode {
     // Checkout and cancellation
     HoldExpired,
     PaymentRefused,
+    PriceChanged,
     PaymentInProgress,
     RedemptionOverLimit,
     CancelDeadlinePassed,

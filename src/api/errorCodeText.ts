@@ -73,6 +73,7 @@ export const ERROR_CODE_TEXT: Record<ErrorCode, string | ((error: ErrorBody) => 
       ? 'Your hold ran out while you were paying, so the payment is being refunded.'
       : 'Your hold ran out. Nothing was charged.',
   payment_refused: 'Your payment was declined. Nothing was charged, and you can try again.',
+  price_changed: 'The total has just changed. Nothing was charged. Check it and try again.',
   payment_in_progress: 'Your payment is still going through. Give it a moment.',
   redemption_over_limit: (error) =>
     `You can use up to ${formatDetail(error, 'max', 'point')} here.`,

@@ -62,6 +62,8 @@ struct CreateCheckoutBody {
     target_id: Uuid,
     #[serde(default)]
     redeem_points: i64,
+    /// The total that the player was shown. Any other total gives `price_changed` and no charge.
+    expected_total: Option<i64>,
 }
 
 /// Pay for a held booking, session entry or lesson
@@ -77,6 +79,10 @@ async fn create_checkout(
     let user_id = caller.user_id;
     let target = Target::new(body.target_type, body.target_id);
     let request = CheckoutRequest { user_id, target, redeem_points: body.redeem_points };
+    if let Some(expected_total) = body.expected_total {
+        checkout::require_total(&mut caller.connection, request, expected_total, caller.now)
+            .await?;
+    }
     let settlement_mode = state.payment_gateway.settlement_mode();
     let started =
         checkout::start_checkout(&mut caller.connection, request, settlement_mode, caller.now)

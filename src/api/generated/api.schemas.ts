@@ -769,6 +769,11 @@ export const TargetType = {
 } as const;
 
 export interface CreateCheckoutBody {
+  /**
+     * The total that the player was shown. Any other total gives `price_changed` and no charge.
+     * @nullable
+     */
+  expectedTotal?: number | null;
   redeemPoints?: number;
   /** The ID of a booking, a session entry or a coach request. */
   targetId: string;
@@ -1240,6 +1245,7 @@ export const ErrorCode = {
   duplicate_player: 'duplicate_player',
   player_not_in_crew: 'player_not_in_crew',
   export_too_large: 'export_too_large',
+  price_changed: 'price_changed',
 } as const;
 
 /**

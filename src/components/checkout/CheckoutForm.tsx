@@ -17,7 +17,7 @@ type CheckoutFormProps = {
   quote: Quote;
   isSubmitting: boolean;
   error: unknown;
-  onSubmit: (redeemPoints: number) => void;
+  onSubmit: (payment: { redeemPoints: number; expectedTotal: number }) => void;
 };
 
 function getSubmitLabel(quote: Quote, { total }: PriceOption, hasFailed: boolean): string {
@@ -43,15 +43,18 @@ export function CheckoutForm({ quote, isSubmitting, error, onSubmit }: CheckoutF
 
   const isDiscounted = usesPoints && step !== 'Summary';
   const price = isDiscounted ? quote.discountedPrice : quote.fullPrice;
+  const redeemPoints = isDiscounted ? quote.maxRedeemablePoints : 0;
   const action = isFinalStep
     ? {
         label: getSubmitLabel(quote, price, Boolean(error)),
-        onPress: () => onSubmit(isDiscounted ? quote.maxRedeemablePoints : 0),
+        onPress: () => onSubmit({ redeemPoints, expectedTotal: price.total }),
       }
     : { label: 'Continue', onPress: goForward };
 
   return (
+    // The key starts each step at the top of its content.
     <Screen
+      key={step}
       title="Checkout"
       onBack={goBack}
       trailing={quote.expiresAt && <HoldCountdown expiresAt={quote.expiresAt} />}

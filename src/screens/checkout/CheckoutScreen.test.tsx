@@ -56,7 +56,7 @@ test('skips the rewards step when no points can be used', async () => {
 
   expect(await screen.findByText('Court booked')).toBeOnTheScreen();
   expect(listCheckoutBodies()).toEqual([
-    { targetType: 'booking', targetId: 'booking-1', redeemPoints: 0 },
+    { targetType: 'booking', targetId: 'booking-1', redeemPoints: 0, expectedTotal: 2000 },
   ]);
 });
 

@@ -29,7 +29,7 @@ function Checkout({ targetType, targetId }: ScreenProps<'Checkout'>['route']['pa
             quote={quote}
             isSubmitting={checkout.isPending}
             error={checkout.error}
-            onSubmit={(redeemPoints) => checkout.mutate({ targetType, targetId, redeemPoints })}
+            onSubmit={(payment) => checkout.mutate({ targetType, targetId, ...payment })}
           />
         );
       }}

@@ -2,6 +2,7 @@ use futures_util::future::join_all;
 use serde_json::{Value, json};
 
 use super::fixture::{Fixture, select_fields};
+use crate::support::TestResponse;
 
 async fn start_with_points(points: i64) -> Fixture {
     let fixture = Fixture::start().await;
@@ -55,6 +56,37 @@ async fn redemption_outside_the_balance_returns_422() {
             .await
             .assert_invalid_field("redeemPoints");
     }
+}
+
+async fn check_out_expecting_half_price(fixture: &Fixture, booking: &Value) -> TestResponse {
+    let body = json!({
+        "targetType": "booking", "targetId": booking["id"], "redeemPoints": 200, "expectedTotal": 1000,
+    });
+    fixture.player.post("/checkout", body).await
+}
+
+#[tokio::test]
+async fn total_that_changed_since_the_quote_is_not_charged() {
+    let fixture = start_with_points(500).await;
+    let booking = fixture.hold_hour().await;
+    fixture.update_club(json!({ "rewardRule": { "pointsPerUnit": 1, "redeemRate": 40 } })).await;
+
+    let response = check_out_expecting_half_price(&fixture, &booking).await;
+
+    response.assert_error(409, "price_changed");
+    assert_eq!(fixture.list_charged_amounts(), [0_i64; 0]);
+}
+
+#[tokio::test]
+async fn repeated_checkout_returns_its_receipt_after_the_rule_changes() {
+    let fixture = start_with_points(500).await;
+    let booking = fixture.hold_hour().await;
+    let receipt = check_out_expecting_half_price(&fixture, &booking).await.assert_status(200);
+    fixture.update_club(json!({ "rewardRule": { "pointsPerUnit": 1, "redeemRate": 40 } })).await;
+
+    let repeated = check_out_expecting_half_price(&fixture, &booking).await.assert_status(200);
+
+    assert_eq!(repeated, receipt);
 }
 
 #[tokio::test]
