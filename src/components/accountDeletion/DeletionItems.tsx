@@ -1,6 +1,6 @@
 import type { DeletionItem } from '@/api/generated/api.schemas';
 import { DateTile, ListCard, ListRow, SectionHeader, Text } from '@/shared/components';
-import { formatClubDateTime } from '@/shared/helpers/clubTime';
+import { formatClubTime } from '@/shared/helpers/clubTime';
 import { formatMoney } from '@/shared/helpers/money';
 import { joinDetails } from '@/shared/helpers/text';
 
@@ -32,9 +32,9 @@ function ItemRow({ item }: { item: DeletionItem }) {
   const outcome = describeOutcome(item);
   return (
     <ListRow
-      leading={<DateTile date={item.start} />}
-      title={joinDetails(item.title, item.clubName)}
-      subtitle={formatClubDateTime(item.start)}
+      leading={<DateTile date={item.start} caption="month" />}
+      title={item.title}
+      subtitle={joinDetails(formatClubTime(item.start), item.clubName)}
     >
       {outcome && (
         <Text

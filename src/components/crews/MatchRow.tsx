@@ -18,7 +18,7 @@ export function MatchRow({ result, names }: { result: MatchResult; names: Player
   const content = (
     <>
       <Team userIds={teamA} names={names} align="left" />
-      <Stack gap="xs" align="center">
+      <Stack gap="sm" align="center">
         <Text variant="headline" color="textSecondary" tabular>
           <Score value={scoreA} isWinner={scoreA > scoreB} /> –{' '}
           <Score value={scoreB} isWinner={scoreB > scoreA} />

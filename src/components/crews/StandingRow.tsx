@@ -35,7 +35,7 @@ export function StandingRow({ standing, names, hasLeft, onPress }: StandingRowPr
       leading={
         <Row gap="xs">
           <Text variant="bodyStrong" tabular style={styles.rank}>
-            {rank}
+            {rank ?? '–'}
           </Text>
           <Avatar name={names.getFullName(userId)} />
         </Row>
@@ -52,7 +52,11 @@ export function StandingRow({ standing, names, hasLeft, onPress }: StandingRowPr
       {streakText && (
         <Row gap="xxs">
           {streak > 0 && <Icon name="fire" size={14} color="warning" />}
-          <Text variant="label" color={streak > 0 ? 'warning' : 'textSecondary'}>
+          <Text
+            variant="label"
+            color={streak > 0 ? 'warning' : 'textSecondary'}
+            style={styles.streak}
+          >
             {streakText}
           </Text>
         </Row>
@@ -63,5 +67,6 @@ export function StandingRow({ standing, names, hasLeft, onPress }: StandingRowPr
 
 const styles = StyleSheet.create({
   rank: { minWidth: 18 },
+  streak: { flexShrink: 1 },
   percent: { minWidth: 44 },
 });

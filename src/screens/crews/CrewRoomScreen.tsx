@@ -54,8 +54,11 @@ function CrewRoom({ crew }: { crew: Crew }) {
         />
       }
     >
-      {isAlone && <InviteCard crew={crew} />}
-      <CrewQueueCard crewId={crew.id} memberIds={crew.members.map(({ id }) => id)} />
+      {isAlone ? (
+        <InviteCard crew={crew} />
+      ) : (
+        <CrewQueueCard crewId={crew.id} memberIds={crew.members.map(({ id }) => id)} />
+      )}
       <PeriodHeader title="Win table" period={period} onChange={setPeriod} />
       <QueryView compact skeleton="list" query={periodQuery}>
         {(data) => <WinTable crew={data} periodLabel={PERIOD_LABELS[period]} />}
