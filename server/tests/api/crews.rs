@@ -92,6 +92,8 @@ async fn concurrent_joins_stop_at_100_members() {
     let app = TestApp::start().await;
     let (crew, _) = app.create_crew_of(99).await;
     let players = app.create_users(6).await;
+    // Opens the pool's connections first, so that the joins overlap.
+    join_all(players.iter().cycle().take(60).map(|player| player.get("/me"))).await;
 
     let responses =
         join_all(players.iter().map(|player| player.join_crew(&crew.invite_code))).await;

@@ -92,6 +92,18 @@ async fn two_instances_send_each_email_once() {
 }
 
 #[tokio::test]
+async fn job_skips_an_email_that_another_instance_is_claiming() {
+    let (app, player) = start_with_notifications(&["First", "Second"]).await;
+    let mut other_claim = app.state.pool.begin().await.unwrap();
+    let query = sqlx::query("SELECT FROM email_outbox LIMIT 1 FOR UPDATE");
+    query.execute(&mut *other_claim).await.unwrap();
+
+    app.run_jobs().await;
+
+    assert_eq!(app.fakes.mailer.list_emails(&player.email).len(), 1);
+}
+
+#[tokio::test]
 async fn failed_email_is_retried_after_a_minute() {
     let (app, player) = start_with_notifications(&["First"]).await;
     app.fakes.mailer.set_unavailable(true);

@@ -1,8 +1,7 @@
 import type { Crew, Player } from '@/api/generated/api.schemas';
 import { useUserId } from '@/hooks/useUserId';
+import { getPlayerName } from '@/shared/helpers/playerName';
 import { formatNameList, formatShortName, getFirstName } from '@/shared/helpers/text';
-
-const FORMER_PLAYER_NAME = 'Former player';
 
 export interface PlayerNames {
   getFullName: (userId: string) => string;
@@ -14,11 +13,13 @@ export interface PlayerNames {
 
 export function createPlayerNames(players: Player[], viewerId: string | null): PlayerNames {
   const namesById = new Map(players.map((player) => [player.id, player.displayName]));
+  const getFullName = (userId: string) =>
+    getPlayerName({ displayName: namesById.get(userId) ?? null });
 
   function getLabel(userId: string): string {
     const name = namesById.get(userId);
     if (userId === viewerId) return 'You';
-    if (!name) return FORMER_PLAYER_NAME;
+    if (!name) return getFullName(userId);
     const otherNames = [...namesById].flatMap(([id, other]) => (id !== userId && other) || []);
     const uniqueFormat = [getFirstName, formatShortName].find((format) =>
       otherNames.every((other) => format(other) !== format(name)),
@@ -27,7 +28,7 @@ export function createPlayerNames(players: Player[], viewerId: string | null): P
   }
 
   return {
-    getFullName: (userId) => namesById.get(userId) ?? FORMER_PLAYER_NAME,
+    getFullName,
     getLabel,
     getTeamLabel: (userIds) => {
       const viewerFirst = [...userIds].sort(
