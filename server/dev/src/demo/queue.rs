@@ -1,6 +1,7 @@
 //! A session that has been live for an hour at Riverside, with the demo player waiting.
 
 use dinkline_server::domain::checkout::CheckoutRequest;
+use dinkline_server::domain::notifications;
 use dinkline_server::domain::payments::{Target, TargetType};
 use dinkline_server::domain::queue::rules::Command;
 use dinkline_server::domain::queue::{self, SessionQueue};
@@ -31,6 +32,7 @@ const GAME_ENDS: [(i64, usize); 12] = [
 /// Indexes in the joining order that are waiting, and not on deck, after `GAME_ENDS`.
 const WAITING_INDEXES: [usize; 3] = [2, 10, 20];
 const HOST_INDEX: usize = 6;
+const WALK_IN_MINUTE: i64 = 56;
 
 pub async fn load_queue(demo: &Demo) -> anyhow::Result<()> {
     let started_at = demo.now - SignedDuration::from_hours(1);
@@ -48,21 +50,7 @@ pub async fn load_queue(demo: &Demo) -> anyhow::Result<()> {
     }
     run_command(demo, session_id, started_at, |state| state.create_start(true)).await?;
 
-    for (minute, court_index) in GAME_ENDS {
-        let time = started_at + SignedDuration::from_mins(minute);
-        if minute == 56 {
-            let name = "Frankie Dunn".to_owned();
-            run_command(demo, session_id, time, |state| state.create_walk_in(Uuid::new_v4(), name))
-                .await?;
-        }
-        run_command(demo, session_id, time, |state| {
-            Ok(Command::Advance {
-                court_id: state.session.court_ids[court_index],
-                expected_version: state.queue.version,
-            })
-        })
-        .await?;
-    }
+    play_games(demo, session_id, started_at).await?;
 
     let arrived_at = demo.now - SignedDuration::from_mins(1);
     for &user_id in late {
@@ -74,6 +62,28 @@ pub async fn load_queue(demo: &Demo) -> anyhow::Result<()> {
     }
     for &user_id in absent {
         join_session(demo, session_id, user_id, Vec::new(), started_at).await?;
+    }
+    Ok(())
+}
+
+async fn play_games(demo: &Demo, session_id: Uuid, started_at: Timestamp) -> anyhow::Result<()> {
+    for (minute, court_index) in GAME_ENDS {
+        let time = started_at + SignedDuration::from_mins(minute);
+        if minute == WALK_IN_MINUTE {
+            // The demo player has seen the morning's earlier turns.
+            notifications::mark_all_read(&mut *demo.pool.acquire().await?, demo.users.player)
+                .await?;
+            let name = "Frankie Dunn".to_owned();
+            run_command(demo, session_id, time, |state| state.create_walk_in(Uuid::new_v4(), name))
+                .await?;
+        }
+        run_command(demo, session_id, time, |state| {
+            Ok(Command::Advance {
+                court_id: state.session.court_ids[court_index],
+                expected_version: state.queue.version,
+            })
+        })
+        .await?;
     }
     Ok(())
 }
