@@ -21,9 +21,7 @@ test('accepting a proposed time opens Checkout', async () => {
   await pressButton('Accept');
 
   const params = { targetType: 'coaching', targetId: 'request-1' };
-  await waitFor(() =>
-    expect(navigationActions).toMatchObject([{ payload: { name: 'Checkout', params } }]),
-  );
+  await waitFor(() => expect(navigationActions).toMatchObject([{ name: 'Checkout', params }]));
 });
 
 test('states the refund before cancelling a paid lesson', async () => {
