@@ -2,6 +2,14 @@ import type { ExpoConfig } from 'expo/config';
 
 const BRAND_DARK_COLOR = '#0E3B41';
 const BRAND_COLOR = '#2C7E88';
+const BUNDLE_IDENTIFIER = 'com.dinkline.app';
+
+const apiBaseUrl = process.env.API_BASE_URL;
+
+// Release builds block cleartext traffic, so such a build could not reach its server.
+if (process.env.NODE_ENV === 'production' && !apiBaseUrl?.startsWith('https://')) {
+  throw new Error(`API_BASE_URL must be an https:// URL in a release build, got ${apiBaseUrl}`);
+}
 
 const config: ExpoConfig = {
   name: 'Dinkline',
@@ -14,17 +22,23 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   ios: {
-    bundleIdentifier: 'com.dinkline.app',
+    bundleIdentifier: BUNDLE_IDENTIFIER,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // Permits HTTP only to the local network, where the development server runs.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
-    package: 'com.dinkline.app',
+    package: BUNDLE_IDENTIFIER,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
       backgroundColor: BRAND_DARK_COLOR,
     },
+    // Without it, Android 12 and later can deliver a reminder after the turn that it announces.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     // The system's event form and photo picker need no permission.
     blockedPermissions: [
       'android.permission.READ_CALENDAR',
@@ -40,7 +54,14 @@ const config: ExpoConfig = {
       { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BRAND_DARK_COLOR },
     ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
-    ['expo-widgets', { enableAndroid: true }],
+    [
+      'expo-widgets',
+      {
+        bundleIdentifier: `${BUNDLE_IDENTIFIER}.widgets`,
+        groupIdentifier: `group.${BUNDLE_IDENTIFIER}`,
+        enableAndroid: true,
+      },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-location',
@@ -70,7 +91,7 @@ const config: ExpoConfig = {
       },
     ],
   ],
-  extra: { apiBaseUrl: process.env.API_BASE_URL },
+  extra: { apiBaseUrl },
 };
 
 export default config;

@@ -40,6 +40,8 @@ function checkBundle(platform: string, bundlePath: string): void {
 
 execFileSync('expo', ['export', '--source-maps', '--output-dir', OUTPUT_DIRECTORY], {
   stdio: 'inherit',
+  // app.config.ts requires an address, but only a native build embeds it.
+  env: { ...process.env, API_BASE_URL: 'https://api.example.com' },
 });
 
 const { fileMetadata } = readJson<ExportMetadata>(path.join(OUTPUT_DIRECTORY, 'metadata.json'));
