@@ -18,7 +18,8 @@ export function MainNavigator() {
   const { linkSource } = useServices();
   const deepLinks = use(DeepLinkContext);
   const theme = useAppTheme();
-  const prefixes = [linkSource.createUrl(''), 'dinkline://'];
+  // In Expo Go the URL has its `/--/` separator only if the path is not empty.
+  const prefixes = [linkSource.createUrl('/'), 'dinkline://'];
 
   return (
     <NavigationContainer

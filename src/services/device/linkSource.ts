@@ -19,6 +19,8 @@ export const deviceLinkSource: LinkSource = {
   subscribe(listener) {
     const unsubscribeFromUrls = urlLinkSource.subscribe(listener);
     const subscription = Notifications.addNotificationResponseReceivedListener((response) => {
+      // Android can remount the app in the same process, and must not launch at this path then.
+      Notifications.clearLastNotificationResponse();
       const url = getResponseUrl(response);
       if (url !== null) {
         listener(url);

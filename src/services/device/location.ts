@@ -13,7 +13,11 @@ export const deviceLocation: LocationProvider = {
     // A new fix can take many seconds indoors.
     const { coords } =
       (await Location.getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS })) ??
-      (await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced }));
+      (await Location.getCurrentPositionAsync({
+        accuracy: Location.Accuracy.Balanced,
+        // Declining Android's dialog refocuses the app, which refetches and would show it again.
+        mayShowUserSettingsDialog: false,
+      }));
     return { lat: coords.latitude, lng: coords.longitude };
   },
 };

@@ -2,6 +2,7 @@ import * as Notifications from 'expo-notifications';
 
 import type { Reminder } from '../types';
 import { deviceLinkSource } from './linkSource';
+import { createDevicePushGateway } from './pushGateway';
 import { createDeviceReminderScheduler } from './reminderScheduler';
 
 // Both modules need a phone. The scheduler's stand-in keeps the identifiers of what is scheduled.
@@ -16,6 +17,8 @@ jest.mock('expo-notifications', () => ({
     mockScheduledIds.add(identifier),
   cancelScheduledNotificationAsync: async (identifier: string) =>
     mockScheduledIds.delete(identifier),
+  setNotificationHandler: jest.fn(),
+  getPermissionsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
 }));
@@ -63,3 +66,16 @@ test("a cold start from a notification launches at the notification's path", asy
 test('a cold start with no notification launches at the opened URL', async () => {
   expect(await deviceLinkSource.getLaunchUrl()).toBe('dinkline://clubs/club-1');
 });
+
+test.each([
+  { status: 'denied', canAskAgain: true, expectedStatus: 'undetermined' },
+  { status: 'denied', canAskAgain: false, expectedStatus: 'denied' },
+  { status: 'granted', canAskAgain: true, expectedStatus: 'granted' },
+])(
+  'a $status permission with canAskAgain $canAskAgain is $expectedStatus',
+  async ({ expectedStatus, ...response }) => {
+    (Notifications.getPermissionsAsync as jest.Mock).mockResolvedValueOnce(response);
+
+    expect(await createDevicePushGateway().permission.getStatus()).toBe(expectedStatus);
+  },
+);

@@ -2,8 +2,16 @@ import * as Notifications from 'expo-notifications';
 
 import { setPushToken } from '@/api/generated/account';
 
-import type { PushGateway } from '../types';
+import type { PermissionStatus, PushGateway } from '../types';
 import { CHANNEL_ID, ensureNotificationChannel } from './notificationChannel';
+
+/** Android 13 and later report `denied` before the first prompt, so `status` alone is not enough. */
+function toPermissionStatus({
+  status,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): PermissionStatus {
+  return status === 'denied' && canAskAgain ? 'undetermined' : status;
+}
 
 export function createDevicePushGateway(): PushGateway {
   // Without a handler, a notification is not shown while the app is in the foreground.
@@ -18,10 +26,10 @@ export function createDevicePushGateway(): PushGateway {
 
   return {
     permission: {
-      getStatus: async () => (await Notifications.getPermissionsAsync()).status,
+      getStatus: async () => toPermissionStatus(await Notifications.getPermissionsAsync()),
       async request() {
         await ensureNotificationChannel();
-        return (await Notifications.requestPermissionsAsync()).status;
+        return toPermissionStatus(await Notifications.requestPermissionsAsync());
       },
     },
     // Android issues a token only to builds that include a vendor's push configuration.
