@@ -60,6 +60,23 @@ test('sign-out revokes the auth token and clears the cache', async ({ page, open
   expect(await readStorage()).not.toContain(user.id);
 });
 
+test('an offline sign-out revokes the auth token on reconnection', async ({
+  page,
+  context,
+  openApp,
+}) => {
+  const user = await createUser();
+  await openApp(user, '/profile');
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await context.setOffline(true);
+  await page.getByRole('button', { name: 'Yes, sign out' }).click();
+  await expect(page.getByLabel('Email')).toBeVisible();
+
+  await context.setOffline(false);
+
+  await expect(() => expect(getMe(user.auth)).rejects.toMatchObject({ status: 401 })).toPass();
+});
+
 test('an auth token revoked elsewhere signs the app out', async ({ page, openApp }) => {
   const user = await createUser();
   await openApp(user);

@@ -28,8 +28,8 @@ export function setAuthToken(token: string | null): void {
   authToken = token;
 }
 
-export function getAuthHeaders(): Record<string, string> {
-  return authToken === null ? {} : { Authorization: `Bearer ${authToken}` };
+export function getAuthHeaders(token = authToken): Record<string, string> {
+  return token === null ? {} : { Authorization: `Bearer ${token}` };
 }
 
 /** Resolves a server path, such as a club photo's, to an absolute URL. */
@@ -42,7 +42,8 @@ export async function sendRequest<TResponse>(
   config: AxiosRequestConfig,
   options?: AxiosRequestConfig,
 ): Promise<TResponse> {
-  const requestToken = authToken;
+  // A request that sets its own header does not use the current auth token.
+  const requestToken = options?.headers?.Authorization === undefined ? authToken : null;
   try {
     const response = await apiClient.request<TResponse>({
       ...config,

@@ -10,6 +10,7 @@ import { ServicesContext } from '@/services/ServicesContext';
 import type { Services } from '@/services/types';
 import { ThemeProvider, ToastHost } from '@/shared/components';
 import { clearAccount, restoreAccount } from '@/store/authThunks';
+import { retryPendingRevocations } from '@/store/revocationThunks';
 import { createAppStore } from '@/store/store';
 
 import { DeepLinkProvider } from './DeepLinkProvider';
@@ -36,6 +37,11 @@ export function AppProviders({ services, children }: AppProvidersProps) {
       onUnauthenticated: () => void store.dispatch(clearAccount()),
     });
     void store.dispatch(restoreAccount());
+    return services.networkStatus.subscribe((isOnline) => {
+      if (isOnline) {
+        void store.dispatch(retryPendingRevocations());
+      }
+    });
   }, [services, store]);
 
   return (

@@ -16,7 +16,11 @@ export interface Credentials {
 export interface TokenStore {
   load(): Promise<Credentials | null>;
   save(credentials: Credentials): Promise<void>;
+  /** Removes the credentials, and keeps the pending revocations. */
   clear(): Promise<void>;
+  /** Returns the auth tokens that were signed out while the server was unreachable. */
+  loadPendingRevocations(): Promise<string[]>;
+  savePendingRevocations(tokens: string[]): Promise<void>;
 }
 
 export interface Coordinates {
