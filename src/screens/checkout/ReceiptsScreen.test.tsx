@@ -40,3 +40,14 @@ test('shows the empty state', async () => {
 
   expect(await screen.findByText('No receipts yet')).toBeOnTheScreen();
 });
+
+test('mounts only the first rows of 1,000 receipts', async () => {
+  const receipts = Array.from({ length: 1_000 }, (_, index) =>
+    buildReceipt({ id: `receipt-${index}` }),
+  );
+  mockApi.get('/me/receipts', createPage(receipts));
+
+  await renderScreen(ReceiptsScreen);
+
+  expect(await screen.findAllByRole('button', { name: /Court 2/ })).toHaveLength(12);
+});
