@@ -29,7 +29,11 @@ test("Add to calendar opens the event form with the booking's details", async ({
 
   await expect(page.getByText('Added to your calendar')).toBeVisible();
   expect(await page.evaluate(() => fakeServices.calendar.events)).toEqual([
-    { title: 'Court 1 at Riverside Pickleball', location: club.address, ...BOOKING_PERIOD },
+    {
+      title: 'Court 1 at Riverside Pickleball',
+      location: '100 River Road, Austin',
+      ...BOOKING_PERIOD,
+    },
   ]);
 });
 
