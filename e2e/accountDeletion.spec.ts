@@ -1,6 +1,4 @@
-import { createBooking } from '@/api/generated/bookings';
-import { createCheckout } from '@/api/generated/checkout';
-
+import { bookCourt } from './support/bookings';
 import { createTestClub } from './support/clubs';
 import { expect, test } from './support/fixtures';
 import { createUser } from './support/users';
@@ -8,12 +6,7 @@ import { createUser } from './support/users';
 test('a player sees their refund, deletes their account and is signed out', async ({ openApp }) => {
   const club = await createTestClub(await createUser('Owen Hart'));
   const player = await createUser();
-  const period = { start: '2027-06-03T10:00:00-05:00', end: '2027-06-03T11:00:00-05:00' };
-  const booking = await createBooking(
-    { courtId: club.courts[0]?.id ?? '', ...period },
-    player.auth,
-  );
-  await createCheckout({ targetType: 'booking', targetId: booking.id }, player.auth);
+  await bookCourt(player, club);
   const page = await openApp(player, '/profile');
 
   await page.getByRole('button', { name: 'Delete account' }).click();

@@ -1,25 +1,21 @@
-import { createCheckout } from '@/api/generated/checkout';
-
+import { bookCourt, holdCourt, NEXT_DAY_PERIOD } from './support/bookings';
+import { pressButtons } from './support/buttons';
 import {
   configurePaymentGateway,
   getPaymentGatewayCalls,
   setServerTime,
 } from './support/devServer';
 import { expect, test } from './support/fixtures';
-import { createClubWithMember, getRewardBalance, holdHour, pressButtons } from './support/payments';
+import { createClubWithMember, getRewardBalance } from './support/payments';
 
 const getCheckoutPath = (bookingId: string) => `/checkout/booking/${bookingId}`;
 
-test('acceptance 7: cancelling 30 hours ahead refunds, reverses the points and marks the receipt', async ({
+test('acceptance check 7: cancelling 30 hours ahead refunds, reverses the points and marks the receipt', async ({
   page,
   openApp,
 }) => {
   const { club, player } = await createClubWithMember();
-  const booking = await holdHour(player, club);
-  const receipt = await createCheckout(
-    { targetType: 'booking', targetId: booking.id },
-    player.auth,
-  );
+  const { receipt } = await bookCourt(player, club, NEXT_DAY_PERIOD);
   expect(await getRewardBalance(player, club)).toBe(20);
   await openApp(player, '/activity/bookings');
 
@@ -38,9 +34,9 @@ test('acceptance 7: cancelling 30 hours ahead refunds, reverses the points and m
   });
 });
 
-test('acceptance 8: 500 points cover only half of 20.00', async ({ page, openApp }) => {
+test('acceptance check 8: 500 points cover only half of 20.00', async ({ page, openApp }) => {
   const { club, player } = await createClubWithMember(500);
-  await openApp(player, getCheckoutPath((await holdHour(player, club)).id));
+  await openApp(player, getCheckoutPath((await holdCourt(player, club)).id));
 
   await pressButtons(page, 'Continue');
   await expect(page.getByRole('radio', { name: 'Use 200 points Save $10.00' })).toBeChecked();
@@ -53,7 +49,7 @@ test('acceptance 8: 500 points cover only half of 20.00', async ({ page, openApp
 test('a refused payment keeps the hold and succeeds on retry', async ({ page, openApp }) => {
   const { club, player } = await createClubWithMember();
   await configurePaymentGateway(2000);
-  await openApp(player, getCheckoutPath((await holdHour(player, club)).id));
+  await openApp(player, getCheckoutPath((await holdCourt(player, club)).id));
   await pressButtons(page, 'Continue', 'Pay $20.00');
   await expect(page.getByText('Your payment was declined')).toBeVisible();
 
@@ -66,7 +62,7 @@ test('a refused payment keeps the hold and succeeds on retry', async ({ page, op
 
 test('an abandoned checkout resumes from Bookings', async ({ page, openApp }) => {
   const { club, player } = await createClubWithMember();
-  await holdHour(player, club);
+  await holdCourt(player, club);
   await openApp(player, '/activity/bookings');
 
   await pressButtons(page, 'Finish checkout', 'Continue', 'Pay $20.00', 'Done');
@@ -77,7 +73,7 @@ test('an abandoned checkout resumes from Bookings', async ({ page, openApp }) =>
 test('a charge that outlasts the request confirms by itself', async ({ page, openApp }) => {
   const { club, player } = await createClubWithMember();
   await configurePaymentGateway(null, 12_000);
-  await openApp(player, getCheckoutPath((await holdHour(player, club)).id));
+  await openApp(player, getCheckoutPath((await holdCourt(player, club)).id));
 
   await pressButtons(page, 'Continue', 'Pay $20.00');
 
@@ -87,7 +83,7 @@ test('a charge that outlasts the request confirms by itself', async ({ page, ope
 
 test('paying after the hold has expired leads back to the courts', async ({ page, openApp }) => {
   const { club, player } = await createClubWithMember();
-  await openApp(player, getCheckoutPath((await holdHour(player, club)).id));
+  await openApp(player, getCheckoutPath((await holdCourt(player, club)).id));
   await pressButtons(page, 'Continue');
   await setServerTime('2027-06-01T07:10:00-05:00');
 

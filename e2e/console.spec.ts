@@ -1,13 +1,11 @@
-import type { Page } from '@playwright/test';
-
-import type { Club } from '@/api/generated/api.schemas';
-import { createBooking, getBooking } from '@/api/generated/bookings';
-import { createCheckout } from '@/api/generated/checkout';
+import { getBooking } from '@/api/generated/bookings';
 import { getClub, joinClub, updateClub } from '@/api/generated/clubs';
 
+import { bookCourt } from './support/bookings';
+import { pressButtons } from './support/buttons';
 import { createTestClub } from './support/clubs';
 import { expect, test } from './support/fixtures';
-import { createUser, type TestUser } from './support/users';
+import { createUser } from './support/users';
 
 async function createClubWithMember() {
   const staff = await createUser('Owen Hart');
@@ -15,22 +13,6 @@ async function createClubWithMember() {
   const club = await createTestClub(staff, { courtCount: 2 });
   await joinClub(club.id, member.auth);
   return { staff, member, club };
-}
-
-async function bookFirstCourtOnThursday(member: TestUser, club: Club) {
-  const period = { start: '2027-06-03T10:00:00-05:00', end: '2027-06-03T11:00:00-05:00' };
-  const booking = await createBooking(
-    { courtId: club.courts[0]?.id ?? '', ...period },
-    member.auth,
-  );
-  await createCheckout({ targetType: 'booking', targetId: booking.id }, member.auth);
-  return booking;
-}
-
-async function pressButtons(page: Page, ...names: (string | RegExp)[]): Promise<void> {
-  for (const name of names) {
-    await page.getByRole('button', { name, exact: true }).click();
-  }
 }
 
 test('staff add a peak price', async ({ openApp }) => {
@@ -75,7 +57,7 @@ test('a settings form opens with values changed since the club was cached', asyn
 
 test('deactivating a booked court cancels the booking after confirmation', async ({ openApp }) => {
   const { staff, member, club } = await createClubWithMember();
-  const booking = await bookFirstCourtOnThursday(member, club);
+  const booking = await bookCourt(member, club);
   const page = await openApp(staff, `/console/${club.id}/courts`);
   await pressButtons(page, /Court 1/, 'Deactivate court');
   await expect(page.getByText('Dana Cho')).toBeVisible();
@@ -89,7 +71,7 @@ test('deactivating a booked court cancels the booking after confirmation', async
 
 test('closing on a booked day previews the refund', async ({ openApp }) => {
   const { staff, member, club } = await createClubWithMember();
-  await bookFirstCourtOnThursday(member, club);
+  await bookCourt(member, club);
   const page = await openApp(staff, `/console/${club.id}/setup`);
   await pressButtons(page, /Opening hours/);
   await page.getByRole('checkbox', { name: 'Thursday' }).click();

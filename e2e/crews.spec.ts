@@ -1,7 +1,6 @@
-import type { Page } from '@playwright/test';
-
 import { recordCrewResult } from '@/api/generated/crews';
 
+import { getButton } from './support/buttons';
 import { createTestCrew } from './support/crews';
 import { expect, test } from './support/fixtures';
 import { createUser } from './support/users';
@@ -16,10 +15,6 @@ async function createRivalsWithResult() {
   const match = { teamA: [player.id], teamB: [rival.id], scoreA: 11, scoreB: 9 };
   await recordCrewResult(crew.id, match, player.auth);
   return { player, rival, crew };
-}
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 test('check 10: 11–10 is rejected, and 11–9 is saved and updates the win table', async ({

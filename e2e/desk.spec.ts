@@ -1,15 +1,10 @@
 import { cancelBooking, listMyBookings } from '@/api/generated/bookings';
-import { createCheckout } from '@/api/generated/checkout';
 import { createDeskBooking } from '@/api/generated/schedule';
 
+import { bookCourt, buildCourtRequest } from './support/bookings';
+import { pressButtons } from './support/buttons';
 import { expect, test } from './support/fixtures';
-import {
-  createClubWithMember,
-  createHourRequest,
-  getRewardBalance,
-  holdHour,
-  pressButtons,
-} from './support/payments';
+import { createClubWithMember, getRewardBalance } from './support/payments';
 
 test("collecting at the desk marks the player's receipt paid and credits the points", async ({
   page,
@@ -17,7 +12,7 @@ test("collecting at the desk marks the player's receipt paid and credits the poi
   openSecondApp,
 }) => {
   const { club, staff, player } = await createClubWithMember();
-  await createDeskBooking(club.id, { ...createHourRequest(club), userId: player.id }, staff.auth);
+  await createDeskBooking(club.id, { ...buildCourtRequest(club), userId: player.id }, staff.auth);
   const playerPage = await openSecondApp(player, '/activity/receipts');
   await expect(playerPage.getByText('Pay at the club')).toBeVisible();
   await openApp(staff, `/console/${club.id}/payments`);
@@ -36,7 +31,7 @@ test('money collected for a cancelled booking is returned and recorded', async (
   openApp,
 }) => {
   const { club, staff, player } = await createClubWithMember();
-  await createDeskBooking(club.id, { ...createHourRequest(club), userId: player.id }, staff.auth);
+  await createDeskBooking(club.id, { ...buildCourtRequest(club), userId: player.id }, staff.auth);
   await openApp(staff, `/console/${club.id}/payments`);
   await page.getByRole('button', { name: 'Maya Ortiz' }).click();
   await pressButtons(page, 'Mark $20.00 collected');
@@ -54,8 +49,7 @@ test('money collected for a cancelled booking is returned and recorded', async (
 
 test('the report charts a sale and exports it', async ({ page, openApp }) => {
   const { club, staff, player } = await createClubWithMember();
-  const booking = await holdHour(player, club);
-  await createCheckout({ targetType: 'booking', targetId: booking.id }, player.auth);
+  await bookCourt(player, club);
   await openApp(staff, `/console/${club.id}/reports`);
 
   await expect(page.getByRole('slider', { name: 'Revenue chart' })).toHaveAttribute(

@@ -1,9 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { createBooking } from '@/api/generated/bookings';
-import { createCheckout } from '@/api/generated/checkout';
 import { cancelBookingAsStaff } from '@/api/generated/schedule';
 
+import { bookCourt } from './support/bookings';
 import { createTestClub } from './support/clubs';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
@@ -13,11 +12,7 @@ async function arrangePaidBooking() {
   const [staff, player] = [await createUser('Owen Reyes'), await createUser()];
   const club = await createTestClub(staff);
   const period = { start: '2027-06-04T17:30:00-05:00', end: '2027-06-04T18:30:00-05:00' };
-  const booking = await createBooking(
-    { courtId: club.courts[0]?.id ?? '', ...period },
-    player.auth,
-  );
-  await createCheckout({ targetType: 'booking', targetId: booking.id }, player.auth);
+  const booking = await bookCourt(player, club, period);
   const cancelAsStaff = () => cancelBookingAsStaff(booking.id, { reason: 'Rain' }, staff.auth);
   return { player, booking, cancelAsStaff };
 }

@@ -4,12 +4,11 @@ import type { Page } from '@playwright/test';
 import { cancelBooking } from '@/api/generated/bookings';
 
 import { bookCourt } from './support/bookings';
+import { getButton } from './support/buttons';
 import { createTestClub } from './support/clubs';
 import { runJobs, setServerTime } from './support/devServer';
 import { expect, test } from './support/fixtures';
 import { createUser } from './support/users';
-
-const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 
 /** The held time on Checkout's summary. */
 async function expectCheckout(page: Page, timeText: string) {

@@ -1,16 +1,16 @@
 import { getBooking } from '@/api/generated/bookings';
-import { createCheckout } from '@/api/generated/checkout';
 import { getSchedule } from '@/api/generated/schedule';
 
+import { bookCourt, NEXT_DAY_PERIOD } from './support/bookings';
+import { pressButtons } from './support/buttons';
 import { expect, test } from './support/fixtures';
-import { createClubWithMember, holdHour, pressButtons } from './support/payments';
+import { createClubWithMember } from './support/payments';
 
 const DATE = '2027-06-02';
 
 async function createClubWithBooking() {
   const { club, staff, player } = await createClubWithMember();
-  const booking = await holdHour(player, club);
-  await createCheckout({ targetType: 'booking', targetId: booking.id }, player.auth);
+  const booking = await bookCourt(player, club, NEXT_DAY_PERIOD);
   return { club, staff, player, booking, path: `/console/${club.id}/schedule?date=${DATE}` };
 }
 

@@ -7,20 +7,16 @@ import {
   listClubSessions,
 } from '@/api/generated/sessions';
 
+import { pressButtons } from './support/buttons';
 import { createTestClub } from './support/clubs';
 import { setServerTime } from './support/devServer';
 import { expect, test } from './support/fixtures';
 import { createTestSession, joinAndPay } from './support/sessions';
 import { createUser } from './support/users';
 
-const pressButton = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).click();
-
 /** A player with no points has no rewards step. */
 async function completeCheckout(page: Page, payLabel: string) {
-  await pressButton(page, 'Continue');
-  await pressButton(page, payLabel);
-  await pressButton(page, 'Done');
+  await pressButtons(page, 'Continue', payLabel, 'Done');
 }
 
 async function createStaffAndClub() {
@@ -36,14 +32,14 @@ test('acceptance check 5: a party of 3 is waitlisted when 2 spots are left', asy
   const session = await createTestSession(staff, club, { capacity: 4 });
   const firstPage = await openApp(await createUser('Sam Kim'), `/sessions/${session.id}`);
   await firstPage.getByRole('radio', { name: 'Party of 2' }).click();
-  await pressButton(firstPage, 'Join');
+  await pressButtons(firstPage, 'Join');
   await completeCheckout(firstPage, 'Pay $16.00');
   const player = await createUser();
   const page = await openSecondApp(player, `/sessions/${session.id}`);
   await expect(page.getByText('2 spots left')).toBeVisible();
 
   await page.getByRole('radio', { name: 'Party of 3' }).click();
-  await pressButton(page, 'Join waitlist');
+  await pressButtons(page, 'Join waitlist');
 
   await expect(page.getByText('Waitlisted', { exact: true })).toBeVisible();
   const { myEntry } = await getSession(session.id, player.auth);
@@ -61,7 +57,7 @@ test('a waitlisted player is offered a freed spot and takes it', async ({ openAp
 
   await cancelSessionEntry(joinedEntry.id, staff.auth);
   await expect(page.getByText('left to confirm your spot')).toBeVisible();
-  await pressButton(page, 'Confirm · $8.00');
+  await pressButtons(page, 'Confirm · $8.00');
   await completeCheckout(page, 'Pay $8.00');
 
   await expect(page.getByRole('button', { name: 'Leave', exact: true })).toBeVisible();
@@ -73,15 +69,15 @@ test('staff create a weekly session around a conflict', async ({ openApp }) => {
   await createTestSession(staff, club, { title: 'League Day', date: '2027-06-09' });
   const page = await openApp(staff, `/console/${club.id}/sessions`);
 
-  await pressButton(page, 'New session');
+  await pressButtons(page, 'New session');
   await page.getByRole('textbox', { name: 'Name' }).fill('Midweek Mixer');
   await page.getByRole('textbox', { name: 'Price per player' }).fill('8');
   await page.getByRole('checkbox', { name: 'Court 1' }).click();
-  await pressButton(page, "Repeat: Doesn't repeat");
+  await pressButtons(page, "Repeat: Doesn't repeat");
   await page.getByRole('radio', { name: '3 Wednesdays, until Jun 16' }).click();
-  await pressButton(page, 'Create session');
+  await pressButtons(page, 'Create session');
   await expect(page.getByText('Court 1 is taken')).toBeVisible();
-  await pressButton(page, 'Create the other 2 weeks');
+  await pressButtons(page, 'Create the other 2 weeks');
 
   await expect(page.getByRole('button', { name: /Midweek Mixer/ })).toHaveCount(2);
   const { items } = await listClubSessions(club.id, {}, staff.auth);

@@ -10,9 +10,19 @@ export const BOOKING_PERIOD = {
   end: '2027-06-03T11:00:00-05:00',
 };
 
-/** Holds the club's first court. */
+/** Wednesday, 1:00–2:00 PM in Chicago: 30 hours after `START_TIME`. */
+export const NEXT_DAY_PERIOD = {
+  start: '2027-06-02T13:00:00-05:00',
+  end: '2027-06-02T14:00:00-05:00',
+};
+
+/** A request for the club's first court. An hour costs $20.00 at the test club. */
+export function buildCourtRequest({ courts }: Club, period = BOOKING_PERIOD) {
+  return { courtId: courts[0]?.id ?? '', ...period };
+}
+
 export function holdCourt(player: TestUser, club: Club, period = BOOKING_PERIOD): Promise<Booking> {
-  return createBooking({ courtId: club.courts[0]?.id ?? '', ...period }, player.auth);
+  return createBooking(buildCourtRequest(club, period), player.auth);
 }
 
 /** Holds the club's first court and pays for it. */

@@ -1,8 +1,8 @@
 import type { Quote } from '@/api/generated/api.schemas';
-import { formatClubDateTime } from '@/shared/helpers/clubTime';
+import { describeFreeCancellation } from '@/shared/payments/refundText';
 
 export function describeCancellation({ cancellable, cancelDeadline }: Quote): string {
   return cancellable
-    ? `Free cancellation until ${formatClubDateTime(cancelDeadline)}`
+    ? describeFreeCancellation(cancelDeadline)
     : "This starts soon, so it can't be cancelled once you confirm.";
 }

@@ -2,11 +2,11 @@ import { useEffect, useEffectEvent } from 'react';
 
 import type { SessionEntry } from '@/api/generated/api.schemas';
 import { HighlightCard, Notice, Row, Stack, Tag, Text } from '@/shared/components';
-import { formatClubDateTime } from '@/shared/helpers/clubTime';
 import { formatCountdown } from '@/shared/helpers/duration';
 import { formatOrdinal } from '@/shared/helpers/numbers';
 import { formatCount } from '@/shared/helpers/text';
 import { useCountdown } from '@/shared/hooks/useCountdown';
+import { describeFreeCancellation } from '@/shared/payments/refundText';
 
 import { formatGuests, formatParty } from './sessionText';
 
@@ -31,7 +31,7 @@ export function EntryCard({ entry, onExpire }: EntryCardProps) {
 
   const guests = formatGuests(entry);
   const terms = entry.canCancel
-    ? `Free cancellation until ${formatClubDateTime(entry.cancelDeadline)}.`
+    ? `${describeFreeCancellation(entry.cancelDeadline)}.`
     : 'Free cancellation has ended.';
   return (
     <Notice tone="success" title="You're in" message={guests ? `${guests}. ${terms}` : terms} />

@@ -3,8 +3,8 @@ import { z } from 'zod';
 
 import type { SessionDetail } from '@/api/generated/api.schemas';
 import { Caption, ChipField, TextField } from '@/shared/components';
-import { formatClubDateTime } from '@/shared/helpers/clubTime';
 import { createOptionalTextSchema, MAX_NAME_LENGTH } from '@/shared/helpers/schemas';
+import { describeFreeCancellation } from '@/shared/payments/refundText';
 
 const PARTY_SIZE_OPTIONS = [1, 2, 3, 4].map((size) => ({
   value: size,
@@ -66,6 +66,6 @@ function describeTerms({ spotsLeft, cancelDeadline }: SessionDetail, partySize: 
       : `There isn't room for ${partySize} yet. If spots open, we'll hold them for you for 15 minutes.`;
   }
   return cancelDeadline
-    ? `Free cancellation until ${formatClubDateTime(cancelDeadline)}.`
+    ? `${describeFreeCancellation(cancelDeadline)}.`
     : "It's too close to the start for a refund once you join.";
 }

@@ -9,17 +9,20 @@ import {
   Tag,
   Text,
 } from '@/shared/components';
+import { getPlayerName } from '@/shared/helpers/playerName';
 import { formatCount } from '@/shared/helpers/text';
 import { useDisclosure } from '@/shared/hooks/useDisclosure';
 import { getSpotsTag } from '@/shared/sessions/sessionTags';
 
-import { getPlayerName, PlayersSheet } from './PlayersSheet';
+import { PlayersSheet } from './PlayersSheet';
 import { formatAttendance, isSessionOpen } from './sessionText';
 
 export function PlayersCard({ session }: { session: SessionDetail }) {
   const sheet = useDisclosure();
   const { capacity, spotsLeft, parties, waitlistCount } = session;
-  const names = parties.filter(({ status }) => status === 'joined').map(getPlayerName);
+  const names = parties
+    .filter(({ status }) => status === 'joined')
+    .map(({ player }) => getPlayerName(player));
   const isOpen = isSessionOpen(session);
 
   return (

@@ -13,6 +13,7 @@ import {
   SectionLabel,
   Tag,
 } from '@/shared/components';
+import { getPlayerName } from '@/shared/helpers/playerName';
 import { formatSkill } from '@/shared/helpers/skill';
 
 import { formatAttendance, formatGuests, isSessionOpen } from './sessionText';
@@ -22,10 +23,6 @@ const SECTIONS = [
   { status: 'held', title: 'Not confirmed yet' },
   { status: 'waitlisted', title: 'Waitlist' },
 ] as const;
-
-export function getPlayerName({ player }: SessionParty): string {
-  return player.displayName ?? 'Former player';
-}
 
 type PlayersSheetProps = { session: SessionDetail; onClose: () => void };
 
@@ -58,7 +55,7 @@ export function PlayersSheet({ session, onClose }: PlayersSheetProps) {
 }
 
 function PartyRow({ party, onRemove }: { party: SessionParty; onRemove?: () => void }) {
-  const name = getPlayerName(party);
+  const name = getPlayerName(party.player);
   const { id, skill } = party.player;
   const isMe = id === useUserId();
   return (
@@ -87,7 +84,7 @@ function RemovePartySheet({ party, onClose }: { party: SessionParty; onClose: ()
     <ConfirmSheet
       visible
       destructive
-      title={`Remove ${getPlayerName(party)}?`}
+      title={`Remove ${getPlayerName(party.player)}?`}
       message="We'll tell them, and refund anything they paid for this session."
       confirmLabel="Remove"
       loading={removeEntry.isPending}

@@ -4,6 +4,7 @@ import type { Quote } from '@/api/generated/api.schemas';
 import { buildQuote, buildReceipt } from '@test/builders/payments';
 import { dropConnection, mockApi, replyWithError } from '@test/mockApi';
 import { renderScreen } from '@test/renderScreen';
+import { pressButton } from '@test/userActions';
 
 import { CheckoutScreen } from './CheckoutScreen';
 
@@ -30,7 +31,7 @@ function renderCheckout(quote: Partial<Quote> = {}, receipt = buildReceipt()) {
 
 async function pressButtons(...names: (string | RegExp)[]) {
   for (const name of names) {
-    await userEvent.press(await screen.findByRole('button', { name }));
+    await pressButton(name);
   }
 }
 

@@ -1,9 +1,10 @@
+import { act, screen } from '@testing-library/react-native';
+
+import type { Club } from '@/api/generated/api.schemas';
 import { ALL_FEATURES, buildClub } from '@test/builders/clubs';
 import { mockApi, replyWithError } from '@test/mockApi';
 import { renderScreen } from '@test/renderScreen';
-import { act, screen, userEvent } from '@testing-library/react-native';
-
-import type { Club } from '@/api/generated/api.schemas';
+import { pressButton } from '@test/userActions';
 
 import { ClubDetailScreen } from './ClubDetailScreen';
 
@@ -12,11 +13,6 @@ async function renderClub(overrides: Partial<Club> = {}) {
   const result = await renderScreen(ClubDetailScreen, { params: { clubId: 'club-1' } });
   await screen.findByRole('heading', { name: 'Riverside Pickleball' });
   return result;
-}
-
-/** A row's accessible name includes its subtitle, so `label` matches a part of it. */
-function pressButton(label: string) {
-  return userEvent.press(screen.getByRole('button', { name: new RegExp(label) }));
 }
 
 test.each([
@@ -71,7 +67,7 @@ test('offers Leave after joining', async () => {
   mockApi.post('/clubs/club-1/join');
   mockApi.get('/clubs/club-1', buildClub({ role: 'member' }));
 
-  await pressButton('Join');
+  await pressButton(/Join/);
 
   expect(await screen.findByRole('button', { name: 'Leave' })).toBeOnTheScreen();
 });
@@ -80,9 +76,9 @@ test('offers Join after a confirmed leave', async () => {
   await renderClub({ role: 'member' });
   mockApi.post('/clubs/club-1/leave');
   mockApi.get('/clubs/club-1', buildClub());
-  await pressButton('Leave');
+  await pressButton(/Leave/);
 
-  await pressButton('Leave club');
+  await pressButton(/Leave club/);
 
   expect(await screen.findByRole('button', { name: 'Join' })).toBeOnTheScreen();
 });
@@ -90,9 +86,9 @@ test('offers Join after a confirmed leave', async () => {
 test('explains why the last staff member cannot leave', async () => {
   await renderClub({ role: 'staff' });
   mockApi.post('/clubs/club-1/leave', replyWithError(409, 'last_staff_member'));
-  await pressButton('Leave');
+  await pressButton(/Leave/);
 
-  await pressButton('Leave club');
+  await pressButton(/Leave club/);
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/staff/);
 });
@@ -114,7 +110,7 @@ test('disables booking for a suspended member', async () => {
 test("opens directions to the club's coordinates", async () => {
   const { services } = await renderClub();
 
-  await pressButton('Directions');
+  await pressButton(/Directions/);
 
   expect(services.systemApps.destinations).toEqual([
     { name: 'Riverside Pickleball', lat: 30.26, lng: -97.74 },
@@ -124,7 +120,7 @@ test("opens directions to the club's coordinates", async () => {
 test('shares a link to the club', async () => {
   const { services } = await renderClub();
 
-  await pressButton('Share club');
+  await pressButton(/Share club/);
 
   expect(services.shareSheet.texts).toEqual([expect.stringMatching(/clubs\/club-1$/)]);
 });

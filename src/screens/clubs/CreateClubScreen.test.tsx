@@ -1,10 +1,11 @@
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import type { CreateClubBody } from '@/api/generated/api.schemas';
 import { buildClub } from '@test/builders/clubs';
 import { createPage, dropConnection, mockApi } from '@test/mockApi';
 import { renderScreen } from '@test/renderScreen';
 import { createTestServices } from '@test/testServices';
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
-
-import type { CreateClubBody } from '@/api/generated/api.schemas';
+import { pressButton } from '@test/userActions';
 
 import { CreateClubScreen } from './CreateClubScreen';
 
@@ -15,10 +16,6 @@ const VALID_INPUT = {
   Coordinates: '30.26° N, 97.74° W',
   'Court price': '12,50',
 };
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function selectOption(label: string, optionName: string) {
   await pressButton(new RegExp(`^${label}:`));

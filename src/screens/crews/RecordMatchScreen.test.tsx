@@ -4,6 +4,7 @@ import { buildMatchResult, CREW_ID, mockCrew } from '@test/builders/crews';
 import { mockApi, replyWithError } from '@test/mockApi';
 import { renderScreen } from '@test/renderScreen';
 import { TEST_USER_ID } from '@test/testServices';
+import { pressButton } from '@test/userActions';
 
 import { RecordMatchScreen } from './RecordMatchScreen';
 
@@ -13,10 +14,6 @@ const FOURSOME = [TEST_USER_ID, 'alex', 'dana', 'sam'];
 function renderForm(playerIds?: string[]) {
   mockCrew();
   return renderScreen(RecordMatchScreen, { params: { crewId: CREW_ID, playerIds } });
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('saves the chosen teams and score', async () => {

@@ -4,6 +4,7 @@ import type { DeskBalance, DeskEvent } from '@/api/generated/api.schemas';
 import { buildClub } from '@test/builders/clubs';
 import { createPage, dropConnection, mockApi, replyWithError } from '@test/mockApi';
 import { renderScreen } from '@test/renderScreen';
+import { pressButton } from '@test/userActions';
 
 import { ConsolePaymentsScreen } from './ConsolePaymentsScreen';
 
@@ -38,10 +39,6 @@ async function renderPayments() {
   mockApi.post(SETTLEMENTS_PATH);
   await renderScreen(ConsolePaymentsScreen, { params: { clubId: 'club-1' } });
   await screen.findByText('Leo Barros');
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 const listSettlements = () => mockApi.getRequests('POST', SETTLEMENTS_PATH).map(({ body }) => body);

@@ -1,3 +1,6 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import type { Queue, QueueConsole } from '@/api/generated/api.schemas';
 import {
   buildCourtEntry,
   buildQueue,
@@ -7,9 +10,7 @@ import {
 } from '@test/builders/queue';
 import { mockApi, replyWithError } from '@test/mockApi';
 import { renderScreen } from '@test/renderScreen';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-
-import type { Queue, QueueConsole } from '@/api/generated/api.schemas';
+import { pressButton } from '@test/userActions';
 
 import { RunQueueScreen } from './RunQueueScreen';
 
@@ -37,10 +38,6 @@ async function expectCommand(command: string, expectedBody: object) {
   const listBodies = () =>
     mockApi.getRequests('POST', `${QUEUE_PATH}/${command}`).map(({ body }) => body);
   await waitFor(() => expect(listBodies()).toEqual([expectedBody]));
-}
-
-async function pressButton(name: string | RegExp) {
-  await fireEvent.press(screen.getByRole('button', { name }));
 }
 
 test('starts with everyone checked in when nobody has arrived yet', async () => {

@@ -4,11 +4,9 @@ import { ALL_FEATURES, buildClub } from '@test/builders/clubs';
 import { buildSession } from '@test/builders/sessions';
 import { createPage, mockApi } from '@test/mockApi';
 import { renderScreen } from '@test/renderScreen';
+import { pressButton } from '@test/userActions';
 
 import { ConsoleSessionsScreen } from './ConsoleSessionsScreen';
-
-const pressButton = async (name: string | RegExp) =>
-  userEvent.press(await screen.findByRole('button', { name }));
 
 async function openSessionActions(club = buildClub()) {
   mockApi.get('/clubs/club-1', club);

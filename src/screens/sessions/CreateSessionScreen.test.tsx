@@ -4,12 +4,12 @@ import { buildClub } from '@test/builders/clubs';
 import { buildSession } from '@test/builders/sessions';
 import { dropConnection, mockApi, replyWithError } from '@test/mockApi';
 import { renderScreen } from '@test/renderScreen';
+import { pressButton } from '@test/userActions';
 
 import { CreateSessionScreen } from './CreateSessionScreen';
 
 const SESSIONS_PATH = '/clubs/club-1/sessions';
 
-const pressButton = (name: string) => userEvent.press(screen.getByRole('button', { name }));
 const getLastBody = () => mockApi.getRequests('POST', SESSIONS_PATH).at(-1)?.body;
 
 async function renderFilledForm(title = 'Saturday Social') {

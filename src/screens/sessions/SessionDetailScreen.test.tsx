@@ -7,6 +7,7 @@ import { buildReceipt } from '@test/builders/payments';
 import { buildSession, buildSessionEntry, buildSessionParty } from '@test/builders/sessions';
 import { mockApi, replyWithError } from '@test/mockApi';
 import { renderScreen } from '@test/renderScreen';
+import { pressButton } from '@test/userActions';
 
 import { SessionDetailScreen } from './SessionDetailScreen';
 
@@ -20,7 +21,6 @@ async function renderSession(overrides: Partial<SessionDetail> = {}) {
   return result;
 }
 
-const pressButton = (name: string) => userEvent.press(screen.getByRole('button', { name }));
 const selectParty = (name: string) => userEvent.press(screen.getByRole('radio', { name }));
 
 test('opens Checkout for a party that is held', async () => {

@@ -8,12 +8,16 @@ type RefundableReceipt = Pick<
   'total' | 'settlement' | 'settlementMode' | 'redeemedPoints' | 'earnedPoints'
 >;
 
+export function describeFreeCancellation(cancelDeadline: string): string {
+  return `Free cancellation until ${formatClubDateTime(cancelDeadline)}`;
+}
+
 export function describeCancelDeadline(
   { canCancel, cancelDeadline }: { canCancel: boolean; cancelDeadline: string },
   noun: string,
 ): string {
   return canCancel
-    ? `Free cancellation until ${formatClubDateTime(cancelDeadline)}`
+    ? describeFreeCancellation(cancelDeadline)
     : `It's too late to cancel this ${noun}.`;
 }
 

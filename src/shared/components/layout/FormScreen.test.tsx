@@ -1,14 +1,15 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { renderScreen } from '@test/renderScreen';
 import { useNavigation, type ParamListBase } from '@react-navigation/native';
 import {
   createNativeStackNavigator,
   type NativeStackNavigationProp,
 } from '@react-navigation/native-stack';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { z } from 'zod';
 
 import { createMoneySchema, timeSchema } from '@/shared/helpers/schemas';
 import { useZodForm } from '@/shared/hooks/useZodForm';
+import { renderScreen } from '@test/renderScreen';
+import { pressButton } from '@test/userActions';
 
 import { ActionBar, Button, FormScreen, MoneyField, TimeField } from '..';
 
@@ -43,10 +44,6 @@ function FormNavigator() {
       <Stack.Screen name="Form" component={PriceForm} />
     </Stack.Navigator>
   );
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function openForm(price: string) {
