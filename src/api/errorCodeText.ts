@@ -22,6 +22,14 @@ function formatRetryDelay({ details }: ErrorBody): string {
     : formatCount(Math.ceil(minutes / 60), 'hour');
 }
 
+function describeInvalidCode({ details }: ErrorBody): string {
+  const cause = 'That code is wrong or has expired.';
+  if (details?.attemptsLeft === 0) return `${cause} Sign-in is paused for 10 minutes.`;
+  return details?.attemptsLeft === 1
+    ? `${cause} One more wrong code pauses sign-in for 10 minutes.`
+    : `${cause} Try again, or ask for a new one.`;
+}
+
 /** The user's text for each error code. A code without text is a type error. */
 export const ERROR_CODE_TEXT: Record<ErrorCode, string | ((error: ErrorBody) => string)> = {
   // Any request
@@ -38,10 +46,7 @@ export const ERROR_CODE_TEXT: Record<ErrorCode, string | ((error: ErrorBody) => 
   unavailable: 'Dinkline is having trouble right now. Try again in a moment.',
 
   // Accounts
-  invalid_code: ({ details }) =>
-    details?.attemptsLeft === 1
-      ? 'That code is wrong or has expired. One more wrong code pauses sign-in for 10 minutes.'
-      : 'That code is wrong or has expired. Try again, or ask for a new one.',
+  invalid_code: describeInvalidCode,
   sign_in_locked: (error) => `Too many wrong codes. Try again in ${formatRetryDelay(error)}.`,
   balance_unsettled: 'Settle up with your clubs before you delete your account.',
 

@@ -51,6 +51,32 @@ test('shows a toast and keeps the email when the server is unreachable', async (
   expect(screen.getByLabelText('Email')).toHaveDisplayValue('maya@example.com');
 });
 
+function limitCodeRequests(retryAfterSeconds: number) {
+  mockApi.post(
+    '/auth/code',
+    replyWithError(429, 'rate_limited', { details: { retryAfterSeconds } }),
+  );
+}
+
+test('asks for the code that the address was sent a moment ago', async () => {
+  limitCodeRequests(20);
+  await renderApp();
+
+  await submitEmail();
+
+  expect(await screen.findByLabelText('6-digit code')).toBeOnTheScreen();
+});
+
+test('says how long to wait when the hourly limit of codes is reached', async () => {
+  limitCodeRequests(1200);
+  await renderApp();
+
+  await submitEmail();
+
+  expect(await screen.findByText(/20 minutes/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('6-digit code')).toBeNull();
+});
+
 test('submits a pasted code without its space and with its leading zeros', async () => {
   await renderApp();
   await submitEmail();
@@ -83,6 +109,19 @@ test('clears a wrong code and says why', async () => {
 
   expect(await screen.findByText(/That code is wrong or has expired/)).toBeOnTheScreen();
   expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
+});
+
+test('says that the last wrong code has paused sign-in', async () => {
+  mockApi.post(
+    '/auth/verify',
+    replyWithError(401, 'invalid_code', { details: { attemptsLeft: 0 } }),
+  );
+  await renderApp();
+  await submitEmail();
+
+  await pasteCode('123456');
+
+  expect(await screen.findByText(/Sign-in is paused for 10 minutes/)).toBeOnTheScreen();
 });
 
 test('keeps the code when the server is unreachable', async () => {
