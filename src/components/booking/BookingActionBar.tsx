@@ -1,9 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 
-import type { Booking } from '@/api/generated/api.schemas';
+import type { Booking, Rebooking } from '@/api/generated/api.schemas';
+import { useUpcomingBookings } from '@/hooks/apis/booking/useUpcomingBookings';
 import { LostTimeSheet } from '@/shared/booking/AlternativesSheet';
 import { useHoldCourt } from '@/shared/booking/useHoldCourt';
 import { ActionBar } from '@/shared/components';
+import { overlapsCourtRange } from '@/shared/courtGrid/model';
 import { formatClubTimeRange } from '@/shared/helpers/clubTime';
 import { formatDate } from '@/shared/helpers/dates';
 import { joinDetails } from '@/shared/helpers/text';
@@ -13,8 +15,7 @@ import { formatBookingAmount } from './bookingText';
 /** Resumes a hold's checkout, or books the same court and time in a coming week. */
 export function BookingActionBar({ booking }: { booking: Booking }) {
   const navigation = useNavigation();
-  const hold = useHoldCourt();
-  const { id, clubId, courtId, rebooking } = booking;
+  const { id, clubId, rebooking } = booking;
 
   if (booking.status === 'pending') {
     const onPress = () => navigation.navigate('Checkout', { targetType: 'booking', targetId: id });
@@ -30,19 +31,38 @@ export function BookingActionBar({ booking }: { booking: Booking }) {
     const onPress = () => navigation.navigate('CourtAvailability', { clubId });
     return <ActionBar action={{ label: 'Book another time', requiresNetwork: true, onPress }} />;
   }
+  return <RebookingBar booking={booking} rebooking={rebooking} />;
+}
+
+function RebookingBar({ booking, rebooking }: { booking: Booking; rebooking: Rebooking }) {
+  const navigation = useNavigation();
+  const hold = useHoldCourt();
+  const time = { clubId: booking.clubId, courtId: booking.courtId, ...rebooking };
+  const ownBooking = useUpcomingBookings().data?.find(
+    (upcoming) => upcoming.status === 'confirmed' && overlapsCourtRange(upcoming, time),
+  );
+
+  if (ownBooking) {
+    const onPress = () =>
+      navigation.dispatch(StackActions.push('BookingDetail', { bookingId: ownBooking.id }));
+    return (
+      <ActionBar
+        title={formatDate(ownBooking.start)}
+        subtitle="Already booked"
+        action={{ label: 'View booking', variant: 'tonal', onPress }}
+      />
+    );
+  }
   return (
     <>
       <ActionBar
-        title={formatDate(rebooking.start)}
-        subtitle={joinDetails(
-          booking.courtLabel,
-          formatClubTimeRange(rebooking.start, rebooking.end),
-        )}
+        title={formatDate(time.start)}
+        subtitle={joinDetails(booking.courtLabel, formatClubTimeRange(time.start, time.end))}
         action={{
           label: 'Book again',
           requiresNetwork: true,
           loading: hold.isPending,
-          onPress: () => hold.holdCourt({ clubId, courtId, ...rebooking }),
+          onPress: () => hold.holdCourt(time),
         }}
       />
       <LostTimeSheet hold={hold} />

@@ -2,14 +2,16 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Booking } from '@/api/generated/api.schemas';
 import { buildBooking, buildHold, OPEN_HOLD_CHECKOUT } from '@test/builders/bookings';
-import { mockApi, replyWithError } from '@test/mockApi';
+import { createPage, mockApi, replyWithError } from '@test/mockApi';
 import { renderScreen } from '@test/renderScreen';
+import { pressButton } from '@test/userActions';
 
 import { BookingDetailScreen } from './BookingDetailScreen';
 
 const PAST_BOOKING = buildBooking({ upcoming: false, canCancel: false });
 
-async function renderDetail(booking: Booking) {
+async function renderDetail(booking: Booking, upcomingBookings: Booking[] = []) {
+  mockApi.get('/me/bookings', createPage(upcomingBookings));
   mockApi.get(`/bookings/${booking.id}`, booking);
   const result = await renderScreen(BookingDetailScreen, { params: { bookingId: booking.id } });
   await screen.findByText('Thursday, June 3');
@@ -38,6 +40,17 @@ test('Book again offers an alert when the whole day is taken', async () => {
   await fireEvent.press(screen.getByRole('button', { name: 'Book again' }));
 
   expect(await screen.findByRole('button', { name: 'Alert me if a court opens' })).toBeEnabled();
+});
+
+test('a booking that the player has already repeated leads to the new one', async () => {
+  const repeat = buildBooking({ id: 'booking-2', ...PAST_BOOKING.rebooking });
+  const { navigationActions } = await renderDetail(PAST_BOOKING, [repeat]);
+
+  await pressButton('View booking');
+
+  expect(navigationActions).toMatchObject([
+    { type: 'PUSH', name: 'BookingDetail', params: { bookingId: 'booking-2' } },
+  ]);
 });
 
 test('a booking that cannot be repeated leads to the grid', async () => {

@@ -12,6 +12,7 @@ import {
 } from '@test/builders/bookings';
 import { createPage, dropConnection, mockApi, replyWithError } from '@test/mockApi';
 import { renderScreen } from '@test/renderScreen';
+import { pressButton } from '@test/userActions';
 
 import { CourtAvailabilityScreen } from './CourtAvailabilityScreen';
 
@@ -27,10 +28,6 @@ async function renderGrid(availability = buildAvailability()) {
 
 const queryCell = (name: string) => screen.queryByRole('checkbox', { name: new RegExp(name) });
 const getCell = (name: string) => screen.getByRole('checkbox', { name: new RegExp(name) });
-
-async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 test('a selected range shows the sum of its slot prices', async () => {
   await renderGrid();
@@ -53,6 +50,17 @@ test('Continue holds the selection and opens Checkout', async () => {
   expect(mockApi.getRequests('POST', '/bookings').map(({ body }) => body)).toEqual([
     { courtId: 'court-2', start: toClubTime('09:30'), end: toClubTime('10:00') },
   ]);
+});
+
+test("reloads the user's bookings when a hold gets no response", async () => {
+  mockApi.get('/me/bookings', createPage([]));
+  mockApi.post('/bookings', dropConnection);
+  await renderGrid();
+  await fireEvent.press(getCell('Court 1, 10:00 AM'));
+
+  await pressButton('Continue');
+
+  await waitFor(() => expect(mockApi.getRequests('GET', '/me/bookings')).toHaveLength(2));
 });
 
 test('consecutive taken slots form one block with no cells', async () => {

@@ -1,5 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
+import { isConnectionError } from '@/api/errorText';
 import type { Booking, CreateBookingBody } from '@/api/generated/api.schemas';
 import { createBooking } from '@/api/generated/bookings';
 
@@ -22,6 +23,12 @@ export function useCreateBooking() {
         UPCOMING_BOOKINGS_KEY,
         (bookings) => bookings && replaceHold(bookings, hold),
       );
+    },
+    // A request whose response was lost may still have made the hold.
+    onError: (error) => {
+      if (isConnectionError(error)) {
+        void queryClient.invalidateQueries({ queryKey: UPCOMING_BOOKINGS_KEY });
+      }
     },
     meta: { errorToast: false },
   });
