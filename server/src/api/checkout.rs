@@ -78,11 +78,8 @@ async fn create_checkout(
     let deadline = Instant::now() + OUTCOME_TIMEOUT;
     let user_id = caller.user_id;
     let target = Target::new(body.target_type, body.target_id);
-    let request = CheckoutRequest { user_id, target, redeem_points: body.redeem_points };
-    if let Some(expected_total) = body.expected_total {
-        checkout::require_total(&mut caller.connection, request, expected_total, caller.now)
-            .await?;
-    }
+    let CreateCheckoutBody { redeem_points, expected_total, .. } = body;
+    let request = CheckoutRequest { user_id, target, redeem_points, expected_total };
     let settlement_mode = state.payment_gateway.settlement_mode();
     let started =
         checkout::start_checkout(&mut caller.connection, request, settlement_mode, caller.now)

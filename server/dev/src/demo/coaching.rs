@@ -105,11 +105,7 @@ async fn create_request(demo: &Demo, coach_id: Uuid, request: DemoRequest) -> an
     }
     if outcome == Outcome::Paid {
         let target = Target::new(TargetType::Coaching, id);
-        demo.pay_by_card(
-            CheckoutRequest { user_id: player_id, target, redeem_points: 0 },
-            requested_at,
-        )
-        .await?;
+        demo.pay_by_card(CheckoutRequest::new(player_id, target), requested_at).await?;
     }
     Ok(())
 }

@@ -132,7 +132,7 @@ async fn join_session(
         JoinRequest { session_id, user_id, party_size: 1 + guest_names.len() as i32, guest_names };
     let id = sessions::join_session(&mut *demo.pool.acquire().await?, request, time).await?;
     let target = Target { target_type: TargetType::Session, id };
-    demo.pay_by_card(CheckoutRequest { user_id, target, redeem_points: 0 }, time).await
+    demo.pay_by_card(CheckoutRequest::new(user_id, target), time).await
 }
 
 async fn run_command(

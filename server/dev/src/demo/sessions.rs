@@ -129,7 +129,7 @@ async fn add_party(
     let entry_id = sessions::join_session(&mut connection, request, demo.now).await?;
     if sessions::get_entry(&mut connection, entry_id).await?.status == SessionEntryStatus::Held {
         let target = Target::new(TargetType::Session, entry_id);
-        demo.pay_by_card(CheckoutRequest { user_id, target, redeem_points: 0 }, demo.now).await?;
+        demo.pay_by_card(CheckoutRequest::new(user_id, target), demo.now).await?;
     }
     Ok(())
 }

@@ -103,7 +103,7 @@ pub async fn load_session_detail(caller: &mut Caller, session_id: Uuid) -> Resul
     Ok(SessionDetail {
         summary,
         receipt,
-        club_address: format!("{}, {}", club.address, club.city),
+        club_address: clubs::format_address(&club.address, &club.city),
         courts: courts.cloned().collect(),
         rotation: session.rotation,
         parties: list_parties(&state, &players, user_id, is_staff),

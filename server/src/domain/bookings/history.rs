@@ -10,7 +10,7 @@ use uuid::Uuid;
 use super::BookingStatus;
 use super::rebooking::{Rebooking, find_rebooking};
 use super::receipts::{BookingReceipt, load_receipts};
-use crate::domain::clubs::Currency;
+use crate::domain::clubs::{self, Currency};
 use crate::domain::payments::PurchaseState;
 use crate::error::{Error, Result};
 use crate::pagination::{KeysetPage, Page, PageQuery};
@@ -176,7 +176,7 @@ async fn load_bookings(
             id: row.id,
             club_id: row.club_id,
             club_name: row.name,
-            club_address: format!("{}, {}", row.address, row.city),
+            club_address: clubs::format_address(&row.address, &row.city),
             club_lat: row.lat,
             club_lng: row.lng,
             court_id: row.court_id,

@@ -11,6 +11,6 @@ mod targets;
 
 pub use finish::{charge_payment, record_desk_purchase, resolve_started_payments};
 pub use messages::{describe_purchase, describe_refund, get_notification_kind};
-pub use quote::{Quote, create_quote, require_total};
+pub use quote::{Quote, create_quote};
 pub use start::{CheckoutRequest, StartedCheckout, get_checkout_receipt, start_checkout};
 pub use targets::{get_own_purchase, get_purchase, lock_purchase};

@@ -4,13 +4,13 @@ use sqlx::PgConnection;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::{CheckoutRequest, get_own_purchase};
+use super::get_own_purchase;
 use crate::domain::clubs::{self, Club, Currency};
 use crate::domain::payments::{
     self, PaymentStatus, PurchaseState, ReceiptLine, SettlementMode, Target,
 };
 use crate::domain::rewards::{self, PriceOption};
-use crate::error::{Error, ErrorCode, Result};
+use crate::error::Result;
 use crate::time::ClubTime;
 
 #[derive(Debug, Serialize, ToSchema)]
@@ -88,30 +88,9 @@ pub async fn create_quote(
         club_photo_url: club.get_photo_url(),
         club_lat: club.lat,
         club_lng: club.lng,
+        club_address: clubs::format_address(&club.address, &club.city),
         club_name: club.name,
-        club_address: club.address,
     })
-}
-
-/// Fails if the reward rule has changed the total since the player saw the quote. A purchase that
-/// is no longer held passes, so that a repeated checkout still gets its receipt.
-pub async fn require_total(
-    connection: &mut PgConnection,
-    request: CheckoutRequest,
-    expected_total: i64,
-    now: Timestamp,
-) -> Result<()> {
-    let purchase = get_own_purchase(connection, request.target, request.user_id, now).await?;
-    let club = clubs::get_club(connection, purchase.club_id).await?;
-    let subtotal = purchase.calculate_subtotal();
-    // More points than this are rejected by `start_checkout`, and could overflow here.
-    let points = request.redeem_points.min(get_max_redeemable_points(&club, subtotal, i64::MAX));
-    let total = rewards::calculate_price(&club, subtotal, points).total;
-    if purchase.state != PurchaseState::Held || total == expected_total {
-        return Ok(());
-    }
-    let message = format!("expectedTotal must be {total}, got {expected_total}");
-    Err(Error::new(ErrorCode::PriceChanged, message).with_field("expectedTotal"))
 }
 
 pub(super) fn get_max_redeemable_points(club: &Club, subtotal: i64, balance: i64) -> i64 {

@@ -17,6 +17,15 @@ pub struct CheckoutRequest {
     pub user_id: Uuid,
     pub target: Target,
     pub redeem_points: i64,
+    /// The total that the player was shown, if the client sent it.
+    pub expected_total: Option<i64>,
+}
+
+impl CheckoutRequest {
+    /// A request that redeems no points.
+    pub fn new(user_id: Uuid, target: Target) -> Self {
+        Self { user_id, target, redeem_points: 0, expected_total: None }
+    }
 }
 
 #[derive(Debug)]
@@ -33,7 +42,7 @@ pub async fn start_checkout(
     settlement_mode: SettlementMode,
     now: Timestamp,
 ) -> Result<StartedCheckout> {
-    let CheckoutRequest { user_id, target, redeem_points } = request;
+    let CheckoutRequest { user_id, target, redeem_points, .. } = request;
     let club_id = get_own_purchase(connection, target, user_id, now).await?.club_id;
 
     let mut transaction = connection.begin().await?;
@@ -48,6 +57,7 @@ pub async fn start_checkout(
     clubs::require_not_suspended(&mut transaction, club_id, user_id).await?;
     validate_checkout(&mut transaction, &club, &purchase, now).await?;
     validate_redemption(&mut transaction, &club, &purchase, request).await?;
+    require_expected_total(&club, &purchase, request)?;
     let payment = payments::start_payment(
         &mut transaction,
         &club,
@@ -123,4 +133,21 @@ async fn validate_redemption(
             .with_detail("max", max_points));
     }
     Ok(())
+}
+
+/// Fails if the reward rule has changed the total since the player saw the quote.
+fn require_expected_total(
+    club: &Club,
+    purchase: &Purchase,
+    request: CheckoutRequest,
+) -> Result<()> {
+    let subtotal = purchase.calculate_subtotal();
+    let total = rewards::calculate_price(club, subtotal, request.redeem_points).total;
+    match request.expected_total {
+        Some(expected_total) if expected_total != total => {
+            let message = format!("expectedTotal must be {total}, got {expected_total}");
+            Err(Error::new(ErrorCode::PriceChanged, message).with_field("expectedTotal"))
+        }
+        _ => Ok(()),
+    }
 }

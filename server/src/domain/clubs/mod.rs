@@ -26,6 +26,7 @@ pub use memberships::{
 };
 pub use model::{
     Club, Court, Feature, Features, OpeningHours, PHOTO_URL_PREFIX, PriceRule, RewardRule,
+    format_address,
 };
 pub use overview::{ClubActivity, MemberStatus, get_club_activity, list_member_statuses};
 pub use search::{AreaQuery, ClubMatch, Coordinates, SearchArea, search_clubs};

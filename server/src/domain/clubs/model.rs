@@ -138,3 +138,8 @@ impl Club {
         self.timezone.to_date(now).saturating_add(Span::new().days(self.booking_window_days))
     }
 }
+
+/// The address as a calendar or a maps app needs it.
+pub fn format_address(address: &str, city: &str) -> String {
+    format!("{address}, {city}")
+}

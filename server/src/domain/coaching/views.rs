@@ -9,7 +9,7 @@ use uuid::Uuid;
 
 use super::store::load_requests;
 use super::{CoachRequestStatus, Party, Request};
-use crate::domain::clubs::Currency;
+use crate::domain::clubs::{Currency, format_address};
 use crate::domain::users::Player;
 use crate::error::{Error, Result};
 use crate::pagination::{KeysetPage, Page};
@@ -68,7 +68,8 @@ pub enum CoachRequestOverlap {
 /// What a view needs from other tables.
 struct RequestContext {
     club_name: String,
-    club_address: String,
+    address: String,
+    city: String,
     timezone: ClubTimeZone,
     currency: Currency,
     coach_name: Option<String>,
@@ -145,7 +146,7 @@ async fn load_views(
     let found_ids: Vec<Uuid> = requests.iter().map(|request| request.id).collect();
     let contexts = sqlx::query_as!(
         RequestContext,
-        r#"SELECT clubs.name AS club_name, address AS club_address,
+        r#"SELECT clubs.name AS club_name, address, city,
                timezone AS "timezone: ClubTimeZone", currency AS "currency: Currency",
                coach.display_name AS coach_name, coach.skill AS coach_skill,
                player.display_name AS player_name, player.skill AS player_skill,
@@ -193,7 +194,7 @@ fn create_view(
         id: request.id,
         club_id: request.club_id,
         club_name: context.club_name,
-        club_address: context.club_address,
+        club_address: format_address(&context.address, &context.city),
         coach_id: request.coach_id,
         coach: Player {
             id: request.coach_user_id,

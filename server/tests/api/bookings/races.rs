@@ -29,7 +29,7 @@ async fn ten_players_on_one_slot_get_one_hold() {
 
     let requests =
         players.iter().map(|player| player.request_hold(club.court_ids[0], BOOKING_START, 60));
-    let responses = join_all(requests).await;
+    let responses = app.race_writes("bookings", requests).await;
 
     let expected = BTreeMap::from([("201".to_owned(), 1), ("409 slot_taken".to_owned(), 9)]);
     assert_eq!(count_outcomes(&responses), expected);
@@ -37,10 +37,10 @@ async fn ten_players_on_one_slot_get_one_hold() {
 
 #[tokio::test(flavor = "multi_thread")]
 async fn concurrent_identical_requests_return_one_hold() {
-    let (_app, club, player) = TestApp::start_with_player().await;
+    let (app, club, player) = TestApp::start_with_player().await;
 
-    let holds =
-        join_all((0..8).map(|_| player.hold_court(club.court_ids[0], BOOKING_START, 60))).await;
+    let requests = (0..8).map(|_| player.hold_court(club.court_ids[0], BOOKING_START, 60));
+    let holds = app.race_writes("bookings", requests).await;
 
     assert_eq!(holds, vec![holds[0].clone(); 8]);
 }

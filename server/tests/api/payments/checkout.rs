@@ -1,4 +1,3 @@
-use futures_util::future::join_all;
 use jiff::SignedDuration;
 use serde_json::{Value, json};
 
@@ -163,11 +162,22 @@ async fn concurrent_checkouts_on_two_instances_charge_once() {
 
     let requests =
         clients.iter().cycle().take(8).map(|client| client.check_out_booking(&booking, 0));
-    let mut receipts: Vec<_> =
-        join_all(requests).await.into_iter().map(|response| response.assert_status(200)).collect();
+    let responses = fixture.app.race_writes("payments", requests).await;
 
+    let mut receipts: Vec<_> =
+        responses.into_iter().map(|response| response.assert_status(200)).collect();
     receipts.dedup();
     assert_eq!(receipts.len(), 1);
     assert_eq!(fixture.list_charged_amounts(), [2000]);
     assert_eq!(fixture.get_balance(&fixture.player).await, 20);
+}
+
+#[tokio::test]
+async fn quote_has_the_same_address_as_the_booking() {
+    let fixture = Fixture::start().await;
+    let booking = fixture.hold_hour().await;
+
+    let quote = fixture.get_quote(&booking).await;
+
+    assert_eq!(quote["clubAddress"], booking["clubAddress"]);
 }

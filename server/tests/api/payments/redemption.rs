@@ -1,4 +1,5 @@
-use futures_util::future::join_all;
+use dinkline_server::domain::clubs::{ClubLock, lock_club};
+use futures_util::FutureExt;
 use serde_json::{Value, json};
 
 use super::fixture::{Fixture, select_fields};
@@ -78,6 +79,25 @@ async fn total_that_changed_since_the_quote_is_not_charged() {
 }
 
 #[tokio::test]
+async fn total_that_changes_while_checkout_waits_for_the_club_is_not_charged() {
+    let fixture = start_with_points(500).await;
+    let booking = fixture.hold_hour().await;
+    let mut transaction = fixture.app.state.pool.begin().await.unwrap();
+    lock_club(&mut transaction, fixture.club.id, ClubLock::Exclusive).await.unwrap();
+    let change_rule = async {
+        sqlx::query("UPDATE clubs SET redeem_rate = 40").execute(&mut *transaction).await.unwrap();
+        transaction.commit().await.unwrap();
+    };
+    let check_out = async {
+        check_out_expecting_half_price(&fixture, &booking).await.assert_error(409, "price_changed");
+    };
+
+    fixture.app.race_writes("clubs", [change_rule.left_future(), check_out.right_future()]).await;
+
+    assert_eq!(fixture.list_charged_amounts(), [0_i64; 0]);
+}
+
+#[tokio::test]
 async fn repeated_checkout_returns_its_receipt_after_the_rule_changes() {
     let fixture = start_with_points(500).await;
     let booking = fixture.hold_hour().await;
@@ -132,11 +152,9 @@ async fn concurrent_checkouts_spend_one_balance_once() {
         bodies
             .push(json!({ "targetType": "session", "targetId": entry["id"], "redeemPoints": 200 }));
     }
-    // Opens the pool's connections first, so that the checkouts overlap.
-    join_all(bodies.iter().map(|_| fixture.player.get("/me/receipts"))).await;
 
-    let responses =
-        join_all(bodies.into_iter().map(|body| fixture.player.post("/checkout", body))).await;
+    let requests = bodies.into_iter().map(|body| fixture.player.post("/checkout", body));
+    let responses = fixture.app.race_writes("payments", requests).await;
 
     let mut statuses: Vec<_> = responses.iter().map(|response| response.status).collect();
     statuses.sort();

@@ -1,5 +1,4 @@
 use dinkline_dev::payment_gateway::GatewayBehaviour;
-use futures_util::future::join_all;
 use jiff::SignedDuration;
 use serde_json::{Value, json};
 
@@ -87,7 +86,8 @@ async fn concurrent_cancellations_refund_once() {
     let fixture = Fixture::start().await;
     let receipt = fixture.buy_hour(&fixture.player, 0, 0).await;
 
-    for response in join_all((0..8).map(|_| fixture.cancel_purchase(&receipt))).await {
+    let requests = (0..8).map(|_| fixture.cancel_purchase(&receipt));
+    for response in fixture.app.race_writes("bookings", requests).await {
         response.assert_status(200);
     }
 
