@@ -11,6 +11,8 @@ pub static MIGRATOR: Migrator = sqlx::migrate!();
 
 const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(4);
 const PING_AFTER_IDLE: Duration = Duration::from_secs(2);
+/// Leaves time within `ACQUIRE_TIMEOUT` to replace a connection that does not answer.
+const PING_TIMEOUT: Duration = Duration::from_secs(1);
 
 /// Every timeout is below the app's 10 s. Generic plans avoid replanning on each execution, so
 /// a query must reach its index whatever its parameter values are.
@@ -31,7 +33,8 @@ pub fn create_pool(options: PgConnectOptions, max_connections: u32) -> PgPool {
         .before_acquire(|connection, metadata| {
             Box::pin(async move {
                 if metadata.idle_for > PING_AFTER_IDLE {
-                    connection.ping().await?;
+                    let ping = tokio::time::timeout(PING_TIMEOUT, connection.ping());
+                    ping.await.map_err(std::io::Error::from)??;
                 }
                 Ok(true)
             })

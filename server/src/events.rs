@@ -7,9 +7,10 @@ use std::time::Duration;
 
 use serde::{Deserialize, Serialize};
 use serde_json::Value;
-use sqlx::postgres::PgListener;
+use sqlx::postgres::{PgListener, PgNotification};
 use sqlx::{PgConnection, PgPool};
 use tokio::sync::broadcast;
+use tokio::time::timeout;
 use uuid::Uuid;
 
 use crate::error::{Error, Result};
@@ -19,6 +20,8 @@ const CHANNEL: &str = "dinkline_events";
 const MAX_RECIPIENTS_PER_PAYLOAD: usize = 100;
 const STREAM_BUFFER_SIZE: usize = 32;
 const RECONNECT_DELAY: Duration = Duration::from_millis(500);
+const HEARTBEAT_INTERVAL: Duration = Duration::from_secs(5);
+const REPLY_TIMEOUT: Duration = Duration::from_secs(5);
 
 #[derive(Clone, Debug, Serialize, Deserialize)]
 pub enum Event {
@@ -82,19 +85,19 @@ impl EventHub {
     /// Forwards events until the future is dropped, reconnecting after every failure.
     pub async fn forward_events(&self, pool: &PgPool, mut listener: PgListener) {
         loop {
-            // `recv` would reconnect silently and hide the events lost meanwhile.
-            while let Ok(Some(message)) = listener.try_recv().await {
+            while let Some(message) = receive_message(&mut listener).await {
                 self.dispatch_payload(message.payload());
             }
             tracing::warn!("event listener lost its database connection");
             drop(listener);
             listener = loop {
                 tokio::time::sleep(RECONNECT_DELAY).await;
-                if let Ok(listener) = connect_listener(pool).await {
+                if let Ok(Ok(listener)) = timeout(REPLY_TIMEOUT, connect_listener(pool)).await {
                     break listener;
                 }
             };
             self.close_channels();
+            tracing::info!("event listener reconnected");
         }
     }
 
@@ -112,6 +115,18 @@ impl EventHub {
 
     fn lock_senders(&self) -> MutexGuard<'_, Senders> {
         self.senders.lock().unwrap_or_else(PoisonError::into_inner)
+    }
+}
+
+/// Returns `None` when the connection is lost. A listener sends nothing by itself, so only the
+/// heartbeat reveals a connection that a failover or a firewall dropped without closing it.
+async fn receive_message(listener: &mut PgListener) -> Option<PgNotification> {
+    loop {
+        // `recv` would reconnect silently and hide the events lost meanwhile.
+        if let Ok(result) = timeout(HEARTBEAT_INTERVAL, listener.try_recv()).await {
+            return result.ok()?;
+        }
+        timeout(REPLY_TIMEOUT, sqlx::query("SELECT 1").execute(&mut *listener)).await.ok()?.ok()?;
     }
 }
 
