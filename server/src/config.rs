@@ -50,11 +50,16 @@ pub struct Settings {
     #[arg(long, env, default_value = "uploads")]
     pub upload_directory: PathBuf,
 
-    /// Comma-separated networks of the proxies whose X-Forwarded-For header is trusted
-    #[arg(long, env, value_delimiter = ',')]
+    /// Comma-separated addresses or networks of the proxies whose X-Forwarded-For header is trusted
+    #[arg(long, env, value_delimiter = ',', value_parser = parse_network)]
     pub trusted_proxies: Vec<IpNet>,
 
     /// Sign-in requests that one client IP address may send in an hour; 0 disables the limit
     #[arg(long, env, default_value_t = 600)]
     pub sign_in_requests_per_ip: u32,
+}
+
+fn parse_network(text: &str) -> Result<IpNet, ipnet::AddrParseError> {
+    let text = text.trim();
+    text.parse::<IpAddr>().map(IpNet::from).or_else(|_| text.parse())
 }
