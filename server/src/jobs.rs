@@ -61,7 +61,7 @@ async fn run_job(job: Job, state: &AppState) -> Result<()> {
         Job::CloseDueCoachRequests => coaching::close_due_requests(pool, now).await,
         Job::NotifyFreedSlotAlerts => slot_alerts::notify_freed_alerts(pool, now).await,
         Job::DeleteStartedSlotAlerts => slot_alerts::delete_started_alerts(pool, now).await,
-        Job::SendRefunds => payments::send_refunds(pool, gateway, now).await,
+        Job::SendRefunds => payments::send_refunds(pool, gateway, state.clock.as_ref()).await,
         Job::SendNotificationEmails => {
             notifications::send_emails(pool, state.mailer.as_ref(), state.clock.as_ref()).await
         }

@@ -11,7 +11,7 @@ const RESPONSE_DELAY_LIMIT: Duration = Duration::from_secs(1);
 /// Drop the `Caller` first. Failures are ignored here because the job retries them.
 pub async fn send_refunds_promptly(state: &AppState) {
     let AppState { pool, payment_gateway, clock, .. } = state.clone();
-    let send = async move { payments::send_refunds(&pool, &*payment_gateway, clock.now()).await };
+    let send = async move { payments::send_refunds(&pool, &*payment_gateway, &*clock).await };
     let _ =
         tokio::time::timeout(RESPONSE_DELAY_LIMIT, state.tasks.spawn(send.in_current_span())).await;
 }

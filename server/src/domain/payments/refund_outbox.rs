@@ -7,6 +7,7 @@ use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;
 
 use super::{GATEWAY_TIMEOUT, PaymentGateway};
+use crate::clock::Clock;
 use crate::error::Result;
 
 /// Longer than `GATEWAY_TIMEOUT`, so no other instance claims a refund that is being sent.
@@ -33,9 +34,11 @@ pub(super) async fn enqueue_refund(
 pub async fn send_refunds(
     pool: &PgPool,
     gateway: &dyn PaymentGateway,
-    now: Timestamp,
+    clock: &dyn Clock,
 ) -> Result<()> {
     loop {
+        // Read for each batch, or slow earlier batches would use up this one's `RETRY_DELAY`.
+        let now = clock.now();
         let refunds = sqlx::query!(
             "UPDATE refund_outbox SET next_attempt_at = $2
              WHERE payment_id = ANY(ARRAY(
