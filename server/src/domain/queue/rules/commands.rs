@@ -154,7 +154,7 @@ impl Queue {
                 _,
                 Command::Advance { court_id, expected_version }
                 | Command::AssignCourt { court_id, expected_version, .. },
-            ) => check_version(
+            ) => self.check_version(
                 *expected_version,
                 self.court_versions.get(court_id).copied().unwrap_or(0),
             ),
@@ -164,7 +164,7 @@ impl Queue {
 
     fn undo(&mut self, expected_version: i64) -> Result<(), QueueError> {
         let record = self.undo_record.take().ok_or(QueueError::NothingToUndo)?;
-        check_version(expected_version, record.version)?;
+        self.check_version(expected_version, record.version)?;
         self.lineup = record.previous_lineup;
         self.finished_games.truncate(record.previous_game_count);
         for (command, applied_at) in record.later_commands {
@@ -200,10 +200,17 @@ impl Queue {
             }),
         }
     }
-}
 
-fn check_version(expected: i64, actual: i64) -> Result<(), QueueError> {
-    if actual > expected { Err(QueueError::StaleVersion { expected, actual }) } else { Ok(()) }
+    /// `expected` must be a version that the queue has had since the relevant change.
+    fn check_version(&self, expected: i64, changed_at_version: i64) -> Result<(), QueueError> {
+        if expected < changed_at_version {
+            return Err(QueueError::StaleVersion { expected, actual: changed_at_version });
+        }
+        if expected > self.version {
+            return Err(QueueError::StaleVersion { expected, actual: self.version });
+        }
+        Ok(())
+    }
 }
 
 /// Game counts distinguish two consecutive games of the same players.
