@@ -6,9 +6,11 @@ use clap::Parser;
 use dinkline_dev::database::{DEFAULT_DATABASE_URL, create_database_if_missing, recreate_database};
 use dinkline_dev::fakes::Fakes;
 use dinkline_dev::{demo, routes};
+use dinkline_server::clock::Clock;
 use dinkline_server::config::Settings;
 use dinkline_server::state::AppState;
 use dinkline_server::{api, database, server};
+use jiff::Timestamp;
 use tracing_subscriber::EnvFilter;
 
 const POOL_SIZE: u32 = 16;
@@ -40,6 +42,10 @@ struct Arguments {
     #[arg(long)]
     no_demo_data: bool,
 
+    /// Freeze the clock at this RFC 3339 instant before the demo data is loaded
+    #[arg(long)]
+    frozen_time: Option<Timestamp>,
+
     /// Print the OpenAPI document and exit
     #[arg(long)]
     print_openapi: bool,
@@ -61,12 +67,15 @@ async fn main() -> anyhow::Result<()> {
     }
     database::run_migrations(&options).await?;
     let pool = database::create_pool(options, POOL_SIZE);
+    let fakes = Fakes::default();
+    fakes.clock.set_frozen_time(arguments.frozen_time);
     if !arguments.no_demo_data {
-        demo::load_demo_data_if_empty(&pool).await.context("cannot load the demo data")?;
+        demo::load_demo_data_if_empty(&pool, fakes.clock.now())
+            .await
+            .context("cannot load the demo data")?;
         demo::print_test_logins();
     }
 
-    let fakes = Fakes::default();
     let settings = Settings {
         upload_directory: arguments.upload_directory,
         trusted_proxies: Vec::new(),

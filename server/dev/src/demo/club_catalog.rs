@@ -1,6 +1,8 @@
 //! The demo clubs' settings.
 
 pub struct ClubTemplate {
+    /// Fixed, because the app selects a club's art by its ID.
+    pub id: u128,
     pub name: &'static str,
     pub address: &'static str,
     pub city: City,
@@ -27,6 +29,7 @@ pub struct City {
 const AUSTIN: City = City { name: "Austin", timezone: "America/Chicago", currency: "USD" };
 
 pub const RIVERSIDE: ClubTemplate = ClubTemplate {
+    id: 0x180,
     name: "Riverside Pickleball",
     address: "1200 W Riverside Dr",
     city: AUSTIN,
@@ -42,6 +45,7 @@ pub const RIVERSIDE: ClubTemplate = ClubTemplate {
 };
 
 pub const EASTSIDE: ClubTemplate = ClubTemplate {
+    id: 0x181,
     name: "Eastside Paddle Club",
     address: "2400 E 6th St",
     coordinates: (30.2596, -97.7170),
@@ -53,6 +57,7 @@ pub const EASTSIDE: ClubTemplate = ClubTemplate {
 
 pub const OTHER_CLUBS: [ClubTemplate; 7] = [
     ClubTemplate {
+        id: 0x182,
         name: "The Kitchen Yard",
         address: "4700 Burnet Rd",
         coordinates: (30.3176, -97.7397),
@@ -65,6 +70,7 @@ pub const OTHER_CLUBS: [ClubTemplate; 7] = [
         ..RIVERSIDE
     },
     ClubTemplate {
+        id: 0x183,
         name: "Greater Hill Country Community Racquet and Pickleball Pavilion",
         address: "9100 Southwest Pkwy",
         coordinates: (30.2573, -97.8890),
@@ -75,6 +81,7 @@ pub const OTHER_CLUBS: [ClubTemplate; 7] = [
         ..RIVERSIDE
     },
     ClubTemplate {
+        id: 0x184,
         name: "Bouldin Creek Court",
         address: "905 W Mary St",
         coordinates: (30.2488, -97.7600),
@@ -89,6 +96,7 @@ pub const OTHER_CLUBS: [ClubTemplate; 7] = [
         ..RIVERSIDE
     },
     ClubTemplate {
+        id: 0x185,
         name: "Mile High Dinks",
         address: "3300 Walnut St",
         city: City { name: "Denver", timezone: "America/Denver", currency: "USD" },
@@ -101,6 +109,7 @@ pub const OTHER_CLUBS: [ClubTemplate; 7] = [
         ..RIVERSIDE
     },
     ClubTemplate {
+        id: 0x186,
         name: "Pickleball du Plateau",
         address: "5300 Rue Saint-Denis",
         city: City { name: "Montréal", timezone: "America/Toronto", currency: "CAD" },
@@ -112,6 +121,7 @@ pub const OTHER_CLUBS: [ClubTemplate; 7] = [
         ..RIVERSIDE
     },
     ClubTemplate {
+        id: 0x187,
         name: "Harbourside Pickleball",
         address: "40 Bank St, Pyrmont",
         city: City { name: "Sydney", timezone: "Australia/Sydney", currency: "AUD" },
@@ -123,6 +133,7 @@ pub const OTHER_CLUBS: [ClubTemplate; 7] = [
         ..RIVERSIDE
     },
     ClubTemplate {
+        id: 0x188,
         name: "Shibaura Rooftop Courts",
         address: "3-9-1 Shibaura, Minato",
         city: City { name: "Tokyo", timezone: "Asia/Tokyo", currency: "JPY" },

@@ -66,7 +66,7 @@ async fn create_club(
     let (lat, lng) = template.coordinates;
     let (opens, closes) = (to_time(template.hours.0), to_time(template.hours.1));
     let new_club = NewClub {
-        id: Uuid::now_v7(),
+        id: Uuid::from_u128(template.id),
         name: template.name.to_owned(),
         city: template.city.name.to_owned(),
         address: template.address.to_owned(),

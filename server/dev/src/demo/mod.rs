@@ -12,20 +12,19 @@ mod queue;
 mod sessions;
 mod users;
 
-use dinkline_server::clock::{Clock, SystemClock};
+use jiff::Timestamp;
 use sqlx::PgPool;
 
 use self::context::Demo;
 pub use self::users::print_test_logins;
 
-pub async fn load_demo_data_if_empty(pool: &PgPool) -> anyhow::Result<()> {
+pub async fn load_demo_data_if_empty(pool: &PgPool, now: Timestamp) -> anyhow::Result<()> {
     if sqlx::query_scalar!(r#"SELECT EXISTS (SELECT FROM users) AS "exists!""#)
         .fetch_one(pool)
         .await?
     {
         return Ok(());
     }
-    let now = SystemClock.now();
     let mut connection = pool.acquire().await?;
     let users = users::create_users(&mut connection, now).await?;
     let clubs = clubs::create_clubs(&mut connection, &users, now).await?;
