@@ -20,6 +20,7 @@ export const textVariants = {
   bodyStrong: { fontFamily: semibold, fontSize: 14, lineHeight: 20 },
   caption: { fontFamily: regular, fontSize: 13, lineHeight: 18 },
   captionStrong: { fontFamily: semibold, fontSize: 13, lineHeight: 18 },
+  footnote: { fontFamily: regular, fontSize: 12, lineHeight: 16 },
   label: { fontFamily: semibold, fontSize: 12, lineHeight: 16 },
   overline: {
     fontFamily: semibold,

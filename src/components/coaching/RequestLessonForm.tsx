@@ -6,7 +6,7 @@ import type { Club, Coach, CoachRequest } from '@/api/generated/api.schemas';
 import { useCreateCoachRequest } from '@/hooks/apis/coaching/useCreateCoachRequest';
 import { ActionBar, ChipField, ErrorNotice, FormScreen, MultilineField } from '@/shared/components';
 import { addDaysToDate } from '@/shared/helpers/dates';
-import { formatMoney } from '@/shared/helpers/money';
+import { formatPrice } from '@/shared/helpers/money';
 import { createOptionalTextSchema } from '@/shared/helpers/schemas';
 import { getPlayerName } from '@/shared/helpers/playerName';
 import { getFirstName } from '@/shared/helpers/text';
@@ -46,8 +46,8 @@ export function RequestLessonForm({ coach, club }: { coach: Coach; club: Club })
 
   const footer = (
     <ActionBar
-      title={price ? formatMoney(price, coach.currency) : 'Free'}
-      subtitle={price ? `Court included. Pay once ${name} accepts` : 'Court included'}
+      title={`${formatPrice(price ?? 0, coach.currency)}, court included`}
+      subtitle={price ? `Pay once ${name} accepts` : undefined}
       action={{
         label: 'Send request',
         requiresNetwork: true,

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
 import type { CoachRequest } from '@/api/generated/api.schemas';
-import { Avatar, DateTile, ListRow, Tag } from '@/shared/components';
+import { Avatar, Caption, DateTile, ListRow, Tag } from '@/shared/components';
 import { formatClubTimeRange } from '@/shared/helpers/clubTime';
 import { getPlayerName } from '@/shared/helpers/playerName';
-import { joinDetails } from '@/shared/helpers/text';
 
 import { getOtherParty, getStatusTag } from './requestText';
 
@@ -25,9 +24,11 @@ export function RequestRow({ request, flush }: { request: CoachRequest; flush?: 
       flush={flush}
       leading={leading}
       title={name}
-      subtitle={joinDetails(formatClubTimeRange(start, end), request.clubName)}
+      subtitle={formatClubTimeRange(start, end)}
       trailing={<Tag {...getStatusTag(request)} />}
       onPress={() => navigation.navigate('CoachRequestDetail', { requestId: id })}
-    />
+    >
+      <Caption numberOfLines={1}>{request.clubName}</Caption>
+    </ListRow>
   );
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { ALL_FEATURES } from '@test/builders/clubs';
 import { mockStaffClub, requireConfirmation } from '@test/builders/console';
@@ -85,7 +85,7 @@ describe('features and rewards', () => {
   test('switches the queue off with open play', async () => {
     await renderScreen(FeaturesScreen, { params });
 
-    await fireEvent(await screen.findByLabelText('Open play'), 'valueChange', false);
+    await userEvent.press(await screen.findByRole('switch', { name: 'Open play' }));
 
     expect(await saveSettings()).toMatchObject({
       features: { ...ALL_FEATURES, openPlay: false, queue: false },

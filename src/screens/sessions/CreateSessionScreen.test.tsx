@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildClub } from '@test/builders/clubs';
 import { buildSession } from '@test/builders/sessions';
@@ -23,11 +23,7 @@ test('sends the typed settings', async () => {
   mockApi.post(SESSIONS_PATH, buildSession());
   await renderFilledForm();
   await userEvent.press(screen.getByRole('checkbox', { name: 'Court 2' }));
-  await fireEvent(
-    screen.getByRole('switch', { name: 'Mix up the foursomes' }),
-    'valueChange',
-    true,
-  );
+  await userEvent.press(screen.getByRole('switch', { name: 'Mix up the foursomes' }));
 
   await pressButton('Create session');
 

@@ -39,7 +39,7 @@ function OccupiedBlockView<Block extends GridBlock>(props: OccupiedBlockProps<Bl
         {block.title}
       </GridText>
       {block.subtitle ? (
-        <GridText variant="caption" color={foreground}>
+        <GridText variant="footnote" color={foreground} adjustsFontSizeToFit>
           {block.subtitle}
         </GridText>
       ) : null}
@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
     left: 0,
     right: CELL_GAP,
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.xxs,
     borderRadius: radius.chip,
     overflow: 'hidden',
   },

@@ -1,11 +1,28 @@
 import { AccessibilityInfo } from 'react-native';
-import Toast from 'react-native-toast-message';
+import Toast, { type ToastShowParams } from 'react-native-toast-message';
 
 import { playErrorHaptic, playSuccessHaptic } from './haptics';
 
+let visibleToast: ToastShowParams | null = null;
+
 function showToast(type: 'success' | 'error' | 'info', title: string, detail?: string): void {
-  Toast.show({ type, text1: title, text2: detail, visibilityTime: type === 'error' ? 6000 : 3500 });
+  const toast: ToastShowParams = {
+    type,
+    text1: title,
+    text2: detail,
+    visibilityTime: type === 'error' ? 6000 : 3500,
+    onHide: () => {
+      if (visibleToast === toast) visibleToast = null;
+    },
+  };
+  visibleToast = toast;
+  Toast.show(toast);
   AccessibilityInfo.announceForAccessibility(detail ? `${title} ${detail}` : title);
+}
+
+/** Shows the visible toast again in the topmost `ToastHost`, after its own host has unmounted. */
+export function restoreToast(): void {
+  if (visibleToast) Toast.show(visibleToast);
 }
 
 export function showSuccessToast(title: string, detail?: string): void {

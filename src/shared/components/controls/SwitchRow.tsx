@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { Switch } from 'react-native-paper';
 
 import { playSelectionHaptic } from '@/shared/helpers/haptics';
@@ -5,6 +6,7 @@ import { useAppTheme } from '@/shared/hooks/useAppTheme';
 
 import type { IconName } from '../display/Icon';
 import { ListRow } from '../display/ListRow';
+import { Touchable } from './Touchable';
 
 export type SwitchRowProps = {
   label: string;
@@ -16,26 +18,31 @@ export type SwitchRowProps = {
   flush?: boolean;
 };
 
+/** The whole row is the control. The switch inside it only shows the value. */
 export function SwitchRow({ label, description, value, onChange, ...rowProps }: SwitchRowProps) {
   const { colors } = useAppTheme();
   return (
-    <ListRow
-      {...rowProps}
-      title={label}
-      subtitle={description}
-      action={
-        <Switch
-          aria-label={label}
-          value={value}
-          disabled={rowProps.disabled}
-          color={colors.primary}
-          hitSlop={12}
-          onValueChange={(nextValue) => {
-            playSelectionHaptic();
-            onChange(nextValue);
-          }}
-        />
-      }
-    />
+    <Touchable
+      role="switch"
+      aria-label={label}
+      accessibilityHint={description}
+      aria-checked={value}
+      disabled={rowProps.disabled}
+      onPress={() => {
+        playSelectionHaptic();
+        onChange(!value);
+      }}
+    >
+      <ListRow
+        {...rowProps}
+        title={label}
+        subtitle={description}
+        action={
+          <View aria-hidden pointerEvents="none">
+            <Switch value={value} disabled={rowProps.disabled} color={colors.primary} />
+          </View>
+        }
+      />
+    </Touchable>
   );
 }

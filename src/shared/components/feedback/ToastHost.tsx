@@ -1,9 +1,11 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import type { ColorName } from '@/constants/colors';
 import { radius, spacing } from '@/constants/layout';
+import { restoreToast } from '@/shared/helpers/toast';
 import { useAppTheme } from '@/shared/hooks/useAppTheme';
 
 import { Icon, type IconName } from '../display/Icon';
@@ -46,6 +48,12 @@ const toastConfig: ToastConfig = {
 export function ToastHost() {
   const { top } = useSafeAreaInsets();
   return <Toast config={toastConfig} topOffset={top + spacing.sm} />;
+}
+
+/** A modal covers the app's `ToastHost`, so it needs its own. Its toast outlives the modal. */
+export function ModalToastHost() {
+  useEffect(() => restoreToast, []);
+  return <ToastHost />;
 }
 
 const styles = StyleSheet.create({

@@ -18,6 +18,7 @@ import { useAppTheme } from '@/shared/hooks/useAppTheme';
 
 import { IconButton } from '../controls/IconButton';
 import { Caption, Text } from '../display/Text';
+import { ModalToastHost } from '../feedback/ToastHost';
 
 const ENTRY_OFFSET = 320;
 const DISMISS_DISTANCE = 80;
@@ -48,6 +49,7 @@ export function BottomSheet({ visible, ...props }: BottomSheetProps) {
       onRequestClose={props.onClose}
     >
       <SheetPanel {...props} />
+      <ModalToastHost />
     </Modal>
   );
 }
