@@ -27,6 +27,14 @@ const CHROMIUM_PATHS = [
   '/Applications/Chromium.app/Contents/MacOS/Chromium',
 ];
 
+export const previewServer = {
+  name: 'preview',
+  command: `expo start dev --go --no-dev --port ${E2E_PREVIEW_PORT}`,
+  env: { CI: '1', EXPO_PUBLIC_API_PORT: String(E2E_API_PORT) },
+  url: `${PREVIEW_URL}/status`,
+  timeout: BUILD_TIMEOUT_MS,
+};
+
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/buildPreview.ts',
@@ -53,12 +61,6 @@ export default defineConfig({
       url: `${API_URL}/health`,
       timeout: BUILD_TIMEOUT_MS,
     },
-    {
-      name: 'preview',
-      command: `expo start dev --go --no-dev --port ${E2E_PREVIEW_PORT}`,
-      env: { CI: '1', EXPO_PUBLIC_API_PORT: String(E2E_API_PORT) },
-      url: `${PREVIEW_URL}/status`,
-      timeout: BUILD_TIMEOUT_MS,
-    },
+    previewServer,
   ],
 });

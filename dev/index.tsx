@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
+import { useEffect, useState } from 'react';
 import { enableScreens } from 'react-native-screens';
 
 import { App } from '@/App';
@@ -32,4 +33,17 @@ const services: Services = {
   photoPicker: devicePhotoPicker,
 };
 
-registerRootComponent(() => <App services={services} />);
+declare global {
+  /** Restarts the app from its stored state, without loading the bundle again. */
+  var relaunchApp: () => void;
+}
+
+function DevelopmentApp() {
+  const [launchCount, setLaunchCount] = useState(0);
+  useEffect(() => {
+    globalThis.relaunchApp = () => setLaunchCount((count) => count + 1);
+  }, []);
+  return <App key={launchCount} services={services} />;
+}
+
+registerRootComponent(DevelopmentApp);

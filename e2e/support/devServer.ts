@@ -10,8 +10,10 @@ interface PaymentGatewayCalls {
   refunds: { providerRef: string }[];
 }
 
-export async function getSignInCode(email: string): Promise<string> {
-  const { data } = await client.get<{ code: string }>('/sign-in-code', { params: { email } });
+export async function getSignInCode(email: string, apiUrl = API_URL): Promise<string> {
+  const { data } = await client.get<{ code: string }>(`${apiUrl}/dev/sign-in-code`, {
+    params: { email },
+  });
   return data.code;
 }
 

@@ -20,14 +20,17 @@ interface Fixtures {
   isolateTest: void;
 }
 
-async function openSignedIn(page: Page, { token, id }: TestUser, path = '/'): Promise<Page> {
-  const credentials = { name: 'dev-credentials', value: JSON.stringify({ token, userId: id }) };
-  await page
-    .context()
-    .setStorageState({
-      cookies: [],
-      origins: [{ origin: PREVIEW_URL, localStorage: [credentials] }],
-    });
+/** The localStorage item in which the fake token store keeps a signed-in user. */
+export function createStoredCredentials({ token, id }: TestUser) {
+  return { name: 'dev-credentials', value: JSON.stringify({ token, userId: id }) };
+}
+
+async function openSignedIn(page: Page, user: TestUser, path = '/'): Promise<Page> {
+  const credentials = createStoredCredentials(user);
+  await page.context().setStorageState({
+    cookies: [],
+    origins: [{ origin: PREVIEW_URL, localStorage: [credentials] }],
+  });
   await page.goto(path);
   return page;
 }

@@ -19,12 +19,19 @@ export function createEmailAddress(): string {
   return `player-${randomUUID().slice(0, 8)}@example.com`;
 }
 
-export async function createUser(displayName = 'Maya Ortiz', skill = 3.5): Promise<TestUser> {
-  const email = createEmailAddress();
-  const anonymous = { baseURL: API_URL };
+export async function signInUser(email: string, baseURL = API_URL): Promise<TestUser> {
+  const anonymous = { baseURL };
   await requestCode({ email }, anonymous);
-  const { token, user } = await verifyCode({ email, code: await getSignInCode(email) }, anonymous);
-  const auth = { baseURL: API_URL, headers: { Authorization: `Bearer ${token}` } };
-  await updateMe({ displayName, skill }, auth);
+  const { token, user } = await verifyCode(
+    { email, code: await getSignInCode(email, baseURL) },
+    anonymous,
+  );
+  const auth = { baseURL, headers: { Authorization: `Bearer ${token}` } };
   return { id: user.id, email, token, auth };
+}
+
+export async function createUser(displayName = 'Maya Ortiz', skill = 3.5): Promise<TestUser> {
+  const user = await signInUser(createEmailAddress());
+  await updateMe({ displayName, skill }, user.auth);
+  return user;
 }
