@@ -5,6 +5,7 @@ import type { ErrorBody, ErrorCode } from './generated/api.schemas';
 import { getInvalidValueText } from './invalidValueText';
 
 export const UNEXPECTED_ERROR_TEXT = 'Something went wrong. Please try again.';
+const NOT_FOUND_TEXT = "We couldn't find that. It may have been removed.";
 
 /** Formats the numeric detail `name` with its unit, such as "4 bookings". */
 function formatDetail({ details }: ErrorBody, name: string, unit: string): string {
@@ -33,10 +34,12 @@ function describeInvalidCode({ details }: ErrorBody): string {
 /** The user's text for each error code. A code without text is a type error. */
 export const ERROR_CODE_TEXT: Record<ErrorCode, string | ((error: ErrorBody) => string)> = {
   // Any request
-  malformed_request: getInvalidValueText,
+  // A malformed `id` comes from a link that was cut short, not from anything the user typed.
+  malformed_request: (error) =>
+    error.field === 'id' ? NOT_FOUND_TEXT : getInvalidValueText(error),
   unauthenticated: "You've been signed out. Please sign in again.",
   forbidden: "You don't have permission to do that.",
-  not_found: "We couldn't find that. It may have been removed.",
+  not_found: NOT_FOUND_TEXT,
   method_not_allowed: UNEXPECTED_ERROR_TEXT,
   invalid_state: 'That has changed since you opened it. Take another look and try again.',
   payload_too_large: "That's too large to send. Choose something smaller.",

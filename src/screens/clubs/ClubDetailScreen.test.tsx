@@ -24,7 +24,7 @@ test.each([
 ])('%s opens %s', async (label, routeName) => {
   const { navigationActions } = await renderClub();
 
-  await pressButton(label);
+  await pressButton(new RegExp(label));
 
   expect(navigationActions).toEqual([
     { type: 'NAVIGATE', name: routeName, params: { clubId: 'club-1' } },
@@ -123,4 +123,12 @@ test('shares a link to the club', async () => {
   await pressButton(/Share club/);
 
   expect(services.shareSheet.texts).toEqual([expect.stringMatching(/clubs\/club-1$/)]);
+});
+
+test('a link that was cut short says that the club was not found', async () => {
+  mockApi.get('/clubs/club', replyWithError(400, 'malformed_request', { field: 'id' }));
+
+  await renderScreen(ClubDetailScreen, { params: { clubId: 'club' } });
+
+  expect(await screen.findByText(/We couldn't find that/)).toBeOnTheScreen();
 });
