@@ -19,6 +19,7 @@ export function buildQuote(overrides: Partial<Quote> = {}): Quote {
     clubPhotoUrl: null,
     clubLat: 30.26,
     clubLng: -97.74,
+    openingDate: '2027-06-03',
     state: 'held',
     expiresAt: new Date(Date.now() + 600_000).toISOString(),
     cancelDeadline: '2027-06-02T10:00:00-05:00',

@@ -7,7 +7,7 @@ use uuid::Uuid;
 use super::extract::{Caller, Json, Path, Query};
 use crate::domain::clubs::{self, AreaQuery, Club, ClubMatch};
 use crate::domain::courts::{self, CourtOffer};
-use crate::error::Result;
+use crate::error::{Error, Result};
 use crate::pagination::{Page, PageQuery};
 use crate::state::AppState;
 use crate::time::{LocalDate, LocalTime, Period, RequestTime};
@@ -38,6 +38,8 @@ struct CourtSearchQuery {
 struct CourtSearchResult {
     #[serde(flatten)]
     offer: CourtOffer,
+    /// The club's opening date, which is the day before `start` for a time after midnight.
+    opening_date: LocalDate,
     club_name: String,
     city: String,
     #[schema(required)]
@@ -66,22 +68,25 @@ async fn search_availability(
     let clubs = clubs::list_clubs(connection, &club_ids).await?;
     let start = (query.date.0, query.start_time.0);
     let offers = courts::list_offers_at(connection, &clubs, start, slot_count, caller.now).await?;
-    let items = offers.into_iter().filter_map(|offer| to_result(offer, &clubs, &matches.items));
-    Ok(Json(Page { items: items.collect(), next_cursor: matches.next_cursor }))
+    let items = offers.into_iter().map(|offer| to_result(offer, &clubs, &matches.items));
+    Ok(Json(Page { items: items.collect::<Result<_>>()?, next_cursor: matches.next_cursor }))
 }
 
 fn to_result(
     offer: CourtOffer,
     clubs: &[Club],
     matches: &[ClubMatch],
-) -> Option<CourtSearchResult> {
-    let club = clubs.iter().find(|club| club.id == offer.club_id)?;
-    Some(CourtSearchResult {
+) -> Result<CourtSearchResult> {
+    let club = clubs.iter().find(|club| club.id == offer.club_id);
+    let club = club.ok_or_else(|| Error::not_found("club", offer.club_id))?;
+    let club_match = matches.iter().find(|item| item.id == club.id);
+    Ok(CourtSearchResult {
+        opening_date: LocalDate(courts::get_grid_date(club, offer.start.timestamp())?),
         offer,
         club_name: club.name.clone(),
         city: club.city.clone(),
         photo_url: club.get_photo_url(),
-        distance_meters: matches.iter().find(|item| item.id == club.id)?.distance_meters,
+        distance_meters: club_match.and_then(|item| item.distance_meters),
     })
 }
 

@@ -71,6 +71,17 @@ async fn city_search_ignores_a_region_after_a_comma() {
 }
 
 #[tokio::test]
+async fn city_search_for_a_lone_comma_finds_nothing() {
+    let app = start_with_cities(&["Austin"]).await;
+    let player = app.create_user("Maya").await;
+
+    assert_eq!(
+        player.get("/clubs?city=,").await.assert_status(200)["items"],
+        serde_json::json!([])
+    );
+}
+
+#[tokio::test]
 async fn city_search_treats_wildcards_as_text() {
     let app = start_with_cities(&["Austin"]).await;
     let player = app.create_user("Maya").await;

@@ -702,6 +702,8 @@ export type CourtSearchResult = CourtOffer & ({
      * @nullable
      */
   distanceMeters: number | null;
+  /** The club's opening date, which is the day before `start` for a time after midnight. */
+  openingDate: LocalDate;
   /** @nullable */
   photoUrl: string | null;
 });
@@ -1227,6 +1229,7 @@ export const ErrorCode = {
   slot_alert_limit_reached: 'slot_alert_limit_reached',
   hold_expired: 'hold_expired',
   payment_refused: 'payment_refused',
+  price_changed: 'price_changed',
   payment_in_progress: 'payment_in_progress',
   redemption_over_limit: 'redemption_over_limit',
   cancel_deadline_passed: 'cancel_deadline_passed',
@@ -1245,7 +1248,6 @@ export const ErrorCode = {
   duplicate_player: 'duplicate_player',
   player_not_in_crew: 'player_not_in_crew',
   export_too_large: 'export_too_large',
-  price_changed: 'price_changed',
 } as const;
 
 /**
@@ -1816,6 +1818,8 @@ export interface Quote {
   fullPrice: PriceOption;
   lines: ReceiptLine[];
   maxRedeemablePoints: number;
+  /** The club's opening date, which is the day before `start` for a time after midnight. */
+  openingDate: LocalDate;
   paymentStatus: PaymentStatus | null;
   /**
      * Set once the purchase has been paid.

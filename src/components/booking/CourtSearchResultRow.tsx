@@ -6,7 +6,6 @@ import { BookOfferButton } from '@/shared/booking/BookOfferButton';
 import type { CourtHold } from '@/shared/booking/useHoldCourt';
 import { Caption, ClubImage, ListRow } from '@/shared/components';
 import { formatClubTimeRange, getTimePart } from '@/shared/helpers/clubTime';
-import { getDatePart } from '@/shared/helpers/dates';
 import { formatDistance } from '@/shared/helpers/distance';
 import { formatCount, joinDetails } from '@/shared/helpers/text';
 
@@ -20,7 +19,7 @@ export function CourtSearchResultRow({ result, hold }: CourtSearchResultRowProps
   const { width, fontScale } = useWindowDimensions();
   const hasThumbnail = width / fontScale >= THUMBNAIL_MIN_WIDTH;
   const { clubId, clubName, distanceMeters, start, end } = result;
-  const gridParams = { clubId, date: getDatePart(start), time: getTimePart(start) };
+  const gridParams = { clubId, date: result.openingDate, time: getTimePart(start) };
 
   return (
     <ListRow

@@ -2,7 +2,6 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 
 import type { Quote, TargetType } from '@/api/generated/api.schemas';
 import { ActionBar, Card, EmptyState, Screen } from '@/shared/components';
-import { getDatePart } from '@/shared/helpers/dates';
 
 import { PurchaseRow } from './PurchaseRow';
 
@@ -39,7 +38,7 @@ export function CheckoutUnavailable({
 }) {
   const navigation = useNavigation();
   const openAvailability = () => {
-    const params = { clubId: quote.clubId, date: getDatePart(quote.start) };
+    const params = { clubId: quote.clubId, date: quote.openingDate };
     navigation.dispatch(StackActions.popTo('CourtAvailability', params));
   };
   const action =

@@ -164,13 +164,16 @@ test('says that a charge after the expiry is refunded', async () => {
   expect(await screen.findByText('Your payment is being refunded in full.')).toBeOnTheScreen();
 });
 
-test('an expired hold leads back to the same day', async () => {
-  const { navigationActions } = await renderCheckout({ state: 'expired' });
+test('an expired hold leads back to its opening date', async () => {
+  const { navigationActions } = await renderCheckout({
+    state: 'expired',
+    openingDate: '2027-06-02',
+  });
 
   await pressButtons('Pick a time');
 
   expect(navigationActions).toEqual([
-    { type: 'POP_TO', name: 'CourtAvailability', params: { clubId: 'club-1', date: '2027-06-03' } },
+    { type: 'POP_TO', name: 'CourtAvailability', params: { clubId: 'club-1', date: '2027-06-02' } },
   ]);
 });
 

@@ -9,6 +9,7 @@ import { PlayScreen } from './PlayScreen';
 
 const RESULT: CourtSearchResult = {
   ...buildOffer(),
+  openingDate: '2027-06-03',
   clubName: 'Riverside Pickleball',
   city: 'Austin',
   photoUrl: null,

@@ -6,12 +6,13 @@ use uuid::Uuid;
 
 use super::get_own_purchase;
 use crate::domain::clubs::{self, Club, Currency};
+use crate::domain::courts;
 use crate::domain::payments::{
     self, PaymentStatus, PurchaseState, ReceiptLine, SettlementMode, Target,
 };
 use crate::domain::rewards::{self, PriceOption};
 use crate::error::Result;
-use crate::time::ClubTime;
+use crate::time::{ClubTime, LocalDate};
 
 #[derive(Debug, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -26,6 +27,8 @@ pub struct Quote {
     pub title: String,
     pub start: ClubTime,
     pub end: ClubTime,
+    /// The club's opening date, which is the day before `start` for a time after midnight.
+    pub opening_date: LocalDate,
     /// Only `held` can be paid.
     pub state: PurchaseState,
     #[schema(required)]
@@ -71,6 +74,7 @@ pub async fn create_quote(
         title: purchase.title,
         start: club.timezone.to_club_time(purchase.period.start),
         end: club.timezone.to_club_time(purchase.period.end),
+        opening_date: LocalDate(courts::get_grid_date(&club, purchase.period.start)?),
         state: purchase.state,
         expires_at: purchase.expires_at.map(|time| club.timezone.to_club_time(time)),
         cancel_deadline: club.timezone.to_club_time(purchase.cancel_deadline),

@@ -74,7 +74,7 @@ impl AreaQuery {
             return Ok(Coordinates::parse_optional(self.lat, self.lng)?.map(SearchArea::Nearby));
         };
         // "Austin, TX" must match a club whose city is stored as "Austin".
-        let name = city.split_once(',').map_or(city.as_str(), |(name, _region)| name);
+        let name = city.split(',').find(|part| !part.trim().is_empty()).unwrap_or(city);
         Ok(Some(SearchArea::CityPrefix(validate_line("city", name, NAME_LENGTH)?)))
     }
 }

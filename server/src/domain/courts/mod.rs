@@ -17,6 +17,7 @@ pub use occupancy::Occupancy;
 pub use offers::{CourtOffer, list_alternatives, list_next_offers, list_offers_at};
 pub use opening_status::{OpeningStatus, get_opening_status};
 pub use slots::{
-    MAX_SLOTS_PER_BOOKING, SLOT_DURATION, Slot, find_opening_date, get_opening_period, list_slots,
-    select_bookable_slots, select_slots, validate_duration, validate_minutes,
+    MAX_SLOTS_PER_BOOKING, SLOT_DURATION, Slot, find_opening_date, get_grid_date,
+    get_opening_period, list_slots, select_bookable_slots, select_slots, validate_duration,
+    validate_minutes,
 };

@@ -8,7 +8,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::slots::get_first_bookable_date;
-use super::{Occupancy, SLOT_DURATION, Slot, find_opening_date, list_slots};
+use super::{Occupancy, SLOT_DURATION, Slot, get_grid_date, list_slots};
 use crate::domain::clubs::{Club, Court, Currency};
 use crate::error::Result;
 use crate::time::{ClubTime, Period};
@@ -70,7 +70,7 @@ pub async fn list_offers_at(
     let mut ranges = Vec::new();
     for club in clubs {
         let start = club.timezone.to_timestamp(date, time)?;
-        let mut slots = list_bookable_slots_around(club, start, now)?;
+        let mut slots = list_bookable_slots(club, get_grid_date(club, start)?, now)?;
         slots.retain(|slot| slot.period.start >= start);
         slots.truncate(slot_count);
         let is_match = slots.len() == slot_count && slots[0].period.start < start + SLOT_DURATION;
@@ -91,7 +91,7 @@ pub async fn list_alternatives(
     slot_count: usize,
     now: Timestamp,
 ) -> Result<Vec<CourtOffer>> {
-    let slots = list_bookable_slots_around(club, start, now)?;
+    let slots = list_bookable_slots(club, get_grid_date(club, start)?, now)?;
     let occupancy = Occupancy::load(connection, &[club.id], &slots, now).await?;
     let mut offers: Vec<CourtOffer> = slots
         .windows(slot_count)
@@ -135,12 +135,6 @@ fn list_bookable_slots(club: &Club, date: Date, now: Timestamp) -> Result<Vec<Sl
     let mut slots = list_slots(club, date)?;
     slots.retain(|slot| !slot.has_started(now));
     Ok(slots)
-}
-
-/// Uses the opening date of a slot at `start`, or the calendar date if the club is closed then.
-fn list_bookable_slots_around(club: &Club, start: Timestamp, now: Timestamp) -> Result<Vec<Slot>> {
-    let opening_date = find_opening_date(club, Period::new(start, start + SLOT_DURATION))?;
-    list_bookable_slots(club, opening_date.unwrap_or(club.timezone.to_date(start)), now)
 }
 
 fn list_next_open_days(club: &Club, now: Timestamp) -> Result<Vec<Vec<Slot>>> {

@@ -63,6 +63,13 @@ pub fn find_opening_date(club: &Club, period: Period) -> Result<Option<Date>> {
     Ok(None)
 }
 
+/// Returns the date whose grid shows `start`: the opening date of a slot that begins then, or the
+/// calendar date if the club is closed.
+pub fn get_grid_date(club: &Club, start: Timestamp) -> Result<Date> {
+    let opening_date = find_opening_date(club, Period::new(start, start + SLOT_DURATION))?;
+    Ok(opening_date.unwrap_or_else(|| club.timezone.to_date(start)))
+}
+
 /// Returns the 1 to 4 consecutive slots that make up exactly `period`, and their opening date.
 pub fn select_slots(club: &Club, period: Period) -> Result<(Date, Vec<Slot>)> {
     let slot_count = validate_duration(period)?;

@@ -3,7 +3,9 @@
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use crate::support::{BOOKING_START, TestApp, TestClient, TestClub, pluck_field};
+use crate::support::{
+    BOOKING_START, TestApp, TestClient, TestClub, create_daily_hours, pluck_field,
+};
 
 const SEARCH_PATH: &str = "/availability?lat=30.26&lng=-97.75";
 const SEARCH_TIME: &str = "date=2027-06-03&startTime=10:00&minutes=60";
@@ -166,4 +168,15 @@ async fn alternatives_use_the_requested_court_when_it_is_free() {
     let expected_starts = create_starts("2027-06-03", ["10:00", "09:30", "10:30", "09:00"]);
     assert_eq!(pluck_field(&offers, "start"), expected_starts);
     assert_eq!(pluck_field(&offers, "courtLabel"), ["Court 1", "Court 1", "Court 1", "Court 3"]);
+}
+
+#[tokio::test]
+async fn search_result_after_midnight_has_the_previous_opening_date() {
+    let app = TestApp::start().await;
+    let hours = create_daily_hours("18:00", "02:00");
+    let club = app.create_club_with(|club| club.opening_hours = hours).await;
+
+    let items = search_courts(&club.staff, "date=2027-06-03&startTime=00:30&minutes=60").await;
+
+    assert_eq!(pluck_field(&items, "openingDate"), ["2027-06-02"]);
 }

@@ -2,7 +2,7 @@ use jiff::SignedDuration;
 use serde_json::{Value, json};
 
 use super::fixture::{Fixture, select_fields};
-use crate::support::{BOOKING_START, TestApp};
+use crate::support::{BOOKING_START, TestApp, create_daily_hours};
 
 #[tokio::test]
 async fn quote_has_the_price_the_expiry_and_the_deadline() {
@@ -180,4 +180,18 @@ async fn quote_has_the_same_address_as_the_booking() {
     let quote = fixture.get_quote(&booking).await;
 
     assert_eq!(quote["clubAddress"], booking["clubAddress"]);
+}
+
+#[tokio::test]
+async fn quote_after_midnight_has_the_previous_opening_date() {
+    let app = TestApp::start().await;
+    let hours = create_daily_hours("18:00", "02:00");
+    let club = app.create_club_with(|club| club.opening_hours = hours).await;
+    let fixture = Fixture::create_with_club(app, club).await;
+    let start = "2027-06-03T00:30:00-05:00";
+    let booking = fixture.player.hold_court(fixture.club.court_ids[0], start, 60).await;
+
+    let quote = fixture.get_quote(&booking).await;
+
+    assert_eq!(quote["openingDate"], "2027-06-02");
 }
