@@ -2,9 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildMe } from '@test/builders/account';
-import { dropConnection, mockApi, replyWithError } from '@test/mockApi';
+import { dropConnection, mockApi, neverReply, replyWithError } from '@test/mockApi';
 import { renderApp, renderSignedInApp } from '@test/renderApp';
-import { createTestServices, TEST_USER_ID } from '@test/testServices';
+import { createTestServices, TEST_AUTH_TOKEN, TEST_USER_ID } from '@test/testServices';
 import { fillField, pressButton } from '@test/userActions';
 
 const CACHE_KEY = `query-cache:${TEST_USER_ID}`;
@@ -90,6 +90,16 @@ describe('deep links', () => {
 
     expect(await screen.findByRole('heading', { name: 'Notifications' })).toBeOnTheScreen();
   });
+
+  test('an open sheet does not cover the screen that a link opens', async () => {
+    const { services } = await renderSignedInApp(createServicesWithLaunchUrl('dinkline://profile'));
+    await pressButton(/Sign out/);
+    await screen.findByText('Sign out?');
+
+    await act(() => services.linkSource.openUrl('dinkline://notifications'));
+
+    expect(screen.queryByText('Sign out?', { includeHiddenElements: true })).toBeNull();
+  });
 });
 
 describe('offline', () => {
@@ -103,6 +113,15 @@ describe('offline', () => {
 
     expect(await screen.findByText('maya@example.com')).toBeOnTheScreen();
     expect(screen.getByText(/You're offline. Last updated/)).toBeOnTheScreen();
+  });
+
+  test('a launch shows the cached account before any request returns', async () => {
+    await (await openProfileAndWaitForCache()).unmount();
+    mockApi.get('/me', neverReply);
+
+    await renderApp(createServicesWithLaunchUrl('dinkline://profile'));
+
+    expect(await screen.findByText('maya@example.com')).toBeOnTheScreen();
   });
 
   test('Retry recovers from a failed first load', async () => {
@@ -136,6 +155,35 @@ describe('sign-out', () => {
     await signOut();
 
     expect(await services.tokenStore.load()).toBeNull();
+  });
+
+  test('made offline revokes the auth token on reconnection', async () => {
+    mockApi.post('/auth/sign-out', dropConnection);
+    const { services } = await openProfileAndWaitForCache();
+    await act(() => services.networkStatus.setOnline(false));
+    await signOut();
+    mockApi.post('/auth/sign-out');
+
+    await act(() => services.networkStatus.setOnline(true));
+
+    await waitFor(async () =>
+      expect(await services.tokenStore.loadPendingRevocations()).toEqual([]),
+    );
+    const [, retry] = mockApi.getRequests('POST', '/auth/sign-out');
+    expect(retry?.authorization).toBe(`Bearer ${TEST_AUTH_TOKEN}`);
+  });
+
+  test('a pending revocation of an expired token keeps the next account signed in', async () => {
+    mockApi.post('/auth/sign-out', replyWithError(401, 'unauthenticated'));
+    const { services } = await openProfileAndWaitForCache();
+    await services.tokenStore.savePendingRevocations(['expired-token']);
+
+    await act(() => services.networkStatus.setOnline(true));
+
+    await waitFor(async () =>
+      expect(await services.tokenStore.loadPendingRevocations()).toEqual([]),
+    );
+    expect(screen.getByText('maya@example.com')).toBeOnTheScreen();
   });
 
   test('a rejected auth token leads to the sign-in screen', async () => {

@@ -15,6 +15,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, spacing } from '@/constants/layout';
 import { useAppTheme } from '@/shared/hooks/useAppTheme';
+import { useIsScreenFocused } from '@/shared/hooks/useIsScreenFocused';
 
 import { IconButton } from '../controls/IconButton';
 import { Caption, Text } from '../display/Text';
@@ -36,7 +37,9 @@ type BottomSheetProps = SheetProps & {
 
 /** Its content is mounted only while visible, so state inside it starts fresh on each opening. */
 export function BottomSheet({ visible, ...props }: BottomSheetProps) {
-  if (!visible) return null;
+  // A modal is above every screen, including one that a link or a notification has just opened.
+  const isScreenFocused = useIsScreenFocused();
+  if (!visible || !isScreenFocused) return null;
 
   // iOS cannot present a modal during another's dismissal, so the modal itself is not animated.
   return (
