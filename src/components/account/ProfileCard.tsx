@@ -11,8 +11,8 @@ export function ProfileCard({ me }: { me: Me }) {
   const navigation = useNavigation();
   return (
     <Card>
-      <Row gap="lg">
-        <Avatar name={me.displayName ?? ''} size={72} />
+      <Row gap="md">
+        <Avatar name={me.displayName ?? ''} size={60} />
         <Stack fill gap="xs">
           <Text variant="title">{me.displayName}</Text>
           <Caption numberOfLines={1}>{me.email}</Caption>

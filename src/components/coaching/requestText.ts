@@ -5,7 +5,7 @@ import { getPlayerName } from '@/shared/helpers/playerName';
 import { getFirstName } from '@/shared/helpers/text';
 
 const STATUS_TAGS: Record<CoachRequestStatus, TagProps> = {
-  requested: { label: 'Requested', tone: 'primary' },
+  requested: { label: 'Requested', tone: 'outline' },
   proposed: { label: 'New time', tone: 'warning' },
   accepted: { label: 'Accepted', tone: 'warning' },
   paid: { label: 'Confirmed', tone: 'success' },

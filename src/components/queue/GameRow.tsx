@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import type { Game } from '@/api/generated/api.schemas';
-import { DateTile, ListRow, Tag } from '@/shared/components';
+import { Caption, DateTile, ListRow, Tag } from '@/shared/components';
 import { formatClubTime } from '@/shared/helpers/clubTime';
 import { fromCalendarDate } from '@/shared/helpers/dates';
 import { formatDuration } from '@/shared/helpers/duration';
@@ -48,8 +48,10 @@ export function GameRow({ game }: { game: Game }) {
     <ListRow
       leading={leading}
       title={coPlayers.length > 0 ? `With ${coPlayerNames}` : openPlay.sessionTitle}
-      subtitle={`${joinDetails(openPlay.courtLabel, openPlay.clubName)}\n${joinDetails(formatClubTime(openPlay.start), formatDuration(openPlay.minutes))}`}
+      subtitle={joinDetails(formatClubTime(openPlay.start), formatDuration(openPlay.minutes))}
       onPress={() => navigation.navigate('SessionDetail', { sessionId })}
-    />
+    >
+      <Caption numberOfLines={1}>{joinDetails(openPlay.courtLabel, openPlay.clubName)}</Caption>
+    </ListRow>
   );
 }

@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
   large: { minHeight: sizes.control, paddingHorizontal: 20, borderRadius: radius.button },
   small: { minHeight: sizes.touchTarget, paddingHorizontal: 14, borderRadius: radius.tile },
   transparent: { paddingHorizontal: 0 },
-  fill: { flexGrow: 1, flexBasis: 0, alignSelf: 'stretch', paddingHorizontal: spacing.sm },
+  fill: { flexGrow: 1, flexBasis: 0, alignSelf: 'stretch', paddingHorizontal: spacing.xs },
   content: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -6,11 +6,15 @@ import { sizes, spacing } from '@/constants/layout';
 
 import { Touchable } from '../controls/Touchable';
 import { Icon, type IconName, IconTile } from './Icon';
+import { Tag } from './Tag';
 import { Caption, Text } from './Text';
 import type { Tone } from './tones';
 
 /** Window width divided by font scale, below which a title has no room beside a tag. */
 const MIN_INLINE_WIDTH = 310;
+/** The same limit for a row with a third line, or with more than `LONG_TEXT_LENGTH` characters. */
+const MIN_INLINE_WIDTH_FOR_LONG_TEXT = 340;
+const LONG_TEXT_LENGTH = 40;
 
 export type ListRowProps = {
   title: string;
@@ -32,14 +36,22 @@ export type ListRowProps = {
   'aria-label'?: string;
 };
 
+/** Whether `trailing` moves below the text, on a narrow phone or with large text. */
+function useIsTrailingStacked({ title, subtitle, trailing, children }: ListRowProps): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  const trailingType = isValidElement(trailing) ? trailing.type : null;
+  if (!trailing || trailingType === Icon) return false;
+
+  const hasLongText = Boolean(children) || `${title}${subtitle ?? ''}`.length > LONG_TEXT_LENGTH;
+  const isCrowded = trailingType === Tag && hasLongText;
+  return width / fontScale < (isCrowded ? MIN_INLINE_WIDTH_FOR_LONG_TEXT : MIN_INLINE_WIDTH);
+}
+
 export function ListRow(props: ListRowProps) {
   const { title, subtitle, icon, trailing, action, onPress, disabled } = props;
   const rowStyle = [styles.row, !props.flush && styles.padded];
   const hasChevron = onPress && trailing === undefined && !action;
-
-  const { width, fontScale } = useWindowDimensions();
-  const isTrailingIcon = isValidElement(trailing) && trailing.type === Icon;
-  const isStacked = Boolean(trailing) && !isTrailingIcon && width / fontScale < MIN_INLINE_WIDTH;
+  const isStacked = useIsTrailingStacked(props);
 
   const content = (
     <>

@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.highlight,
   },
   summary: { flex: 1 },
-  actionBesideSummary: { maxWidth: '58%' },
+  actionBesideSummary: { minWidth: 112, maxWidth: '58%' },
 });

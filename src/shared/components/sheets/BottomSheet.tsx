@@ -160,7 +160,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
   },
-  heading: { flex: 1 },
+  heading: { flex: 1, paddingVertical: spacing.xs },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   shrink: { flexShrink: 1 },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
