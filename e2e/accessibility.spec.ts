@@ -47,7 +47,6 @@ test('every screen has labelled controls and sufficient contrast', async ({ page
 
   for (const view of catalogueViews) {
     await test.step(view.name, async () => {
-      await demoApp.setColorScheme('light');
       await demoApp.openView(view);
       const lightViolations = await listViolations(page, [...LABEL_RULES, ...CONTRAST_RULES]);
       expect.soft(lightViolations, `${view.name} in light`).toEqual([]);

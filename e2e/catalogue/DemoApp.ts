@@ -7,7 +7,7 @@ import type { CatalogueView, Step } from './types';
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
-const IDLE_DURATION_MS = 250;
+const IDLE_DURATION_MS = 150;
 const CONTROL_ROLES = ['button', 'radio'] as const;
 /** The event stream never ends, and the health check decides whether the app is online. */
 const CONNECTION_PATHS = ['/events', '/health'];
@@ -21,6 +21,7 @@ export const forwardRequest: Responder = (route, url) => route.continue({ url })
 export class DemoApp {
   private responder = forwardRequest;
   private readonly pendingRequests = new Set<Request>();
+  private colorScheme = 'light';
   private lastActivityAt = 0;
 
   constructor(
@@ -37,10 +38,12 @@ export class DemoApp {
     await this.page.waitForFunction(() => 'relaunchApp' in globalThis);
   }
 
-  /** Relaunches the app on `view` with an empty cache, and waits until its data is drawn. */
+  /** Relaunches the app on `view`, in light and with an empty cache, and waits until its data is drawn. */
   async openView(view: CatalogueView, responder = forwardRequest): Promise<void> {
     this.responder = responder;
     this.pendingRequests.clear();
+    this.colorScheme = 'light';
+    await this.page.emulateMedia({ colorScheme: 'light' });
     const credentials = view.user && createStoredCredentials(this.users[view.user]);
     await this.page.evaluate(
       ({ path, credentials }) => {
@@ -73,8 +76,10 @@ export class DemoApp {
   }
 
   async setColorScheme(colorScheme: 'light' | 'dark'): Promise<void> {
+    if (colorScheme === this.colorScheme) return;
+    this.colorScheme = colorScheme;
     await this.page.emulateMedia({ colorScheme });
-    await this.waitForRender();
+    await this.waitUntilIdle();
   }
 
   /** Events arrive with the next frame, and React has rendered their updates by the one after. */

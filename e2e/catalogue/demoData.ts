@@ -50,7 +50,7 @@ export async function loadDemoIds({ player, coach }: DemoUsers) {
   const { auth } = player;
   const clubs = (await searchClubs({ city: 'Austin' }, auth)).items;
   const clubId = findId(clubs, 'Riverside');
-  const court = requireValue((await getClub(clubId, {}, auth)).courts.at(-1), 'court');
+  const court = requireValue((await getClub(clubId, {}, auth)).courts[1], 'court');
   const sessions = (await listClubSessions(clubId, {}, auth)).items;
   const bookings = (await listMyBookings({ scope: 'upcoming' }, auth)).items;
   const booking = requireValue(bookings[0], 'upcoming booking');
