@@ -8,6 +8,7 @@ use axum::http::{HeaderValue, Response, StatusCode, header};
 use serde::Serialize;
 use tower_http::services::ServeDir;
 use tower_http::set_header::SetResponseHeaderLayer;
+use tracing::Instrument;
 use utoipa::ToSchema;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
@@ -75,20 +76,36 @@ async fn upload_club_photo(
         .await
         .map_err(|elapsed| Error::unavailable("photo upload", elapsed))??;
 
-    let mut connection = state.pool.acquire().await?;
-    let directory = &state.settings.upload_directory;
-    club_photos::save_photo(&mut connection, directory, id, user_id, &jpeg).await?;
-    Ok(Json(ClubPhoto { photo_url: clubs::get_club(&mut connection, id).await?.get_photo_url() }))
+    replace_photo(&state, id, user_id, Some(jpeg)).await?;
+    let club = clubs::get_club(&mut *state.pool.acquire().await?, id).await?;
+    Ok(Json(ClubPhoto { photo_url: club.get_photo_url() }))
 }
 
 /// Remove a club's photo
 #[utoipa::path(delete, path = "/clubs/{id}/photo", tags = ["clubs", "staff"], params(("id" = Uuid, Path)), responses((status = 204)))]
 async fn delete_club_photo(
     State(state): State<AppState>,
-    mut caller: Caller,
+    caller: Caller,
     Path(id): Path<Uuid>,
 ) -> Result<StatusCode> {
-    let directory = &state.settings.upload_directory;
-    club_photos::delete_photo(&mut caller.connection, directory, id, caller.user_id).await?;
+    let user_id = caller.user_id;
+    drop(caller);
+    replace_photo(&state, id, user_id, None).await?;
     Ok(StatusCode::NO_CONTENT)
+}
+
+/// Runs as a task, which continues after a client disconnects.
+async fn replace_photo(
+    state: &AppState,
+    club_id: Uuid,
+    staff_id: Uuid,
+    jpeg: Option<Vec<u8>>,
+) -> Result<()> {
+    let mut connection = state.pool.acquire().await?;
+    let directory = state.settings.upload_directory.clone();
+    let replacement = async move {
+        club_photos::replace_photo(&mut connection, &directory, club_id, staff_id, jpeg.as_deref())
+            .await
+    };
+    state.tasks.spawn(replacement.in_current_span()).await.map_err(Error::internal)?
 }

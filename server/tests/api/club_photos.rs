@@ -5,7 +5,7 @@ use image::codecs::jpeg::JpegEncoder;
 use image::codecs::png::PngEncoder;
 use image::{GenericImageView, ImageEncoder, Rgb, RgbImage, RgbaImage};
 use reqwest::Method;
-use serde_json::Value;
+use serde_json::{Value, json};
 use tokio::sync::oneshot;
 
 use crate::support::{TestApp, TestClub, TestResponse};
@@ -102,6 +102,23 @@ async fn deleting_the_photo_removes_its_url_and_file() {
 
     assert_eq!(club.staff.get_club(&club).await["photoUrl"], Value::Null);
     app.anonymous.get(&url).await.assert_error(404, "not_found");
+}
+
+#[tokio::test]
+async fn upload_by_staff_who_are_removed_meanwhile_leaves_no_file() {
+    let app = TestApp::start().await;
+    let club = app.create_club().await;
+    let colleague = app.create_member(&club, "Maya").await;
+    let get_path = |user_id| format!("/clubs/{}/members/{user_id}", club.id);
+    club.staff.patch(&get_path(colleague.id), json!({ "role": "staff" })).await.assert_status(200);
+    let staff_path = get_path(club.staff.id);
+    let removal = colleague.patch(&staff_path, json!({ "role": "member" }));
+    let upload = upload_photo(&club, create_jpeg(8, 8, &[]));
+
+    let (_, upload) = app.race_in_order("memberships", removal, upload).await;
+
+    upload.assert_error(403, "forbidden");
+    assert_eq!(app.state.settings.upload_directory.read_dir().unwrap().count(), 0);
 }
 
 #[tokio::test]

@@ -4,4 +4,4 @@ mod conversion;
 mod storage;
 
 pub use conversion::convert_photo;
-pub use storage::{delete_photo, save_photo};
+pub use storage::replace_photo;

@@ -6,48 +6,48 @@ use uuid::Uuid;
 use crate::domain::clubs;
 use crate::error::{Error, Result};
 
-/// Replaces the club's photo. Each file gets a new name, so clients can cache it forever.
-pub async fn save_photo(
+/// Replaces the club's photo with `jpeg`, or removes it. Each file gets a new name, so clients can
+/// cache it forever.
+///
+/// The new file is written just before the commit and the previous one is removed after it, so a
+/// refusal leaves no file and the club never refers to a missing one. Run it to completion: a
+/// dropped future can leave an unreferenced file.
+pub async fn replace_photo(
     connection: &mut PgConnection,
     directory: &Path,
     club_id: Uuid,
     staff_id: Uuid,
-    jpeg: &[u8],
+    jpeg: Option<&[u8]>,
 ) -> Result<()> {
-    let file_name = format!("{}.jpg", Uuid::new_v4());
-    tokio::fs::create_dir_all(directory).await.map_err(Error::internal)?;
-    tokio::fs::write(directory.join(&file_name), jpeg).await.map_err(Error::internal)?;
-    replace_file_name(connection, directory, club_id, staff_id, Some(&file_name)).await
-}
-
-pub async fn delete_photo(
-    connection: &mut PgConnection,
-    directory: &Path,
-    club_id: Uuid,
-    staff_id: Uuid,
-) -> Result<()> {
-    replace_file_name(connection, directory, club_id, staff_id, None).await
-}
-
-/// Removes the previous file after the commit, so the club never refers to a missing file.
-async fn replace_file_name(
-    connection: &mut PgConnection,
-    directory: &Path,
-    club_id: Uuid,
-    staff_id: Uuid,
-    file_name: Option<&str>,
-) -> Result<()> {
+    let file_name = jpeg.map(|_| format!("{}.jpg", Uuid::new_v4()));
     let mut transaction = connection.begin().await?;
     clubs::lock_club_as_staff(&mut transaction, club_id, staff_id).await?;
     let previous_name = clubs::get_club(&mut transaction, club_id).await?.photo_file_name;
     sqlx::query!("UPDATE clubs SET photo_file_name = $2 WHERE id = $1", club_id, file_name)
         .execute(&mut *transaction)
         .await?;
+    if let Some((file_name, jpeg)) = file_name.zip(jpeg) {
+        write_file(directory, &file_name, jpeg).await?;
+    }
     transaction.commit().await?;
-    if let Some(previous_name) = previous_name
-        && let Err(error) = tokio::fs::remove_file(directory.join(&previous_name)).await
-    {
-        tracing::warn!(%error, previous_name, "cannot remove the previous club photo");
+    if let Some(previous_name) = previous_name {
+        remove_file(directory, &previous_name).await;
     }
     Ok(())
+}
+
+/// Leaves no partial file, such as when the disk is full.
+async fn write_file(directory: &Path, file_name: &str, content: &[u8]) -> Result<()> {
+    tokio::fs::create_dir_all(directory).await.map_err(Error::internal)?;
+    let result = tokio::fs::write(directory.join(file_name), content).await;
+    if result.is_err() {
+        remove_file(directory, file_name).await;
+    }
+    result.map_err(Error::internal)
+}
+
+async fn remove_file(directory: &Path, file_name: &str) {
+    if let Err(error) = tokio::fs::remove_file(directory.join(file_name)).await {
+        tracing::warn!(%error, file_name, "cannot remove the club photo");
+    }
 }

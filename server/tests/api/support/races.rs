@@ -17,19 +17,49 @@ impl TestApp {
         operations: impl IntoIterator<Item = F>,
     ) -> Vec<F::Output> {
         let operations: Vec<F> = operations.into_iter().collect();
-        // The operations may need every connection of the server's own pool.
-        let pool = PgPool::connect_lazy_with(self.database.get_options());
-        let mut barrier = pool.begin().await.unwrap();
-        let lock_table = AssertSqlSafe(format!("LOCK TABLE {table} IN SHARE MODE"));
-        sqlx::query(lock_table).execute(&mut *barrier).await.unwrap();
-
-        let all_blocked = wait_until_blocked(&pool, operations.len());
-        let release_barrier = async {
-            tokio::time::timeout(BLOCK_TIMEOUT, all_blocked).await.unwrap();
-            barrier.rollback().await.unwrap();
-        };
-        tokio::join!(join_all(operations), release_barrier).0
+        let pool = self.create_observer_pool();
+        run_behind_barrier(&pool, table, operations.len(), join_all(operations)).await
     }
+
+    /// Suspends `first` at its write to `table`, starts `second`, and resumes `first` once `second`
+    /// waits for a lock too. Panics if `second` overtakes `first` instead.
+    pub async fn race_in_order<A: Future, B: Future>(
+        &self,
+        table: &str,
+        first: A,
+        second: B,
+    ) -> (A::Output, B::Output) {
+        let pool = self.create_observer_pool();
+        let delayed_second = async {
+            wait_until_blocked(&pool, 1).await;
+            second.await
+        };
+        run_behind_barrier(&pool, table, 2, async { tokio::join!(first, delayed_second) }).await
+    }
+
+    /// The operations may need every connection of the server's own pool.
+    fn create_observer_pool(&self) -> PgPool {
+        PgPool::connect_lazy_with(self.database.get_options())
+    }
+}
+
+/// Blocks writes to `table` until `blocked_count` connections wait for a lock.
+async fn run_behind_barrier<F: Future>(
+    pool: &PgPool,
+    table: &str,
+    blocked_count: usize,
+    operations: F,
+) -> F::Output {
+    let mut barrier = pool.begin().await.unwrap();
+    let lock_table = AssertSqlSafe(format!("LOCK TABLE {table} IN SHARE MODE"));
+    sqlx::query(lock_table).execute(&mut *barrier).await.unwrap();
+
+    let all_blocked = wait_until_blocked(pool, blocked_count);
+    let release_barrier = async {
+        tokio::time::timeout(BLOCK_TIMEOUT, all_blocked).await.unwrap();
+        barrier.rollback().await.unwrap();
+    };
+    tokio::join!(operations, release_barrier).0
 }
 
 async fn wait_until_blocked(pool: &PgPool, expected_count: usize) {
