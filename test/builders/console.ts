@@ -53,6 +53,7 @@ const SCHEDULE_IMPACT: ScheduleImpact = {
       kind: 'booking',
       id: 'booking-1',
       title: 'Dana Cho',
+      isGuest: false,
       start: '2027-06-03T20:00:00-05:00',
       end: '2027-06-03T21:00:00-05:00',
       courtIds: ['court-2'],

@@ -167,19 +167,14 @@ async fn cancel_as_staff(
         actor_id: caller.user_id,
         reason: Some(&*reason).filter(|text| !text.is_empty()),
     };
-    let mut ids = vec![target.id];
     if body.include_following && target.target_type == TargetType::Booking {
+        let mut ids = vec![target.id];
         ids.extend(schedule::list_following_booking_ids(&mut transaction, target.id).await?);
-    }
-    for id in ids {
-        cancellations::cancel_purchase(
-            &mut transaction,
-            &club,
-            Target { id, ..target },
-            cancellation,
-            caller.now,
-        )
-        .await?;
+        cancellations::cancel_bookings(&mut transaction, &club, &ids, cancellation, caller.now)
+            .await?;
+    } else {
+        cancellations::cancel_purchase(&mut transaction, &club, target, cancellation, caller.now)
+            .await?;
     }
     transaction.commit().await?;
     drop(caller);

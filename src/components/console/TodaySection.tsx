@@ -20,6 +20,7 @@ export function TodaySection({ clubId, today }: { clubId: string; today: ClubTod
   const navigation = useNavigation();
   const openSchedule = () => navigation.navigate('ConsoleSchedule', { clubId });
   const openPayments = () => navigation.navigate('ConsolePayments', { clubId });
+  const openRefunds = () => navigation.navigate('ConsolePayments', { clubId, view: 'owed' });
 
   return (
     <>
@@ -44,7 +45,7 @@ export function TodaySection({ clubId, today }: { clubId: string; today: ClubTod
           tone="warning"
           icon="cash-refund"
           message={`${formatMoney(today.owedAmount, today.currency)} in refunds to hand back`}
-          action={{ label: 'Review', onPress: openPayments }}
+          action={{ label: 'Review', onPress: openRefunds }}
         />
       )}
     </>

@@ -51,7 +51,11 @@ export function MemberSummary({ club, member }: MemberProps) {
           message={openAmounts}
           action={{
             label: 'Payments',
-            onPress: () => navigation.navigate('ConsolePayments', { clubId: club.id }),
+            onPress: () =>
+              navigation.navigate('ConsolePayments', {
+                clubId: club.id,
+                view: member.dueAmount > 0 ? undefined : 'owed',
+              }),
           }}
         />
       ) : null}

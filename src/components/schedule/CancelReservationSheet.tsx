@@ -69,6 +69,7 @@ export function CancelReservationSheet({
           control={control}
           name="includeFollowing"
           label="Cancel the following weeks too"
+          description="Any of them that are paid are refunded as well."
         />
       )}
     </ConfirmSheet>

@@ -85,7 +85,7 @@ function Overview(props: ReservationSheetProps & { onStepChange: (step: Step) =>
         {userId && payment && (
           <ListRow icon="account-outline" title="View member" onPress={() => openMember(userId)} />
         )}
-        {isConfirmedBooking && (
+        {isConfirmedBooking && Date.parse(end) > getServerNow() && (
           <ListRow
             icon="swap-horizontal"
             title="Move to another court"

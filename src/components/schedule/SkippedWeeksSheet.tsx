@@ -26,7 +26,7 @@ export function SkippedWeeksSheet({
             key={start}
             leading={<DateTile date={start} caption="month" />}
             title={formatClubDateTime(start)}
-            subtitle="The court is taken"
+            subtitle="The court is taken or closed"
           />
         ))}
       </View>

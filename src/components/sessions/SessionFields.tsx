@@ -12,12 +12,11 @@ import {
   TextField,
   TimeField,
 } from '@/shared/components';
-import { addDaysToDate, formatDate } from '@/shared/helpers/dates';
 import { formatSkill, SKILL_LEVELS } from '@/shared/helpers/skill';
+import { listRepeatOptions } from '@/shared/helpers/weeklyRepeat';
 
 import type { SessionFormValues } from './sessionFormSchema';
 
-const MAX_WEEK_COUNT = 26;
 const MINUTE_STEP = 15;
 const SKILL_OPTIONS = SKILL_LEVELS.map((skill) => ({ value: skill, label: formatSkill(skill) }));
 
@@ -118,14 +117,4 @@ function ScheduleFields({ control, club, canRepeat }: SessionFieldsProps) {
       )}
     </>
   );
-}
-
-function listRepeatOptions(date: string) {
-  return Array.from({ length: MAX_WEEK_COUNT }, (_, weekIndex) => ({
-    value: weekIndex + 1,
-    label:
-      weekIndex === 0
-        ? "Doesn't repeat"
-        : `${weekIndex + 1} ${formatDate(date, 'EEEE')}s, until ${formatDate(addDaysToDate(date, 7 * weekIndex), 'MMM d')}`,
-  }));
 }

@@ -12,7 +12,7 @@ declare global {
       Checkout: { targetType: 'booking' | 'session' | 'coaching'; targetId: string };
       ReceiptDetail: { receiptId: string };
       RewardHistory: { clubId: string };
-      ConsolePayments: { clubId: string };
+      ConsolePayments: { clubId: string; view?: 'owed' };
       ConsoleReports: { clubId: string };
     }
   }

@@ -47,6 +47,17 @@ test('opens the queue of the live session', async () => {
   ]);
 });
 
+test('opens the refunds to hand back', async () => {
+  mockApi.get('/clubs/club-1/today', buildClubToday({ owedAmount: 2000 }));
+  const { navigationActions } = await renderScreen(ConsoleScreen);
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Review' }));
+
+  expect(navigationActions).toEqual([
+    { type: 'NAVIGATE', name: 'ConsolePayments', params: { clubId: 'club-1', view: 'owed' } },
+  ]);
+});
+
 test('switches to another club', async () => {
   mockStaffClub({ id: 'club-2' });
   mockApi.get('/clubs/club-2/today', buildClubToday({ courtUsePercent: 12 }));

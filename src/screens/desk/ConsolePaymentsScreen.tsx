@@ -16,7 +16,7 @@ const VIEW_OPTIONS: ChipOption<DeskView>[] = [
 
 export function ConsolePaymentsScreen({ route }: ScreenProps<'ConsolePayments'>) {
   const clubQuery = useClub(route.params.clubId);
-  const [view, setView] = useState<DeskView>('due');
+  const [view, setView] = useState<DeskView>(route.params.view === 'owed' ? 'owed' : 'due');
 
   return (
     <ScreenLoader query={clubQuery} title="Payments" skeleton="list">

@@ -16,6 +16,8 @@ async function openBooking(reservations: Reservation[]) {
   await pressButton(/Dana Cho/);
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 test('collects a due payment from its booking', async () => {
   mockApi.post('/clubs/club-1/desk/settlements', {});
   await openBooking([buildReservation()]);
@@ -52,4 +54,13 @@ test('offers no no-show before the booking starts', async () => {
   await screen.findByRole('button', { name: /Cancel booking/ });
 
   expect(screen.queryByRole('button', { name: /no-show/ })).toBeNull();
+});
+
+test('offers no move once the booking has ended', async () => {
+  jest.spyOn(Date, 'now').mockReturnValue(Date.parse(buildReservation().end));
+  await openBooking([buildReservation()]);
+
+  await screen.findByRole('button', { name: /Mark as no-show/ });
+
+  expect(screen.queryByRole('button', { name: /Move to another court/ })).toBeNull();
 });

@@ -80,6 +80,7 @@ function AffectedRow({ item, currency }: { item: AffectedReservation; currency: 
       <Caption color={item.cancelled ? 'error' : 'textSecondary'}>
         {item.cancelled ? `Cancelled on ${courts}` : `Goes ahead without ${courts}`}
       </Caption>
+      {item.isGuest && <Caption>No account, so tell them yourself</Caption>}
     </ListRow>
   );
 }

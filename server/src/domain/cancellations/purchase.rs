@@ -72,7 +72,7 @@ async fn cancel_locked_purchase(
     cancellation: Cancellation<'_>,
     now: Timestamp,
 ) -> Result<()> {
-    if matches!(purchase.state, PurchaseState::Cancelled | PurchaseState::Expired) {
+    if !is_cancellable(purchase) {
         return Ok(());
     }
     let target = purchase.target;
@@ -94,8 +94,12 @@ async fn cancel_locked_purchase(
     create_notifications(connection, notification.as_slice(), now).await
 }
 
+pub(super) fn is_cancellable(purchase: &Purchase) -> bool {
+    !matches!(purchase.state, PurchaseState::Cancelled | PurchaseState::Expired)
+}
+
 /// Leaves a `started` payment alone: its checkout finds the target cancelled and refunds it.
-async fn refund_target(
+pub(super) async fn refund_target(
     connection: &mut PgConnection,
     target: Target,
     actor_id: Uuid,
@@ -112,7 +116,7 @@ async fn refund_target(
 }
 
 /// A player who drops their own unpaid hold or request gets no notification.
-fn create_cancellation_notification(
+pub(super) fn create_cancellation_notification(
     club: &Club,
     purchase: &Purchase,
     refund: Option<&Payment>,

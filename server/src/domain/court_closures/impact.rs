@@ -38,6 +38,8 @@ struct AffectedReservation {
     /// The player's name or the session's title.
     #[schema(required)]
     title: Option<String>,
+    /// True for a caller with no account, whom staff must tell themselves.
+    is_guest: bool,
     start: ClubTime,
     end: ClubTime,
     court_ids: Vec<Uuid>,
@@ -66,10 +68,14 @@ pub(super) async fn cancel_affected_reservations(
         return Err(create_confirmation_error(connection, club, items).await?);
     }
     let cancellation = Cancellation { actor_id: change.staff_id, reason: Some(reason) };
+    let mut booking_ids = Vec::new();
     for item in items {
-        let target_type = match item.kind {
-            ReservationKind::Booking => TargetType::Booking,
-            ReservationKind::Lesson => TargetType::Coaching,
+        match item.kind {
+            ReservationKind::Booking => booking_ids.push(item.id),
+            ReservationKind::Lesson => {
+                let target = Target::new(TargetType::Coaching, item.id);
+                cancellations::cancel_purchase(connection, club, target, cancellation, now).await?
+            }
             ReservationKind::Session => {
                 cancellations::remove_session_courts(
                     connection,
@@ -79,21 +85,12 @@ pub(super) async fn cancel_affected_reservations(
                     cancellation,
                     now,
                 )
-                .await?;
-                continue;
+                .await?
             }
-            ReservationKind::Closure => continue,
-        };
-        cancellations::cancel_purchase(
-            connection,
-            club,
-            Target::new(target_type, item.id),
-            cancellation,
-            now,
-        )
-        .await?;
+            ReservationKind::Closure => {}
+        }
     }
-    Ok(())
+    cancellations::cancel_bookings(connection, club, &booking_ids, cancellation, now).await
 }
 
 /// Returns one item for each owner, since a session has a reservation on each of its courts.
@@ -116,6 +113,7 @@ fn group_affected_reservations(
             kind: reservation.kind,
             id: reservation.id,
             title: reservation.title.clone(),
+            is_guest: reservation.kind == ReservationKind::Booking && reservation.user_id.is_none(),
             start: reservation.start,
             end: reservation.end,
             court_ids: vec![reservation.court_id],

@@ -49,15 +49,18 @@ pub async fn calculate_court_use(
     range: DateRange,
 ) -> Result<CourtUse> {
     let period = range.to_period(&club.timezone)?;
+    // An inactive court has no open minutes for a closure to take.
+    let active_court_ids: Vec<_> = club.iter_active_courts().map(|court| court.id).collect();
     let reservations = sqlx::query!(
         r#"SELECT start_at, end_at, closure_id IS NOT NULL AS "is_closure!", count(*) AS "court_count!"
            FROM court_allocations
            WHERE club_id = $1 AND start_at > $2::timestamptz - interval '26 hours' AND start_at < $3
-             AND expires_at IS NULL
+             AND expires_at IS NULL AND (closure_id IS NULL OR court_id = ANY($4))
            GROUP BY 1, 2, 3"#,
         club.id,
         period.start.to_sqlx(),
         period.end.to_sqlx(),
+        &active_court_ids,
     )
     .fetch_all(connection)
     .await?;

@@ -1,4 +1,4 @@
-//! Bookings that staff make and change. The booking window and the active-booking limit bind
+//! Bookings that staff make. The booking window and the active-booking limit bind
 //! players only. Every function that writes needs the exclusive club lock.
 
 use jiff::{Span, Timestamp};
@@ -10,9 +10,9 @@ use uuid::Uuid;
 use crate::domain::bookings::{self, NewBooking};
 use crate::domain::checkout;
 use crate::domain::clubs::{self, Club, Feature};
-use crate::domain::courts::{self, AllocationOwner, NewAllocation};
+use crate::domain::courts;
 use crate::domain::notifications::{NewNotification, NotificationKind, create_notifications};
-use crate::domain::payments::{Purchase, PurchaseState};
+use crate::domain::payments::{self, Purchase, SettlementMode};
 use crate::error::{Error, ErrorCode, Result};
 use crate::time::{ClubTime, Period};
 
@@ -54,14 +54,20 @@ pub async fn create_desk_bookings(
     let mut created = list_created_bookings(connection, club.id, request.id).await?;
     if created.is_empty() {
         validate_request(connection, club, request, now).await?;
+        let mut purchases = Vec::new();
         for period in &periods {
             let mut savepoint = connection.begin().await?;
             match create_desk_booking(&mut savepoint, club, request, *period, now).await {
-                Ok(()) => savepoint.commit().await?,
+                Ok(purchase) => {
+                    savepoint.commit().await?;
+                    purchases.push(purchase);
+                }
                 Err(error) if is_schedule_conflict(&error) => savepoint.rollback().await?,
                 Err(error) => return Err(error),
             }
         }
+        let notification = create_booked_notification(club, &purchases);
+        create_notifications(connection, notification.as_slice(), now).await?;
         created = list_created_bookings(connection, club.id, request.id).await?;
     }
     if created.is_empty() {
@@ -73,93 +79,6 @@ pub async fn create_desk_bookings(
         conflicts: skipped.map(|period| club.timezone.to_club_time(period.start)).collect(),
         booking_ids: created.iter().map(|(id, _)| *id).collect(),
     })
-}
-
-pub async fn get_booking_club_id(connection: &mut PgConnection, booking_id: Uuid) -> Result<Uuid> {
-    sqlx::query_scalar!("SELECT club_id FROM bookings WHERE id = $1", booking_id)
-        .fetch_optional(connection)
-        .await?
-        .ok_or_else(|| Error::not_found("booking", booking_id))
-}
-
-/// Returns the confirmed bookings that come after this one in its weekly series.
-pub async fn list_following_booking_ids(
-    connection: &mut PgConnection,
-    booking_id: Uuid,
-) -> Result<Vec<Uuid>> {
-    Ok(sqlx::query_scalar!(
-        "SELECT later.id FROM bookings first JOIN bookings later USING (series_id)
-         WHERE first.id = $1 AND later.start_at > first.start_at AND later.status = 'confirmed'",
-        booking_id,
-    )
-    .fetch_all(connection)
-    .await?)
-}
-
-/// Moves a confirmed booking to another court at the same time and price, and tells the player.
-pub async fn move_booking(
-    connection: &mut PgConnection,
-    club: &Club,
-    booking_id: Uuid,
-    court_id: Uuid,
-    now: Timestamp,
-) -> Result<()> {
-    let court = club.get_active_court(court_id)?;
-    let purchase = get_confirmed_purchase(connection, booking_id, now).await?;
-    let updated = sqlx::query!(
-        "UPDATE bookings SET court_id = $2 WHERE id = $1 AND court_id <> $2",
-        booking_id,
-        court_id
-    )
-    .execute(&mut *connection)
-    .await?;
-    if updated.rows_affected() == 0 {
-        return Ok(());
-    }
-    let owner = AllocationOwner::Booking(booking_id);
-    courts::delete_allocations(connection, owner).await?;
-    let allocation = NewAllocation {
-        club_id: club.id,
-        court_id,
-        period: purchase.period,
-        owner,
-        expires_at: None,
-    };
-    if !courts::reserve_court(connection, &allocation, now).await? {
-        return Err(create_taken_error(court_id));
-    }
-    let notification = purchase.user_id.map(|user_id| NewNotification {
-        user_id,
-        kind: NotificationKind::Booking,
-        title: format!("Your booking moved to {}", court.label),
-        body: format!(
-            "It was {} The time and price are the same.",
-            checkout::describe_purchase(club, &purchase)
-        ),
-        subject: purchase.subject,
-        send_email: true,
-    });
-    create_notifications(connection, notification.as_slice(), now).await
-}
-
-/// A no-show keeps the booking and its payment.
-pub async fn set_no_show(
-    connection: &mut PgConnection,
-    booking_id: Uuid,
-    no_show: bool,
-    now: Timestamp,
-) -> Result<()> {
-    let start = get_confirmed_purchase(connection, booking_id, now).await?.period.start;
-    if now < start {
-        return Err(Error::new(
-            ErrorCode::InvalidState,
-            format!("booking {booking_id} does not start until {start}"),
-        ));
-    }
-    sqlx::query!("UPDATE bookings SET no_show = $2 WHERE id = $1", booking_id, no_show)
-        .execute(connection)
-        .await?;
-    Ok(())
 }
 
 /// Each week keeps the club-local start time, across clock changes too.
@@ -205,13 +124,14 @@ async fn validate_request(
     Ok(())
 }
 
+/// Records the booking as due at the club, whatever the gateway is.
 async fn create_desk_booking(
     connection: &mut PgConnection,
     club: &Club,
     request: &DeskBookingRequest,
     period: Period,
     now: Timestamp,
-) -> Result<()> {
+) -> Result<Purchase> {
     let (_, slots) = courts::select_slots(club, period)?;
     let (user_id, guest_name) = match &request.customer {
         Customer::Member(user_id) => (Some(*user_id), None),
@@ -231,9 +151,36 @@ async fn create_desk_booking(
     courts::delete_expired_allocations(connection, request.court_id, period, now).await?;
     bookings::insert_booking(connection, club, &booking, now).await?;
     let purchase = bookings::get_purchase(connection, booking.id, now).await?;
-    checkout::record_desk_purchase(connection, club, &purchase, request.staff_id, now)
-        .await
-        .map(drop)
+    let mut payment =
+        payments::start_payment(connection, club, &purchase, 0, SettlementMode::AtClub, now)
+            .await?;
+    payments::authorise_payment(connection, &mut payment, Some(request.staff_id), now).await?;
+    payments::create_receipt(connection, &payment, &purchase, now).await?;
+    Ok(purchase)
+}
+
+/// One notification covers every week.
+fn create_booked_notification(club: &Club, purchases: &[Purchase]) -> Option<NewNotification> {
+    let (first, later) = purchases.split_first()?;
+    let mut title = "Court booked".to_owned();
+    let mut body = checkout::describe_purchase(club, first);
+    let mut price = club.currency.format_amount(first.calculate_subtotal());
+    if let Some(last) = later.last() {
+        title += &format!(" for {} weeks", purchases.len());
+        body += &format!(" The last is {}.", club.timezone.format_datetime(last.period.start));
+        price += " a week";
+    }
+    if first.calculate_subtotal() > 0 {
+        body += &format!(" Pay {price} at the club.");
+    }
+    Some(NewNotification {
+        user_id: first.user_id?,
+        kind: NotificationKind::Booking,
+        title,
+        body,
+        subject: first.subject,
+        send_email: false,
+    })
 }
 
 /// Returns the ID and start of each booking that the request with this ID created.
@@ -252,23 +199,10 @@ async fn list_created_bookings(
     .await?)
 }
 
-async fn get_confirmed_purchase(
-    connection: &mut PgConnection,
-    booking_id: Uuid,
-    now: Timestamp,
-) -> Result<Purchase> {
-    let purchase = bookings::get_purchase(connection, booking_id, now).await?;
-    if purchase.state != PurchaseState::Confirmed {
-        let message = format!("booking {booking_id} must be confirmed, got {:?}", purchase.state);
-        return Err(Error::new(ErrorCode::InvalidState, message));
-    }
-    Ok(purchase)
-}
-
 fn is_schedule_conflict(error: &Error) -> bool {
     matches!(error.code, ErrorCode::SlotTaken | ErrorCode::OutsideOpeningHours)
 }
 
-fn create_taken_error(court_id: Uuid) -> Error {
+pub(super) fn create_taken_error(court_id: Uuid) -> Error {
     Error::new(ErrorCode::SlotTaken, format!("court {court_id} is taken at that time"))
 }

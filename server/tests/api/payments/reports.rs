@@ -176,6 +176,19 @@ async fn closed_courts_are_not_available() {
 }
 
 #[tokio::test]
+async fn closure_of_a_deactivated_court_takes_no_time_from_the_others() {
+    let fixture = Fixture::start().await;
+    let club = &fixture.club;
+    club.request_closure(&club.court_ids[..1], "12:00", "22:00", true).await.assert_status(201);
+    let path = format!("/courts/{}/deactivate", club.court_ids[0]);
+    club.staff.post(&path, json!({})).await.assert_status(204);
+
+    let report = fixture.get_report("2027-06-03", "2027-06-03").await;
+
+    assert_eq!(report["courtUse"]["availableMinutes"], 3 * 16 * 60);
+}
+
+#[tokio::test]
 async fn available_time_follows_a_clock_change() {
     let app = TestApp::start().await;
     let hours = create_daily_hours("00:00", "00:00");

@@ -1,4 +1,3 @@
-use futures_util::future::join_all;
 use serde_json::json;
 
 use super::{DATE, ScheduleFixture, create_fixture};
@@ -151,34 +150,33 @@ async fn closure_rejects_another_clubs_court() {
         .assert_invalid_field("courtIds");
 }
 
-#[tokio::test(flavor = "multi_thread")]
-async fn booking_that_races_a_closure_is_refused_or_refunded() {
-    let ScheduleFixture { app, club, .. } = &create_fixture().await;
-    let players = app.create_users(32).await;
-    let attempts = players.iter().enumerate().map(|(index, player)| async move {
-        let start = format!("{DATE}T{}:00:00-05:00", 10 + index / 4);
-        let hold = player.request_hold(club.court_ids[index % 4], &start, 60).await;
-        if hold.status == 201 {
-            player.check_out_booking(&hold.body, 0).await.status
-        } else {
-            hold.status
-        }
-    });
-    let closure = async {
-        while app.fakes.payment_gateway.get_calls().charges.is_empty() {
-            tokio::task::yield_now().await;
-        }
-        club.request_closure(&club.court_ids, "10:00", "18:00", true).await
-    };
+#[tokio::test]
+async fn preview_marks_a_caller_with_no_account() {
+    let ScheduleFixture { club, player, .. } = &create_fixture().await;
+    club.request_desk_booking(json!({ "guestName": "Pat" })).await.assert_status(201);
+    player.book_court(club.court_ids[1], BOOKING_START, 60).await;
 
-    let (statuses, closure) = tokio::join!(join_all(attempts), closure);
-    app.run_jobs().await;
+    let response = club.request_closure(&club.court_ids, "10:00", "18:00", false).await;
 
-    closure.assert_status(201);
-    assert!(statuses.iter().all(|status| [200, 409].contains(status)), "{statuses:?}");
-    let reservations = club.list_reservations(DATE).await;
-    assert!(reservations.iter().all(|item| item["kind"] == "closure"), "{reservations:?}");
-    let calls = app.fakes.payment_gateway.get_calls();
-    assert_eq!(calls.refunds.len(), calls.charges.len());
-    app.assert_invariants().await;
+    assert_eq!(pluck_items(&response.assert_status(409)["details"], "isGuest"), [true, false]);
+}
+
+#[tokio::test]
+async fn closure_notifies_each_player_once() {
+    let ScheduleFixture { app, club, player } = &create_fixture().await;
+    let other_player = app.create_user("Sam").await;
+    player.book_court(club.court_ids[0], BOOKING_START, 60).await;
+    other_player.book_court(club.court_ids[1], BOOKING_START, 60).await;
+    player.book_court(club.court_ids[2], BOOKING_START, 30).await;
+
+    club.request_closure(&club.court_ids, "10:00", "18:00", true).await.assert_status(201);
+
+    assert_eq!(
+        player.list_notification_titles().await,
+        ["2 bookings cancelled", "Court booked", "Court booked"]
+    );
+    assert_eq!(
+        other_player.list_notification_titles().await,
+        ["Booking cancelled", "Court booked"]
+    );
 }

@@ -119,6 +119,43 @@ async fn cancelling_following_weeks_keeps_the_earlier_ones() {
 }
 
 #[tokio::test]
+async fn weekly_booking_notifies_the_member_once() {
+    let ScheduleFixture { club, player, .. } = &create_fixture().await;
+
+    club.request_desk_booking(json!({ "userId": player.id, "weekCount": 3 }))
+        .await
+        .assert_status(201);
+
+    assert_eq!(player.list_notification_titles().await, ["Court booked for 3 weeks"]);
+}
+
+#[tokio::test]
+async fn cancelling_following_weeks_sends_one_email_with_the_total_refund() {
+    let ScheduleFixture { app, club, player } = &create_fixture().await;
+    let result = club
+        .request_desk_booking(json!({ "userId": player.id, "weekCount": 3 }))
+        .await
+        .assert_status(201);
+    let payment_ids = pluck_items(&player.get("/me/receipts").await.body, "paymentId");
+    let settlement = json!({ "paymentIds": payment_ids[..2], "action": "collect" });
+    club.staff
+        .post(&format!("/clubs/{}/desk/settlements", club.id), settlement)
+        .await
+        .assert_status(204);
+    let path = format!("/bookings/{}/staff-cancel", result["bookingIds"][0].as_str().unwrap());
+
+    club.staff.post(&path, json!({ "includeFollowing": true })).await.assert_status(204);
+    app.run_jobs().await;
+
+    let mut emails = app.fakes.mailer.list_emails(&player.email);
+    emails.retain(|email| email.subject.contains("cancelled"));
+    let [email] = emails.as_slice() else { panic!("expected 1 email, got {emails:?}") };
+    assert_eq!(email.subject, "3 bookings cancelled");
+    let expected = "The last was Thu, Jun 17 at 10:00 AM. Collect your $40.00 refund at the club.";
+    assert!(email.body.contains(expected), "{}", email.body);
+}
+
+#[tokio::test]
 async fn staff_cancellation_refunds_after_the_deadline() {
     let ScheduleFixture { app, club, player } = &create_fixture().await;
     let booking = player.book_court(club.court_ids[0], BOOKING_START, 60).await;
@@ -153,6 +190,15 @@ async fn moving_to_a_taken_court_leaves_the_booking_unchanged() {
 
     assert_eq!(player.reload_booking(&booking).await, booking);
     app.assert_invariants().await;
+}
+
+#[tokio::test]
+async fn finished_booking_cannot_be_moved() {
+    let ScheduleFixture { app, club, player } = &create_fixture().await;
+    let booking = player.book_court(club.court_ids[0], BOOKING_START, 60).await;
+    app.set_time("2027-06-03T11:00:00-05:00");
+
+    move_booking(club, &booking, club.court_ids[1]).await.assert_error(409, "invalid_state");
 }
 
 #[tokio::test]

@@ -1,3 +1,4 @@
+mod closure_races;
 mod closures;
 mod day;
 mod desk_bookings;
