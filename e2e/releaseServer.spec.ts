@@ -11,6 +11,7 @@ import { completeSignUp, submitEmail } from './support/signIn';
 const PLAYER_EMAIL = 'maya@example.com';
 /** The server runs on the real clock. This day is still ahead if midnight passes during the test. */
 const DAYS_AHEAD = 2;
+const TEST_TIMEOUT_MS = 6 * 60 * 1000;
 
 async function signUpByEmail(page: Page, mailServer: MailServer, email: string, name: string) {
   await page.goto('/');
@@ -79,7 +80,7 @@ test('a new club takes bookings, refunds a rainy afternoon, and its report adds 
   browser,
   mailServer,
 }) => {
-  test.slow();
+  test.setTimeout(TEST_TIMEOUT_MS);
   const playerPage = await browser.newPage();
   await signUpByEmail(staffPage, mailServer, 'owen@example.com', 'Owen Hart');
   await signUpByEmail(playerPage, mailServer, PLAYER_EMAIL, 'Maya Ortiz');
@@ -93,6 +94,7 @@ test('a new club takes bookings, refunds a rainy afternoon, and its report adds 
     await expect(playerPage.getByText('Pay $10.00 at the club when you arrive.')).toBeVisible();
     await bookSlots(playerPage, gridPath, ['Court 1, 4:30 PM, $10', 'Court 1, 5:00 PM, $15']);
     await expect(playerPage.getByText('Pay $25.00 at the club when you arrive.')).toBeVisible();
+    await pressButtons(playerPage, /View receipt/);
     await expectAmounts(playerPage, { 'Court at peak rate, 1 × 30 min': '$15.00' });
   });
 

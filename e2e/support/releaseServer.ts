@@ -9,7 +9,12 @@ import { E2E_API_PORT, E2E_DATABASE_URL } from './environment';
 import { MailServer } from './mailServer';
 
 const BUILD_TIMEOUT_MS = 15 * 60 * 1000;
-const CARGO_ARGUMENTS = ['run', '--quiet', '--manifest-path=server/Cargo.toml', '--bin=dinkline-server'];
+const CARGO_ARGUMENTS = [
+  'run',
+  '--quiet',
+  '--manifest-path=server/Cargo.toml',
+  '--bin=dinkline-server',
+];
 
 interface WorkerFixtures {
   mailServer: MailServer;
