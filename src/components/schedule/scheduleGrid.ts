@@ -20,7 +20,7 @@ export function getReservationTitle({ title }: Reservation): string {
 /** A status with no tone is drawn hatched. */
 export function getReservationStatus({ kind, held, noShow, payment }: Reservation): Status {
   if (kind === 'closure') return { label: 'Closed' };
-  if (kind === 'session') return { label: 'Open play', tone: 'primary' };
+  if (kind === 'session') return { label: 'Session', tone: 'primary' };
   if (held) return { label: 'On hold', tone: 'neutral' };
   if (noShow) return { label: 'No-show', tone: 'error' };
   if (!payment?.amount) return { label: 'Free', tone: 'success' };
