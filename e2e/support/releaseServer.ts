@@ -60,6 +60,7 @@ async function readListeningAddress(log: Readable): Promise<string> {
 
 export const test = baseTest.extend<object, WorkerFixtures>({
   mailServer: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads the dependencies from this pattern.
     async ({}, runTests) => {
       const mailServer = new MailServer();
       await mailServer.start();
