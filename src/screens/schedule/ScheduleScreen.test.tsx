@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import type { Reservation } from '@/api/generated/api.schemas';
+import type { Reservation, Schedule } from '@/api/generated/api.schemas';
 import { mockStaffClub } from '@test/builders/console';
 import { buildReservation, buildSchedule, SCHEDULE_DATE } from '@test/builders/schedule';
 import { mockApi } from '@test/mockApi';
@@ -9,14 +9,12 @@ import { pressButton, waitForRequestBodies } from '@test/userActions';
 
 import { ScheduleScreen } from './ScheduleScreen';
 
-async function openBooking(reservations: Reservation[]) {
+async function openBooking(reservations: Reservation[], overrides: Partial<Schedule> = {}) {
   mockStaffClub({ today: SCHEDULE_DATE });
-  mockApi.get('/clubs/club-1/schedule', buildSchedule(reservations));
+  mockApi.get('/clubs/club-1/schedule', { ...buildSchedule(reservations), ...overrides });
   await renderScreen(ScheduleScreen, { params: { clubId: 'club-1' } });
   await pressButton(/Dana Cho/);
 }
-
-afterEach(() => jest.restoreAllMocks());
 
 test('collects a due payment from its booking', async () => {
   mockApi.post('/clubs/club-1/desk/settlements', {});
@@ -57,8 +55,9 @@ test('offers no no-show before the booking starts', async () => {
 });
 
 test('offers no move once the booking has ended', async () => {
-  jest.spyOn(Date, 'now').mockReturnValue(Date.parse(buildReservation().end));
-  await openBooking([buildReservation()]);
+  const period = { start: '2020-06-03T10:00:00-05:00', end: '2020-06-03T10:30:00-05:00' };
+  const slots = [{ ...period, price: 1000, ended: true }];
+  await openBooking([buildReservation(period)], { slots });
 
   await screen.findByRole('button', { name: /Mark as no-show/ });
 
