@@ -227,6 +227,8 @@ export interface AffectedReservation {
   courtLabels: string[];
   end: ClubTime;
   id: string;
+  /** True for a caller with no account, whom staff must tell themselves. */
+  isGuest: boolean;
   kind: ReservationKind;
   playerCount: number;
   refundAmount: number;

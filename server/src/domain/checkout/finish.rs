@@ -1,7 +1,6 @@
 use jiff::{SignedDuration, Timestamp};
 use jiff_sqlx::ToSqlx;
 use sqlx::{PgConnection, PgPool};
-use uuid::Uuid;
 
 use super::lock_purchase;
 use super::messages::{create_confirmation_notification, create_late_charge_notification};
@@ -11,7 +10,7 @@ use crate::domain::clubs::{self, Club};
 use crate::domain::notifications::create_notifications;
 use crate::domain::payments::{
     self, ChargeOutcome, GATEWAY_TIMEOUT, Payment, PaymentGateway, PaymentStatus, Purchase,
-    PurchaseState, SettlementMode,
+    PurchaseState,
 };
 use crate::error::{Error, Result};
 
@@ -72,21 +71,6 @@ pub async fn resolve_started_payments(
         }
     }
     Ok(())
-}
-
-/// Records a purchase that staff have confirmed as due at the club, whatever the gateway is.
-pub async fn record_desk_purchase(
-    connection: &mut PgConnection,
-    club: &Club,
-    purchase: &Purchase,
-    staff_id: Uuid,
-    now: Timestamp,
-) -> Result<Payment> {
-    let mut payment =
-        payments::start_payment(connection, club, purchase, 0, SettlementMode::AtClub, now).await?;
-    payments::authorise_payment(connection, &mut payment, Some(staff_id), now).await?;
-    issue_receipt(connection, club, purchase, &payment, now).await?;
-    Ok(payment)
 }
 
 /// Confirms the purchase, or refunds the charge if the hold ended while the gateway was working.

@@ -9,7 +9,7 @@ mod quote;
 mod start;
 mod targets;
 
-pub use finish::{charge_payment, record_desk_purchase, resolve_started_payments};
+pub use finish::{charge_payment, resolve_started_payments};
 pub use messages::{describe_purchase, describe_refund, get_notification_kind};
 pub use quote::{Quote, create_quote};
 pub use start::{CheckoutRequest, StartedCheckout, get_checkout_receipt, start_checkout};
