@@ -2,7 +2,7 @@ use axum::extract::State;
 use axum::http::StatusCode;
 use serde::Deserialize;
 use sqlx::Connection;
-use utoipa::ToSchema;
+use utoipa::{IntoParams, ToSchema};
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 use uuid::Uuid;
@@ -10,7 +10,7 @@ use uuid::Uuid;
 use super::extract::{Caller, Json, Path, Query};
 use super::refunds::send_refunds_promptly;
 use crate::domain::cancellations;
-use crate::domain::coaching::{self, CoachRequest, NewRequest};
+use crate::domain::coaching::{self, CoachRequest, CoachRequestScope, NewRequest, Party};
 use crate::error::Result;
 use crate::pagination::{Page, PageQuery};
 use crate::state::AppState;
@@ -136,14 +136,23 @@ async fn cancel_coach_request(
     response
 }
 
+#[derive(Deserialize, IntoParams)]
+#[into_params(parameter_in = Query)]
+struct CoachRequestListQuery {
+    /// `upcoming` is listed earliest first. `past` includes declined and cancelled requests.
+    #[param(inline)]
+    scope: Option<CoachRequestScope>,
+}
+
 /// List the caller's requests as a player, latest lesson time first
-#[utoipa::path(get, path = "/me/coach-requests", tag = "coachRequests", params(PageQuery), responses((status = 200, body = Page<CoachRequest>)))]
+#[utoipa::path(get, path = "/me/coach-requests", tag = "coachRequests", params(CoachRequestListQuery, PageQuery), responses((status = 200, body = Page<CoachRequest>)))]
 async fn list_my_coach_requests(
     mut caller: Caller,
-    Query(query): Query<PageQuery>,
+    Query(query): Query<CoachRequestListQuery>,
+    Query(page): Query<PageQuery>,
 ) -> Result<Json<Page<CoachRequest>>> {
-    let page = query.to_descending_page()?;
-    coaching::list_player_requests(&mut caller.connection, caller.user_id, page, caller.now)
+    let Caller { user_id, now, .. } = caller;
+    coaching::list_player_requests(&mut caller.connection, user_id, query.scope, &page, now)
         .await
         .map(Json)
 }
@@ -155,7 +164,8 @@ async fn list_coach_inbox(
     Query(query): Query<PageQuery>,
 ) -> Result<Json<Page<CoachRequest>>> {
     let page = query.to_ascending_page()?;
-    coaching::list_coach_inbox(&mut caller.connection, caller.user_id, page, caller.now)
+    let Caller { user_id, now, .. } = caller;
+    coaching::list_upcoming_requests(&mut caller.connection, user_id, Party::Coach, page, now)
         .await
         .map(Json)
 }

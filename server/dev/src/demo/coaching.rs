@@ -45,7 +45,7 @@ pub async fn load_coaching(demo: &Demo) -> anyhow::Result<()> {
 
     let requests = [
         (player, -6, 11, "Resets from the transition zone.", Paid),
-        (player, 3, 18, "My backhand dink keeps popping up.", Paid),
+        (player, 4, 18, "My backhand dink keeps popping up.", Paid),
         (player, 8, 17, "Serve returns, please.", Proposed),
         (members[1], 2, 10, "First tournament next month.", Paid),
         (members[2], 4, 12, "", Accepted),

@@ -38,6 +38,7 @@ pub async fn accept_request(
 
     let club = clubs::get_club(connection, request.club_id).await?;
     club.require_feature(Feature::Coaching)?;
+    clubs::require_not_suspended(connection, club.id, user_id).await?;
     let period = request.get_current_period();
     validate_lesson_period(&club, period, now)?;
     require_coach_available(connection, request.coach_user_id, period, now).await?;
@@ -88,6 +89,7 @@ pub async fn propose_time(
     // A proposal cannot be changed, or the player could accept a time that they never saw.
     require_answering_party(&request, Party::Coach, now)?;
     club.require_feature(Feature::Coaching)?;
+    clubs::require_not_suspended(connection, club.id, user_id).await?;
     request.stored_status = CoachRequestStatus::Proposed;
     request.proposed_start = Some(start);
     request.due_at = Some(start);

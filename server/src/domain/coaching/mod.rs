@@ -3,6 +3,7 @@
 mod answers;
 mod coaches;
 mod due_requests;
+mod lists;
 mod messages;
 mod model;
 mod purchase;
@@ -16,8 +17,9 @@ pub use coaches::{
     update_coach_profile,
 };
 pub use due_requests::close_due_requests;
+pub use lists::{CoachRequestScope, list_player_requests, list_upcoming_requests};
 pub use model::{CoachRequestStatus, Party, Request};
 pub use purchase::{cancel_request, confirm_lesson, get_purchase, validate_checkout};
 pub use requests::{NewRequest, create_request};
 pub use store::{get_request, list_open_request_ids, lock_request};
-pub use views::{CoachRequest, get_request_view, list_coach_inbox, list_player_requests};
+pub use views::{CoachRequest, get_request_view};

@@ -12,7 +12,6 @@ use super::{CoachRequestStatus, Party, Request};
 use crate::domain::clubs::{Currency, format_address};
 use crate::domain::users::Player;
 use crate::error::{Error, Result};
-use crate::pagination::{KeysetPage, Page};
 use crate::time::{ClubTime, ClubTimeZone};
 
 #[derive(Debug, Serialize, ToSchema)]
@@ -54,8 +53,6 @@ pub struct CoachRequest {
     pub can_answer: bool,
     pub can_pay: bool,
     pub can_cancel: bool,
-    #[serde(skip)]
-    sort_time: Timestamp,
 }
 
 #[derive(Clone, Copy, Debug, Serialize, ToSchema)]
@@ -78,7 +75,7 @@ struct RequestContext {
     player_skill: Option<f64>,
     court_label: Option<String>,
     receipt_id: Option<Uuid>,
-    /// Null if nothing overlaps, and false if only requests do.
+    /// Null if nothing overlaps, and false if only requests or proposals do.
     overlaps_lesson: Option<bool>,
 }
 
@@ -92,51 +89,8 @@ pub async fn get_request_view(
     views.pop().ok_or_else(|| Error::not_found("coach request", request_id))
 }
 
-/// Latest lesson time first.
-pub async fn list_player_requests(
-    connection: &mut PgConnection,
-    player_id: Uuid,
-    page: KeysetPage,
-    now: Timestamp,
-) -> Result<Page<CoachRequest>> {
-    let request_ids = sqlx::query_scalar!(
-        "SELECT id FROM coach_requests WHERE player_id = $1 AND (start_at, id) < ($2, $3)
-         ORDER BY start_at DESC, id DESC LIMIT $4",
-        player_id,
-        page.time.to_sqlx(),
-        page.id,
-        page.fetch_count,
-    )
-    .fetch_all(&mut *connection)
-    .await?;
-    let views = load_views(connection, &request_ids, player_id, now).await?;
-    Ok(page.create_page(views, |view| (view.sort_time, view.id)))
-}
-
-/// The open requests and upcoming lessons of a coach at every club, earliest first.
-pub async fn list_coach_inbox(
-    connection: &mut PgConnection,
-    coach_user_id: Uuid,
-    page: KeysetPage,
-    now: Timestamp,
-) -> Result<Page<CoachRequest>> {
-    let request_ids = sqlx::query_scalar!(
-        "SELECT id FROM coach_requests
-         WHERE coach_user_id = $1 AND due_at > $5 AND (start_at, id) > ($2, $3)
-         ORDER BY start_at, id LIMIT $4",
-        coach_user_id,
-        page.time.to_sqlx(),
-        page.id,
-        page.fetch_count,
-        now.to_sqlx(),
-    )
-    .fetch_all(&mut *connection)
-    .await?;
-    let views = load_views(connection, &request_ids, coach_user_id, now).await?;
-    Ok(page.create_page(views, |view| (view.sort_time, view.id)))
-}
-
-async fn load_views(
+/// Returns the views in the order of `request_ids`.
+pub(super) async fn load_views(
     connection: &mut PgConnection,
     request_ids: &[Uuid],
     user_id: Uuid,
@@ -154,10 +108,11 @@ async fn load_views(
                 WHERE coach_request_id = request.id) AS court_label,
                (SELECT receipts.id FROM payments JOIN receipts ON payment_id = payments.id
                 WHERE target_id = request.id LIMIT 1) AS receipt_id,
-               (SELECT bool_or(status <> 'requested') FROM coach_requests other
-                WHERE coach_user_id = request.coach_user_id AND id <> request.id
-                  AND status <> 'proposed' AND due_at > $2
-                  AND tstzrange(start_at, end_at) && tstzrange(request.start_at, request.end_at)
+               (SELECT bool_or(status IN ('accepted', 'paid')) FROM coach_requests other
+                WHERE coach_user_id = request.coach_user_id AND id <> request.id AND due_at > $2
+                  AND tstzrange(request.start_at, request.end_at) && tstzrange(
+                      coalesce(proposed_start_at, start_at),
+                      coalesce(proposed_start_at, start_at) + (end_at - start_at))
                ) AS overlaps_lesson
            FROM coach_requests request
            JOIN clubs ON clubs.id = club_id
@@ -223,7 +178,6 @@ fn create_view(
         can_answer,
         can_pay: is_accepted && party == Party::Player,
         can_cancel: request.can_cancel(party, now),
-        sort_time: request.period.start,
         note: request.note,
     })
 }

@@ -1,17 +1,8 @@
 use jiff::SignedDuration;
-use serde_json::{Value, json};
+use serde_json::json;
 
-use super::{CoachingFixture, create_fixture};
-use crate::support::{BOOKING_START, TestCoach, get_id};
-
-async fn propose_time(coach: &TestCoach, request: &Value, start_time: &str) -> Value {
-    let body = json!({ "date": "2027-06-04", "startTime": start_time });
-    coach
-        .user
-        .post(&format!("/coach-requests/{}/propose", get_id(request)), body)
-        .await
-        .assert_status(200)
-}
+use super::{CoachingFixture, create_fixture, propose_time};
+use crate::support::BOOKING_START;
 
 #[tokio::test]
 async fn acceptance_reserves_a_court() {
@@ -42,14 +33,13 @@ async fn overlapping_requests_accepted_at_once_give_one_lesson() {
     let first = player.request_lesson(coach, "10:00").await;
     let second = player.request_lesson(&other_profile, "10:30").await;
 
-    let responses = tokio::join!(
-        coach.user.send_request_action(&first, "accept"),
-        coach.user.send_request_action(&second, "accept"),
-    );
+    let acceptances =
+        [&first, &second].map(|request| coach.user.send_request_action(request, "accept"));
+    let mut responses = app.race_writes("coach_requests", acceptances).await;
 
-    let mut statuses = [responses.0.status, responses.1.status];
-    statuses.sort();
-    assert_eq!(statuses, [200, 409]);
+    responses.sort_by_key(|response| response.status);
+    assert_eq!(responses[0].body["status"], "accepted");
+    assert_eq!(responses[1].body["code"], "coach_unavailable");
 }
 
 #[tokio::test]
@@ -125,4 +115,15 @@ async fn player_declining_a_proposal_notifies_the_coach() {
     player.send_request_action(&request, "decline").await.assert_status(200);
 
     assert_eq!(coach.user.list_notification_titles().await[0], "Your suggested time was declined");
+}
+
+#[tokio::test]
+async fn suspended_coach_cannot_accept_a_request() {
+    let CoachingFixture { club, coach, player, .. } = &create_fixture().await;
+    let request = player.request_lesson(coach, "10:00").await;
+    club.patch_member(&coach.user, json!({ "suspended": true })).await.assert_status(200);
+
+    let response = coach.user.send_request_action(&request, "accept").await;
+
+    response.assert_error(403, "member_suspended");
 }
