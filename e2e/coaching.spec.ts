@@ -5,6 +5,7 @@ import {
 } from '@/api/generated/coach-requests';
 import { listCoaches } from '@/api/generated/coaches';
 
+import { pressButtons } from './support/buttons';
 import { createTestClub } from './support/clubs';
 import { createTestCoach } from './support/coaching';
 import { expect, test } from './support/fixtures';
@@ -33,10 +34,7 @@ test('acceptance check 9: an accepted request becomes paid through checkout', as
   await coachPage.getByRole('button', { name: /Coach inbox/ }).click();
   await coachPage.getByRole('button', { name: 'Accept', exact: true }).click();
   await expect(page.getByText('Accepted', { exact: true })).toBeVisible();
-  await page.getByRole('button', { name: 'Check out · $60.00' }).click();
-  for (const name of ['Continue', 'Pay $60.00', 'Done']) {
-    await page.getByRole('button', { name, exact: true }).click();
-  }
+  await pressButtons(page, 'Check out · $60.00', 'Continue', 'Pay $60.00', 'Done');
 
   await expect(page.getByText('Confirmed', { exact: true })).toBeVisible();
   const { items } = await listMyCoachRequests({}, player.auth);

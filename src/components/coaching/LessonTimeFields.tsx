@@ -3,39 +3,22 @@ import { z } from 'zod';
 
 import type { Club } from '@/api/generated/api.schemas';
 import { Caption, DateField, Row, SelectField, Stack, Text } from '@/shared/components';
-import {
-  formatTime,
-  fromMinuteOfDay,
-  getClubNow,
-  getZoneLabel,
-  MINUTES_PER_DAY,
-  toMinuteOfDay,
-} from '@/shared/helpers/clubTime';
-import { getWeekday } from '@/shared/helpers/dates';
+import { formatTime, getClubNow, getZoneLabel } from '@/shared/helpers/clubTime';
 import { dateSchema, timeSchema } from '@/shared/helpers/schemas';
 
-const STEP_MINUTES = 30;
+import { listLessonStartTimes } from './lessonTimes';
 
 export const lessonTimeSchema = z.object({ date: dateSchema, startTime: timeSchema });
 
-/** The half hours from opening that are still ahead on `date`. The server checks the lesson's end. */
-function listStartTimes(club: Club, date: string): string[] {
-  const hours = club.openingHours.find(({ weekday }) => weekday === getWeekday(date));
-  if (!hours) return [];
-  const [opens, closes] = [toMinuteOfDay(hours.opens), toMinuteOfDay(hours.closes)];
-  const stepCount = Math.floor(
-    ((closes > opens ? closes : MINUTES_PER_DAY) - opens) / STEP_MINUTES,
-  );
-  const times = Array.from({ length: stepCount }, (_, index) =>
-    fromMinuteOfDay(opens + index * STEP_MINUTES),
-  );
-  return times.filter((time) => `${date}T${time}` > getClubNow(club.now));
-}
+type LessonTimeFieldsProps = { club: Club; minutes: number; title: string };
 
 /** Needs a `FormProvider` whose values include those of `lessonTimeSchema`. */
-export function LessonTimeFields({ club, title }: { club: Club; title: string }) {
+export function LessonTimeFields({ club, minutes, title }: LessonTimeFieldsProps) {
   const { control } = useFormContext<z.input<typeof lessonTimeSchema>>();
-  const times = listStartTimes(club, useWatch({ control, name: 'date' }));
+  const date = useWatch({ control, name: 'date' });
+  const times = listLessonStartTimes(club.openingHours, date, minutes).filter(
+    (time) => `${date}T${time}` > getClubNow(club.now),
+  );
   const zoneLabel = getZoneLabel(club.now);
 
   return (
@@ -54,7 +37,7 @@ export function LessonTimeFields({ club, title }: { club: Club; title: string })
           options={times.map((value) => ({ value, label: formatTime(value) }))}
         />
       </Row>
-      {times.length === 0 && <Caption>The club is closed then. Pick another day.</Caption>}
+      {times.length === 0 && <Caption>No times left on that day. Pick another.</Caption>}
       {zoneLabel && <Caption>Times are the club’s ({zoneLabel}).</Caption>}
     </Stack>
   );

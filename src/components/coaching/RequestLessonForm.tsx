@@ -69,7 +69,7 @@ export function RequestLessonForm({ coach, club }: { coach: Coach; club: Club })
     >
       <CoachSummary coach={coach} subtitle={coach.bio} />
       <FormProvider {...form}>
-        <LessonTimeFields club={club} title="When would you like it?" />
+        <LessonTimeFields club={club} minutes={minutes} title="When would you like it?" />
       </FormProvider>
       <ChipField
         control={form.control}

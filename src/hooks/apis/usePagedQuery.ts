@@ -1,5 +1,8 @@
 import { useInfiniteQuery, type QueryKey, type QueryMeta } from '@tanstack/react-query';
 
+/** The largest `limit` that the server accepts. */
+export const MAX_PAGE_SIZE = 100;
+
 interface Page {
   items: unknown[];
   nextCursor?: string | null;

@@ -1,8 +1,10 @@
-import { RequestList } from '@/components/coaching/RequestList';
+import { needsAction } from '@/components/coaching/RequestActions';
+import { RequestCard } from '@/components/coaching/RequestCard';
+import { RequestRow } from '@/components/coaching/RequestRow';
 import { useMe } from '@/hooks/apis/account/useMe';
 import { useCoachInbox } from '@/hooks/apis/coaching/useCoachInbox';
 import type { ScreenProps } from '@/navigation/types';
-import { EmptyState, ListCard, ListRow, Screen, Tag } from '@/shared/components';
+import { EmptyState, ListCard, ListRow, PagedList, Screen, Tag } from '@/shared/components';
 import { formatClubDay } from '@/shared/helpers/clubTime';
 
 export function CoachInboxScreen({ navigation }: ScreenProps<'CoachInbox'>) {
@@ -24,10 +26,19 @@ export function CoachInboxScreen({ navigation }: ScreenProps<'CoachInbox'>) {
 
   return (
     <Screen title="Coach inbox" scroll={false}>
-      <RequestList
+      <PagedList
         query={useCoachInbox()}
         header={profileRows.length > 0 && <ListCard>{profileRows}</ListCard>}
+        getKey={({ id }) => id}
         getSectionLabel={({ start }) => formatClubDay(start)}
+        isStandalone={needsAction}
+        renderItem={(request) =>
+          needsAction(request) ? (
+            <RequestCard request={request} />
+          ) : (
+            <RequestRow request={request} />
+          )
+        }
         empty={
           <EmptyState
             title="No requests yet"

@@ -1,33 +1,89 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { RequestList } from '@/components/coaching/RequestList';
+import { RequestCard } from '@/components/coaching/RequestCard';
+import { RequestRow } from '@/components/coaching/RequestRow';
 import { useMyClubs } from '@/hooks/apis/clubs/useMyClubs';
-import { useMyCoachRequests } from '@/hooks/apis/coaching/useMyCoachRequests';
-import { EmptyState } from '@/shared/components';
-import { useNow } from '@/shared/hooks/useNow';
-
-const CLOCK_INTERVAL_MS = 60_000;
+import { usePastCoachRequests } from '@/hooks/apis/coaching/usePastCoachRequests';
+import { useUpcomingCoachRequests } from '@/hooks/apis/coaching/useUpcomingCoachRequests';
+import {
+  Button,
+  EmptyState,
+  PagedList,
+  QueryFallback,
+  ScrollContent,
+  SectionLabel,
+  SelectSheet,
+} from '@/shared/components';
+import { useDisclosure } from '@/shared/hooks/useDisclosure';
 
 export function CoachingScreen() {
   const navigation = useNavigation();
-  const now = useNow(CLOCK_INTERVAL_MS);
-  const coachingClub = useMyClubs().data?.find(({ features }) => features.coaching);
-  const findCoach = () =>
-    coachingClub
-      ? navigation.navigate('CoachList', { clubId: coachingClub.id })
-      : navigation.navigate('FindClubs');
+  const clubSheet = useDisclosure();
+  const clubs = useMyClubs().data?.filter(({ features }) => features.coaching) ?? [];
+  const openCoachList = (clubId: string) => navigation.navigate('CoachList', { clubId });
+
+  function findCoach() {
+    if (clubs.length > 1) clubSheet.open();
+    else if (clubs[0]) openCoachList(clubs[0].id);
+    else navigation.navigate('FindClubs');
+  }
 
   return (
-    <RequestList
-      query={useMyCoachRequests()}
-      getSectionLabel={({ end }) => (Date.parse(end) > now ? 'Upcoming' : 'Past')}
-      empty={
-        <EmptyState
-          title="No lessons yet"
-          message="Request a lesson and follow it here, from the coach's answer to the receipt."
-          action={{ label: 'Find a coach', onPress: findCoach }}
-        />
-      }
+    <>
+      <PlayerRequestList onFindCoach={findCoach} />
+      <SelectSheet
+        visible={clubSheet.isOpen}
+        title="At which club?"
+        options={clubs.map(({ id, name }) => ({ value: id, label: name }))}
+        value={undefined}
+        onSelect={openCoachList}
+        onClose={clubSheet.close}
+      />
+    </>
+  );
+}
+
+function PlayerRequestList({ onFindCoach }: { onFindCoach: () => void }) {
+  const upcoming = useUpcomingCoachRequests();
+  const past = usePastCoachRequests();
+  const refresh = () => Promise.all([upcoming.refetch(), past.refetch()]);
+
+  if (upcoming.data === undefined) {
+    return (
+      <ScrollContent>
+        <QueryFallback query={{ ...upcoming, refetch: refresh }} />
+      </ScrollContent>
+    );
+  }
+
+  const findAction = { label: 'Find a coach', onPress: onFindCoach };
+  const isEmpty = upcoming.data.length === 0 && !past.data?.pages[0]?.items.length;
+  const header = (
+    <>
+      {upcoming.data.length > 0 && <SectionLabel title="Upcoming" />}
+      {upcoming.data.map((request) => (
+        <RequestCard key={request.id} request={request} />
+      ))}
+      <Button {...findAction} variant="tonal" />
+    </>
+  );
+  const emptyState = (
+    <EmptyState
+      title="No lessons yet"
+      message="Request a lesson and follow it here, from the coach's answer to the receipt."
+      action={findAction}
+    />
+  );
+
+  return (
+    <PagedList
+      query={past}
+      header={!isEmpty && header}
+      getKey={({ id }) => id}
+      getSectionLabel={() => 'Past'}
+      renderItem={(request) => <RequestRow request={request} />}
+      empty={isEmpty ? emptyState : undefined}
+      onRefresh={refresh}
     />
   );
 }

@@ -62,7 +62,13 @@ function ProposalForm({ request }: { request: CoachRequest }) {
       />
       <FormProvider {...form}>
         <QueryView compact query={useClub(request.clubId)}>
-          {(club) => <LessonTimeFields club={club} title="When can you teach it?" />}
+          {(club) => (
+            <LessonTimeFields
+              club={club}
+              minutes={request.minutes}
+              title="When can you teach it?"
+            />
+          )}
         </QueryView>
       </FormProvider>
       <ErrorNotice error={proposal.error} />

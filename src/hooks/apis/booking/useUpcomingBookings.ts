@@ -2,7 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 
 import { listMyBookings } from '@/api/generated/bookings';
 
-const MAX_PAGE_SIZE = 100;
+import { MAX_PAGE_SIZE } from '../usePagedQuery';
+
 const HOLD_POLL_INTERVAL_MS = 15_000;
 
 export const UPCOMING_BOOKINGS_KEY = ['myBookings', 'upcoming'];

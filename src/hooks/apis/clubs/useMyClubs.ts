@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { listMyClubs } from '@/api/generated/clubs';
 
-const MAX_PAGE_SIZE = 100;
+import { MAX_PAGE_SIZE } from '../usePagedQuery';
 
 export function useMyClubs() {
   return useQuery({

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { listMySessions } from '@/api/generated/sessions';
 
-const MAX_PAGE_SIZE = 100;
+import { MAX_PAGE_SIZE } from '../usePagedQuery';
 
 /** The upcoming sessions in which the user has joined, holds spots or is on the waitlist. */
 export function useMySessions() {

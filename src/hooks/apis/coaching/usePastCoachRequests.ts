@@ -2,10 +2,10 @@ import { listMyCoachRequests } from '@/api/generated/coach-requests';
 
 import { usePagedQuery } from '../usePagedQuery';
 
-export function useMyCoachRequests() {
+export function usePastCoachRequests() {
   return usePagedQuery({
-    queryKey: ['myCoachRequests'],
-    fetchPage: (cursor) => listMyCoachRequests({ cursor }),
+    queryKey: ['myCoachRequests', 'past'],
+    fetchPage: (cursor) => listMyCoachRequests({ scope: 'past', cursor }),
     meta: { persist: true },
   });
 }
