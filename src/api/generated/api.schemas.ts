@@ -2484,6 +2484,8 @@ export type ListCoachInboxParams = {
 };
 
 export type ListMyCoachRequestsParams = {
+  /** `upcoming` is listed earliest first. `past` includes declined and cancelled requests. */
+  scope?: ListMyCoachRequestsScope;
   /**
    * Items per page, 50 by default.
    * @minimum 1
@@ -2493,6 +2495,14 @@ export type ListMyCoachRequestsParams = {
   /** The `nextCursor` of the previous page. */
   cursor?: string;
 };
+
+export type ListMyCoachRequestsScope = typeof ListMyCoachRequestsScope[keyof typeof ListMyCoachRequestsScope];
+
+
+export const ListMyCoachRequestsScope = {
+  upcoming: 'upcoming',
+  past: 'past',
+} as const;
 
 export type ListMyCrewsParams = {
   /**

@@ -62,8 +62,8 @@ pub async fn list_items(
                    AND (entries.status <> 'held' OR expires_at > $2)
                    AND (sessions.status = 'live' OR sessions.status = 'scheduled' AND end_at > $2)
                UNION ALL
-               SELECT 'coaching', id, 'Lesson', club_id, start_at, cancel_deadline,
-                   status = 'paid', coach_user_id = $1
+               SELECT 'coaching', id, 'Lesson', club_id, coalesce(proposed_start_at, start_at),
+                   cancel_deadline, status = 'paid', coach_user_id = $1
                FROM coach_requests WHERE (player_id = $1 OR coach_user_id = $1) AND due_at > $2
            )
            SELECT items.target_type AS "target_type!: TargetType", items.id AS "id!",

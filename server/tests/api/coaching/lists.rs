@@ -65,3 +65,13 @@ async fn inbox_flags_a_request_that_overlaps_a_proposed_time() {
 
     assert_eq!(coach.user.reload_request(&request).await["overlap"], "request");
 }
+
+#[tokio::test]
+async fn deletion_preview_lists_a_proposal_at_its_proposed_time() {
+    let CoachingFixture { coach, player, .. } = &create_fixture().await;
+    propose_time(coach, &player.request_lesson(coach, "10:00").await, "18:00").await;
+
+    let preview = player.get("/me/deletion-preview").await.assert_status(200);
+
+    assert_eq!(pluck_items(&preview, "start"), ["2027-06-04T18:00:00-05:00"]);
+}
