@@ -40,7 +40,7 @@ export function buildQueueEntry(names: string[], overrides: Partial<QueueEntry> 
 }
 
 export function buildCourtEntry(names: string[]): QueueEntry {
-  return buildQueueEntry(names, { state: 'onCourt', position: null, courtId: 'court-1' });
+  return buildQueueEntry(names, { state: 'onCourt', position: 0, courtId: 'court-1' });
 }
 
 /** One court in play, a party of four on deck, then the signed-in user and Alex. */

@@ -118,7 +118,7 @@ export const combineCrewEntries = (
       options);
     }
   /**
- * @summary End the session
+ * @summary End a live session and free its courts
  */
 export const endQueue = (
     sessionId: string,

@@ -26,7 +26,7 @@ type EntryPickerSheetProps = {
 
 function describeEntry(entry: QueueEntry): string {
   return joinDetails(
-    entry.position !== null && formatOrdinal(entry.position),
+    entry.position > 0 && formatOrdinal(entry.position),
     getStatusLabel(entry),
     entry.playerCount > 1 && formatCount(entry.playerCount, 'player'),
   );

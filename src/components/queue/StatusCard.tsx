@@ -12,7 +12,7 @@ import { formatWait, getStatusLabel, getStatusNote } from './queueText';
 
 function getPositionText(queue: Queue, entry: QueueEntry): string {
   if (entry.state === 'onCourt') return getCourtLabel(queue, entry.courtId);
-  return entry.state === 'onDeck' ? 'Up next' : formatOrdinal(entry.position ?? 1);
+  return entry.state === 'onDeck' ? 'Up next' : formatOrdinal(entry.position);
 }
 
 function Turn({ queue, entry, now }: { queue: Queue; entry: QueueEntry; now: number }) {

@@ -51,7 +51,7 @@ export function getStatusLabel(entry: QueueEntry): string {
 export function getStatusHeadline(queue: Queue, entry: QueueEntry): string {
   if (entry.state === 'onCourt') return `You're on ${getCourtLabel(queue, entry.courtId)}`;
   if (entry.state === 'onDeck') return "You're up next";
-  return `${formatOrdinal(entry.position ?? 1)} in the stack`;
+  return `${formatOrdinal(entry.position)} in the stack`;
 }
 
 /** What the user should know beyond their position, without the wait. */

@@ -237,8 +237,8 @@ async fn undo_queue_command(
     run_staff_command(caller, session_id, |_| Ok(command)).await
 }
 
-/// End the session
+/// End a live session and free its courts
 #[utoipa::path(post, path = "/queue/{sessionId}/end", tags = ["queue", "staff"], params(("sessionId" = Uuid, Path)), responses((status = 200, body = QueueView)))]
 async fn end_queue(caller: Caller, Path(session_id): Path<Uuid>) -> Result<Json<QueueView>> {
-    run_staff_command(caller, session_id, |_| Ok(Command::End)).await
+    run_staff_command(caller, session_id, SessionQueue::create_end).await
 }

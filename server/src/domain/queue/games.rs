@@ -79,7 +79,8 @@ async fn list_open_play_games(
                     SELECT entry.id, user_id, display_name, party_size, guest_names,
                         entry.status = 'joined' AS is_joined
                     FROM session_entries AS entry JOIN users ON users.id = user_id
-                    WHERE entry.id = ANY(ARRAY(SELECT (jsonb_array_elements(players) ->> 'party_id')::uuid))
+                    WHERE entry.session_id = game.session_id
+                        AND entry.id = ANY(ARRAY(SELECT (jsonb_array_elements(players) ->> 'party_id')::uuid))
                 ) AS party) AS "parties!: Json<Vec<Party>>"
            FROM (
                SELECT * FROM queue_games WHERE user_ids @> ARRAY[$1::uuid] AND (started_at, id) < ($2, $3)

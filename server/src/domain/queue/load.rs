@@ -92,7 +92,7 @@ async fn fetch_queue_row(connection: &mut PgConnection, session_id: Uuid) -> Res
                     SELECT entry.id, user_id, display_name, party_size, guest_names,
                         entry.status = 'joined' AS is_joined
                     FROM session_entries AS entry JOIN users ON users.id = user_id
-                    WHERE entry.id = ANY(ARRAY(
+                    WHERE entry.session_id = $1 AND entry.id = ANY(ARRAY(
                         SELECT id FROM session_entries WHERE session_id = $1 AND status = 'joined'
                         UNION
                         SELECT (jsonb_array_elements(players) ->> 'party_id')::uuid

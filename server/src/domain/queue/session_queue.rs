@@ -6,7 +6,7 @@ use uuid::Uuid;
 
 use super::rules::{Command, Phase, Player, Queue, QueueError, calculate_median_duration};
 use crate::domain::clubs::{Club, Feature};
-use crate::domain::sessions::{CHECK_IN_WINDOW, Session, SessionStatus};
+use crate::domain::sessions::{Session, SessionStatus};
 use crate::error::{Error, ErrorCode, Result};
 
 /// Twice the largest capacity, which leaves room for walk-ins and for players who have left.
@@ -84,7 +84,7 @@ impl SessionQueue {
         Ok(())
     }
 
-    /// Nobody ends a forgotten session's last games, so they are recorded at about their usual length.
+    /// When the job ends a session, its last games have no end time and get the median duration.
     fn estimate_last_game_end(&self) -> Option<Timestamp> {
         let games = self.queue.lineup.courts.iter().filter_map(|court| court.game.as_ref());
         let last_start = games.map(|game| game.started_at).max()?;
@@ -135,7 +135,7 @@ impl SessionQueue {
 
     pub fn is_check_in_open(&self, now: Timestamp) -> bool {
         self.status == SessionStatus::Live
-            || (!self.is_closed() && now >= self.session.period.start - CHECK_IN_WINDOW)
+            || (!self.is_closed() && now >= self.session.get_check_in_start())
     }
 
     pub fn create_start(&self, check_in_all: bool) -> Result<Command> {
@@ -144,12 +144,19 @@ impl SessionQueue {
         Ok(Command::Start { parties: parties.map(Party::to_players).collect() })
     }
 
+    /// Ending refunds nobody, so a session that has not started can only be cancelled.
+    pub fn create_end(&self) -> Result<Command> {
+        if self.status == SessionStatus::Scheduled {
+            return Err(QueueError::NotStarted.into());
+        }
+        Ok(Command::End)
+    }
+
     pub fn create_own_check_in(&self, user_id: Uuid, now: Timestamp) -> Result<Command> {
         self.club.require_feature(Feature::Queue)?;
         let party = self.get_joined_party(user_id)?;
         if !self.is_closed() && !self.is_check_in_open(now) {
-            let message =
-                format!("check-in opens at {}", self.session.period.start - CHECK_IN_WINDOW);
+            let message = format!("check-in opens at {}", self.session.get_check_in_start());
             return Err(Error::new(ErrorCode::CheckInNotOpen, message));
         }
         Ok(Command::CheckIn { party: party.to_players() })

@@ -12,7 +12,7 @@ use super::players::QueuePlayer;
 use super::rows::{EntryRow, EntryState, to_entry_rows};
 use super::rules::{Court, estimate_turns};
 use super::session_queue::SessionQueue;
-use crate::domain::sessions::{CHECK_IN_WINDOW, SessionStatus};
+use crate::domain::sessions::SessionStatus;
 use crate::error::Result;
 use crate::time::ClubTime;
 
@@ -30,9 +30,8 @@ pub enum QueueEntryState {
 pub struct QueueEntry {
     pub id: Uuid,
     pub state: QueueEntryState,
-    /// One-based, in the stack. Null on court and when done.
-    #[schema(required)]
-    pub position: Option<usize>,
+    /// One-based, in the stack. 0 on court and when done.
+    pub position: usize,
     pub player_count: usize,
     pub players: Vec<QueuePlayer>,
     /// The players who have an account.
@@ -126,7 +125,7 @@ pub async fn create_view(
         entries,
         my_entry,
         check_in_opens_at: has_joined
-            .then(|| timezone.to_club_time(state.session.period.start - CHECK_IN_WINDOW)),
+            .then(|| timezone.to_club_time(state.session.get_check_in_start())),
         can_check_in: has_joined && state.is_check_in_open(now),
         match_offer: find_match_offer(connection, state, viewer_id).await?,
         console: state.is_staff(viewer_id).then(|| create_console(state, viewer_id)),
@@ -140,10 +139,10 @@ fn create_entry(
     viewer_id: Uuid,
 ) -> QueueEntry {
     let (entry_state, position) = match row.state {
-        EntryState::Waiting => (QueueEntryState::Waiting, Some(row.position)),
-        EntryState::OnDeck => (QueueEntryState::OnDeck, Some(row.position)),
-        EntryState::OnCourt => (QueueEntryState::OnCourt, None),
-        EntryState::Done => (QueueEntryState::Done, None),
+        EntryState::Waiting => (QueueEntryState::Waiting, row.position),
+        EntryState::OnDeck => (QueueEntryState::OnDeck, row.position),
+        EntryState::OnCourt => (QueueEntryState::OnCourt, 0),
+        EntryState::Done => (QueueEntryState::Done, 0),
     };
     QueueEntry {
         id: row.id,

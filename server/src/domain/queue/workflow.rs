@@ -9,7 +9,7 @@ use super::rules::Command;
 use super::save::save_queue;
 use super::session_queue::SessionQueue;
 use crate::domain::notifications::create_notifications;
-use crate::domain::sessions::{self, MAX_OVERRUN};
+use crate::domain::sessions::{self, MAX_OVERRUN, SessionStatus};
 use crate::error::Result;
 use crate::events::{Delivery, Event, publish_events};
 
@@ -75,6 +75,9 @@ async fn update_queue(
     update(&mut after)?;
     if after.queue.version != before.queue.version {
         save_queue(connection, &before, &after, now).await?;
+        if after.status == SessionStatus::Ended {
+            sessions::truncate_reservations(connection, session_id, now).await?;
+        }
         create_notifications(connection, &list_notifications(&before, &after), now).await?;
         publish_events(connection, &[create_delivery(&after)]).await?;
     }

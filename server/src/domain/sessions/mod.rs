@@ -20,7 +20,7 @@ pub use model::{
     SessionSettings, SessionStatus,
 };
 pub use purchase::{cancel_entry, confirm_entry, get_purchase, lock_entry, validate_checkout};
-pub use reservations::release_courts;
+pub use reservations::{release_courts, truncate_reservations};
 pub use schedule::{NewSessions, create_sessions, update_session};
 pub use search::{SessionFilter, list_entered_sessions, search_sessions};
 pub use store::{get_session, list_following_session_ids, lock_session, mark_cancelled};

@@ -86,6 +86,10 @@ impl Session {
         matches!(self.get_status(now), SessionStatus::Scheduled | SessionStatus::Live)
     }
 
+    pub fn get_check_in_start(&self) -> Timestamp {
+        self.period.start - CHECK_IN_WINDOW
+    }
+
     pub fn require_open(&self, now: Timestamp) -> Result<()> {
         if self.is_open(now) {
             return Ok(());

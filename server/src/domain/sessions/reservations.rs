@@ -1,6 +1,7 @@
-//! The courts that sessions reserve. Every function needs the exclusive club lock.
+//! The courts that sessions reserve. Reserving needs the exclusive club lock.
 
 use jiff::Timestamp;
+use jiff_sqlx::ToSqlx;
 use serde::Serialize;
 use sqlx::PgConnection;
 use uuid::Uuid;
@@ -34,7 +35,7 @@ pub(super) async fn partition_by_availability(
     let period = Period::new(first.period.start, last.period.end);
     let allocations = courts::list_allocations(connection, &[club.id], period, now).await?;
     for session in sessions {
-        match find_conflict(club, &session, &allocations) {
+        match find_conflict(club, &session, &allocations, now) {
             Some(conflict) => conflicts.push(conflict),
             None => available.push(session),
         }
@@ -42,11 +43,33 @@ pub(super) async fn partition_by_availability(
     Ok((available, conflicts))
 }
 
-fn find_conflict(club: &Club, session: &Session, allocations: &[Allocation]) -> Option<Conflict> {
+/// A session in progress reserves a court from the end of the court's last elapsed allocation.
+fn get_reserved_period(
+    session: &Session,
+    court_id: Uuid,
+    allocations: &[Allocation],
+    now: Timestamp,
+) -> Period {
+    let start = allocations
+        .iter()
+        .filter(|allocation| allocation.court_id == court_id)
+        .map(|allocation| allocation.period.end)
+        .filter(|&end| end <= now && end < session.period.end)
+        .fold(session.period.start, Timestamp::max);
+    Period::new(start, session.period.end)
+}
+
+fn find_conflict(
+    club: &Club,
+    session: &Session,
+    allocations: &[Allocation],
+    now: Timestamp,
+) -> Option<Conflict> {
     let is_taken = |court_id: Uuid| {
-        allocations.iter().any(|allocation| {
-            allocation.court_id == court_id && allocation.period.overlaps(session.period)
-        })
+        let period = get_reserved_period(session, court_id, allocations, now);
+        allocations
+            .iter()
+            .any(|allocation| allocation.court_id == court_id && allocation.period.overlaps(period))
     };
     let court_labels: Vec<String> = club
         .courts
@@ -71,11 +94,13 @@ pub(super) async fn reserve_courts(
     session: &Session,
     now: Timestamp,
 ) -> Result<()> {
+    let allocations =
+        courts::list_allocations(connection, &[session.club_id], session.period, now).await?;
     for &court_id in &session.court_ids {
         let allocation = NewAllocation {
             club_id: session.club_id,
             court_id,
-            period: session.period,
+            period: get_reserved_period(session, court_id, &allocations, now),
             owner: AllocationOwner::Session(session.id),
             expires_at: None,
         };
@@ -95,6 +120,24 @@ pub async fn release_courts(
         "DELETE FROM court_allocations WHERE session_id = $1 AND court_id = ANY($2)",
         session_id,
         court_ids,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+/// Frees a locked session's courts from `end` on. The time before it stays for the reports.
+pub async fn truncate_reservations(
+    connection: &mut PgConnection,
+    session_id: Uuid,
+    end: Timestamp,
+) -> Result<()> {
+    sqlx::query!(
+        "WITH deleted AS (DELETE FROM court_allocations WHERE session_id = $1 AND start_at >= $2)
+         UPDATE court_allocations SET end_at = $2
+         WHERE session_id = $1 AND start_at < $2 AND end_at > $2",
+        session_id,
+        end.to_sqlx(),
     )
     .execute(connection)
     .await?;

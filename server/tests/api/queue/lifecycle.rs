@@ -16,6 +16,45 @@ async fn command_returns_409_after_the_end() {
 }
 
 #[tokio::test]
+async fn end_frees_the_courts_for_the_remaining_time() {
+    let app = TestApp::start().await;
+    let queue = app.start_queue(1, &[4]).await;
+    app.set_time("2027-06-01T08:10:00-05:00");
+
+    queue.run_command("end", json!({})).await;
+
+    let court_id = queue.club.court_ids[0];
+    let response = queue.players[0].request_hold(court_id, "2027-06-01T08:30:00-05:00", 90).await;
+    response.assert_status(201);
+}
+
+#[tokio::test]
+async fn session_starts_and_ends_days_before_its_start_time() {
+    let app = TestApp::start().await;
+    let club = app.create_club().await;
+    let session_id = app.create_session(&club).await;
+
+    for command in ["start", "end"] {
+        let path = format!("/queue/{session_id}/{command}");
+        club.staff.post(&path, json!({})).await.assert_status(200);
+    }
+
+    let response =
+        club.staff.request_hold(club.court_ids[0], "2027-06-05T09:00:00-05:00", 60).await;
+    response.assert_status(201);
+}
+
+#[tokio::test]
+async fn end_returns_409_before_the_queue_starts() {
+    let app = TestApp::start().await;
+    let queue = app.create_queue(1, &[4]).await;
+
+    let response = queue.post_as(&queue.club.staff, "end", json!({})).await;
+
+    response.assert_error(409, "invalid_state");
+}
+
+#[tokio::test]
 async fn forgotten_session_ends_an_hour_after_its_end_time() {
     let app = TestApp::start().await;
     let queue = app.start_queue(1, &[4]).await;

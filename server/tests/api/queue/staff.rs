@@ -1,4 +1,3 @@
-use futures_util::future::join_all;
 use serde_json::json;
 use uuid::Uuid;
 
@@ -20,8 +19,8 @@ async fn start_checks_everyone_in_and_fills_the_courts_in_joining_order() {
         .collect();
     let court_id = queue.club.court_ids[0];
     let expected = json!([
-        ["onCourt", null, 2, court_id],
-        ["onCourt", null, 2, court_id],
+        ["onCourt", 0, 2, court_id],
+        ["onCourt", 0, 2, court_id],
         ["onDeck", 1, 4, null],
         ["waiting", 2, 1, null],
     ]);
@@ -73,15 +72,12 @@ async fn concurrent_advances_of_one_court_advance_it_once() {
     let clients = [queue.club.staff.clone(), second_app.connect_user(&queue.club.staff)];
     let body = queue.create_advance_body(0).await;
 
-    let requests =
-        clients.iter().cycle().take(8).map(|client| queue.post_as(client, "advance", body.clone()));
-    let mut responses = join_all(requests).await;
+    let requests = clients.iter().map(|client| queue.post_as(client, "advance", body.clone()));
+    let mut responses = app.race_writes("queues", requests).await;
 
     responses.sort_by_key(|response| response.status);
     responses.remove(0).assert_status(200);
-    for response in responses {
-        response.assert_error(409, "stale_version");
-    }
+    responses.remove(0).assert_error(409, "stale_version");
     assert_eq!(list_queue_names(&queue.get().await, ON_COURT), ["Player 2"]);
 }
 
@@ -154,6 +150,18 @@ async fn repeated_walk_in_id_adds_one_player() {
     let result = queue.run_command("walk-ins", body).await;
 
     assert_eq!(list_queue_names(&result, STACK), ["Frankie Dunn"]);
+}
+
+#[tokio::test]
+async fn walk_in_id_does_not_load_another_sessions_party() {
+    let app = TestApp::start().await;
+    let queue = app.start_queue(1, &[]).await;
+    let other_queue = app.create_queue(1, &[2]).await;
+    let body = json!({ "id": other_queue.entry_ids[0], "name": "Frankie" });
+
+    queue.run_command("walk-ins", body).await;
+
+    assert_eq!(queue.get().await["console"]["absentParties"], json!([]));
 }
 
 #[tokio::test]

@@ -73,6 +73,18 @@ async fn conflicting_edit_changes_nothing() {
 }
 
 #[tokio::test]
+async fn session_in_progress_takes_a_court_whose_booking_has_ended() {
+    let fixture = Fixture::create().await;
+    let (staff, court_id) = (&fixture.club.staff, fixture.club.court_ids[2]);
+    staff.book_court(court_id, "2027-06-05T09:00:00-05:00", 60).await;
+    fixture.app.set_time("2027-06-05T10:00:00-05:00");
+
+    fixture.patch_session(json!({ "courtIds": [court_id] })).await.assert_status(200);
+
+    staff.request_hold(court_id, "2027-06-05T10:30:00-05:00", 30).await.assert_status(409);
+}
+
+#[tokio::test]
 async fn ended_session_cannot_be_edited() {
     let fixture = Fixture::create().await;
     fixture.app.set_time("2027-06-05T11:00:00-05:00");

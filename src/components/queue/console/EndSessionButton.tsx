@@ -13,7 +13,7 @@ export function EndSessionButton({ sessionId }: { sessionId: string }) {
         destructive
         visible={sheet.isOpen}
         title="End this session?"
-        message="Games in progress are saved, the stack is cleared and every player is told. You can't undo this."
+        message="Games in progress are saved, every player is told and the courts open for booking. Nobody is refunded: for that, cancel the session instead. You can't undo this."
         confirmLabel="End it for everyone"
         cancelLabel="Keep playing"
         loading={end.isPending}

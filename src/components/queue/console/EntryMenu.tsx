@@ -72,7 +72,7 @@ export function EntryMenu({ queue, entry }: EntryMenuProps) {
             label: formatOrdinal(index + 1),
             description: `Now ${getEntryName(queue, other)}`,
           }))}
-          value={entry.position ?? undefined}
+          value={entry.position}
           onSelect={moveTo}
           onClose={positionSheet.close}
         />

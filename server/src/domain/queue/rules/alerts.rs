@@ -2,7 +2,7 @@ use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::model::{GROUP_SIZE, Lineup, MIN_GAME_SIZE, Phase, count_players};
+use super::model::{Entry, GROUP_SIZE, Lineup, MIN_GAME_SIZE, Phase, count_players};
 use super::selection::select_largest_group;
 
 const ALERT_SKIP_COUNT: i32 = 2;
@@ -27,7 +27,7 @@ pub struct Alert {
     /// The size of the short-handed game on offer; null below two players.
     #[schema(required)]
     pub short_handed_player_count: Option<usize>,
-    /// The entry to offer to split; null if no split would make a four.
+    /// The earliest entry whose split lets `entryId` make a four; null if there is none.
     #[schema(required)]
     pub split_entry_id: Option<Uuid>,
 }
@@ -42,16 +42,21 @@ pub fn find_alert(lineup: &Lineup) -> Option<Alert> {
         has_free_court || (!entry.is_on_deck && entry.skip_count >= ALERT_SKIP_COUNT)
     })?;
 
-    let group = select_largest_group(&lineup.stack, index);
-    let group_size = count_players(group.iter().map(|&index| &lineup.stack[index]));
-    let can_make_four = count_players(available().map(|(_, entry)| entry)) >= GROUP_SIZE;
-    let split_entry = available()
-        .skip_while(|(other, _)| *other < index)
-        .find(|(_, entry)| entry.players.len() > 1);
+    let group_size = count_largest_group(&lineup.stack, index);
+    let split_entry = available().skip_while(|(other, _)| *other < index).find(|(_, candidate)| {
+        let mut trial = lineup.clone();
+        candidate.players.len() > 1
+            && trial.split(candidate.id).is_ok()
+            && count_largest_group(&trial.stack, index) == GROUP_SIZE
+    });
     Some(Alert {
         reason: if has_free_court { AlertReason::CourtIdle } else { AlertReason::EntrySkipped },
         entry_id: entry.id,
         short_handed_player_count: (group_size >= MIN_GAME_SIZE).then_some(group_size),
-        split_entry_id: split_entry.filter(|_| can_make_four).map(|(_, entry)| entry.id),
+        split_entry_id: split_entry.map(|(_, entry)| entry.id),
     })
+}
+
+fn count_largest_group(stack: &[Entry], entry_index: usize) -> usize {
+    count_players(select_largest_group(stack, entry_index).iter().map(|&index| &stack[index]))
 }

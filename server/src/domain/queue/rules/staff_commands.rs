@@ -21,7 +21,7 @@ impl Lineup {
         if self.courts.is_empty() {
             return Err(QueueError::NoCourts);
         }
-        // A party that checked in and then left has gone home.
+        // A party that checked in and then left is not checked in again.
         let departed_ids: Vec<Uuid> = self
             .departed
             .iter()

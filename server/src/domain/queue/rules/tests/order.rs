@@ -112,3 +112,10 @@ fn alert_reports_an_entry_after_its_second_skip() {
     assert_eq!(find_alert(&skipped_once.lineup), None);
     assert_eq!(find_alert(&skipped_twice.lineup).unwrap().reason, AlertReason::EntrySkipped);
 }
+
+#[test]
+fn alert_offers_the_split_that_completes_the_skipped_entry() {
+    let queue = advance(&start_queue(Rotation::Fifo, 1, &[3, 4, 4]), 1, 15);
+
+    assert_eq!(find_alert(&queue.lineup).unwrap().split_entry_id, Some(get_entry_id(&queue, 2)));
+}
