@@ -23,8 +23,9 @@ function buildStaffQueue(consoleData: Partial<QueueConsole> = {}, overrides: Par
 
 async function renderConsole(queue = buildStaffQueue()) {
   mockApi.get(QUEUE_PATH, queue);
-  await renderScreen(RunQueueScreen, { params: { sessionId: SESSION_ID } });
+  const result = await renderScreen(RunQueueScreen, { params: { sessionId: SESSION_ID } });
   await screen.findByRole('button', { name: 'Show the board' });
+  return result;
 }
 
 function stubCommand(command: string, result = buildStaffQueue()) {
@@ -48,6 +49,17 @@ test('starts with everyone checked in when nobody has arrived yet', async () => 
   await pressButton('Start the queue');
 
   await expectCommand('start', { checkInAll: true });
+});
+
+test('opens the editor when the session has no courts', async () => {
+  const queue = buildStaffQueue({}, { status: 'scheduled', courts: [], entries: [] });
+  const { navigationActions } = await renderConsole(queue);
+
+  await pressButton('Add courts');
+
+  expect(navigationActions).toEqual([
+    { type: 'NAVIGATE', name: 'EditSession', params: { sessionId: SESSION_ID } },
+  ]);
 });
 
 test('Game over sends the court and the version on screen', async () => {

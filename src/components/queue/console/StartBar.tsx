@@ -1,10 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import type { AbsentParty, Queue } from '@/api/generated/api.schemas';
 import { startQueue } from '@/api/generated/queue';
 import { useQueueCommand } from '@/hooks/apis/queue/useQueueCommand';
-import { ActionBar, SwitchRow } from '@/shared/components';
+import { ActionBar, Caption, SwitchRow } from '@/shared/components';
 import { formatCount } from '@/shared/helpers/text';
+
+function AddCourtsBar({ sessionId }: { sessionId: string }) {
+  const navigation = useNavigation();
+  const openEditor = () => navigation.navigate('EditSession', { sessionId });
+  return (
+    <ActionBar action={{ label: 'Add courts', requiresNetwork: true, onPress: openEditor }}>
+      <Caption align="center">The queue needs at least one court.</Caption>
+    </ActionBar>
+  );
+}
 
 export function StartBar({ queue, parties }: { queue: Queue; parties: AbsentParty[] }) {
   const start = useQueueCommand(queue.sessionId, startQueue);
@@ -15,10 +26,10 @@ export function StartBar({ queue, parties }: { queue: Queue; parties: AbsentPart
     (sum, party) => sum + (party.hasLeft ? 0 : party.partySize),
     0,
   );
+  if (queue.courts.length === 0) return <AddCourtsBar sessionId={queue.sessionId} />;
 
   return (
     <ActionBar
-      disabledReason={queue.courts.length === 0 && 'Add a court to this session before you start.'}
       action={{
         label: 'Start the queue',
         requiresNetwork: true,
