@@ -36,7 +36,7 @@ export interface QueueAlert {
      */
   shortHandedPlayerCount: number | null;
   /**
-     * The entry to offer to split; null if no split would make a four.
+     * The earliest entry whose split lets `entryId` make a four; null if there is none.
      * @nullable
      */
   splitEntryId: string | null;
@@ -124,11 +124,10 @@ export interface QueueEntry {
   playerCount: number;
   players: QueuePlayer[];
   /**
-     * One-based, in the stack. Null on court and when done.
+     * One-based, in the stack. 0 on court and when done.
      * @minimum 0
-     * @nullable
      */
-  position: number | null;
+  position: number;
   state: QueueEntryState;
   /** The players who have an account. */
   userIds: string[];
