@@ -17,6 +17,7 @@ export const test = baseTest.extend<{ demoApp: DemoApp }, { demoData: DemoData }
   navigationTimeout: 90_000,
 
   demoData: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
     async ({}, runTests) => {
       const stopServer = await startDemoServer();
       try {

@@ -52,7 +52,10 @@ const lengthenNames = rewriteResponses((_key, value) =>
 
 const failRequest: Responder = (route) => route.abort('timedout');
 
-/** A browser has no system text size, so this scales the rendered text instead. */
+/**
+ * A browser has no system text size, so this scales the rendered text instead. Layouts that widen
+ * with `fontScale` on a phone keep their default size here.
+ */
 function scaleText(page: Page): Promise<void> {
   return page.evaluate((scale) => {
     const sizes = Array.from(

@@ -27,7 +27,7 @@ test('shows the price of the chosen length', async () => {
 
   await userEvent.press(await screen.findByRole('radio', { name: '90 min' }));
 
-  expect(screen.getByText('$90.00')).toBeOnTheScreen();
+  expect(screen.getByText('$90, court included')).toBeOnTheScreen();
 });
 
 test('sends the club-local time, the length and the note', async () => {
