@@ -1,55 +1,12 @@
 //! Checks derived from the OpenAPI document, so a new route is covered without a new test.
 
 use serde_json::json;
-use uuid::Uuid;
 
 use crate::support::{
-    BOOKING_START, Operation, TestApp, TestClient, TestClub, TestResponse, get_id, list_operations,
-    load_document,
+    Operation, PopulatedClub, TestApp, TestClient, TestResponse, list_operations, load_document,
 };
 
-/// A club with one resource of each kind that a staff route addresses.
-struct ClubFixture {
-    club: TestClub,
-    member: TestClient,
-    /// The first path segment and the ID that follows it.
-    resource_ids: Vec<(&'static str, Uuid)>,
-}
-
-async fn create_fixture(app: &TestApp) -> ClubFixture {
-    let club = app.create_club().await;
-    let member = app.create_member(&club, "Maya").await;
-    let coach = app.create_coach(&club).await;
-    let session_id = app.create_session(&club).await;
-    let closure =
-        club.request_closure(&club.court_ids, "20:00", "21:00", true).await.assert_status(201);
-    let resource_ids = vec![
-        ("clubs", club.id),
-        ("courts", club.court_ids[0]),
-        ("bookings", get_id(&member.book_court(club.court_ids[0], BOOKING_START, 60).await)),
-        ("closures", get_id(&closure)),
-        ("coaches", coach.id),
-        ("coach-requests", get_id(&member.book_lesson(&coach, "12:00").await)),
-        ("sessions", session_id),
-        ("queue", session_id),
-        ("session-entries", member.join_and_pay(session_id, 1).await),
-    ];
-    ClubFixture { club, member, resource_ids }
-}
-
-impl ClubFixture {
-    fn resolve_path(&self, template: &str) -> String {
-        let collection = template.split('/').nth(1).unwrap();
-        let resource = self.resource_ids.iter().find(|(name, _)| *name == collection);
-        let resource_id = resource.map_or(Uuid::nil(), |(_, id)| *id);
-        let segments = template.split('/').map(|segment| match segment {
-            "{userId}" => self.member.id.to_string(),
-            _ if segment.starts_with('{') => resource_id.to_string(),
-            _ => segment.to_owned(),
-        });
-        segments.collect::<Vec<_>>().join("/")
-    }
-
+impl PopulatedClub {
     async fn call_operation(&self, caller: &TestClient, operation: &Operation<'_>) -> TestResponse {
         let request =
             caller.create_request(operation.method.clone(), &self.resolve_path(operation.path));
@@ -77,7 +34,7 @@ impl ClubFixture {
 #[tokio::test]
 async fn staff_routes_refuse_a_non_member() {
     let app = TestApp::start().await;
-    let fixture = create_fixture(&app).await;
+    let fixture = app.create_populated_club().await;
 
     let permitted = fixture.list_permitted_staff_operations(&app.create_user("Sam").await).await;
 
@@ -87,9 +44,9 @@ async fn staff_routes_refuse_a_non_member() {
 #[tokio::test]
 async fn staff_routes_refuse_a_member() {
     let app = TestApp::start().await;
-    let fixture = create_fixture(&app).await;
+    let fixture = app.create_populated_club().await;
 
-    let permitted = fixture.list_permitted_staff_operations(&fixture.member).await;
+    let permitted = fixture.list_permitted_staff_operations(&fixture.player).await;
 
     assert_eq!(permitted, Vec::<String>::new());
 }
@@ -97,7 +54,7 @@ async fn staff_routes_refuse_a_member() {
 #[tokio::test]
 async fn staff_routes_refuse_another_clubs_staff() {
     let app = TestApp::start().await;
-    let fixture = create_fixture(&app).await;
+    let fixture = app.create_populated_club().await;
 
     let permitted = fixture.list_permitted_staff_operations(&app.create_club().await.staff).await;
 
@@ -107,7 +64,7 @@ async fn staff_routes_refuse_another_clubs_staff() {
 #[tokio::test]
 async fn staff_routes_admit_the_clubs_staff() {
     let app = TestApp::start().await;
-    let fixture = create_fixture(&app).await;
+    let fixture = app.create_populated_club().await;
     let expected_count =
         list_operations(&load_document()).iter().filter(|item| item.is_for_staff()).count();
 
@@ -120,7 +77,7 @@ async fn staff_routes_admit_the_clubs_staff() {
 #[tokio::test]
 async fn every_route_needs_a_token_unless_it_is_declared_public() {
     let app = TestApp::start().await;
-    let fixture = create_fixture(&app).await;
+    let fixture = app.create_populated_club().await;
 
     for operation in list_operations(&load_document()) {
         let response = fixture.call_operation(&app.anonymous, &operation).await;
@@ -140,7 +97,7 @@ async fn every_route_needs_a_token_unless_it_is_declared_public() {
 #[tokio::test]
 async fn every_route_that_reads_a_body_declares_it() {
     let app = TestApp::start().await;
-    let fixture = create_fixture(&app).await;
+    let fixture = app.create_populated_club().await;
 
     for operation in list_operations(&load_document()) {
         if operation.method.is_safe() || operation.definition.get("requestBody").is_some() {
