@@ -1,15 +1,16 @@
-//! Layers around the routes: limits, request IDs, logging and CORS.
+//! Layers around the routes: limits, request IDs, logging, CORS and caching.
 
 use std::time::Duration;
 
 use axum::Router;
 use axum::body::{Body, Bytes};
 use axum::extract::Request;
-use axum::http::{HeaderName, header};
+use axum::http::{HeaderName, HeaderValue, header};
 use axum::middleware::Next;
 use axum::response::Response;
 use tower_http::cors::{AllowHeaders, CorsLayer};
 use tower_http::request_id::{MakeRequestUuid, PropagateRequestIdLayer, SetRequestIdLayer};
+use tower_http::set_header::SetResponseHeaderLayer;
 use tower_http::trace::{DefaultOnResponse, TraceLayer};
 use tracing::{Level, Span};
 
@@ -57,6 +58,11 @@ pub fn add_common_layers(router: Router<AppState>) -> Router<AppState> {
         PropagateRequestIdLayer::new(REQUEST_ID_HEADER),
         trace,
         cors,
+        // A phone's HTTP cache would otherwise keep private responses after sign-out.
+        SetResponseHeaderLayer::if_not_present(
+            header::CACHE_CONTROL,
+            HeaderValue::from_static("no-store"),
+        ),
     ))
 }
 

@@ -44,6 +44,16 @@ async fn using_a_token_extends_its_lifetime() {
 }
 
 #[tokio::test]
+async fn private_response_is_not_cacheable() {
+    let app = TestApp::start().await;
+    let player = app.create_user("Maya").await;
+
+    let response = player.get("/me").await;
+
+    assert_eq!(response.headers["cache-control"], "no-store");
+}
+
+#[tokio::test]
 async fn unknown_path_returns_a_json_404() {
     let app = TestApp::start().await;
 
