@@ -34,7 +34,7 @@ pub fn validate_line(field: &str, value: &str, length: RangeInclusive<usize>) ->
 
 /// Returns trimmed text that may have several lines. `length` counts characters.
 pub fn validate_text(field: &str, value: &str, length: RangeInclusive<usize>) -> Result<String> {
-    let text = value.trim();
+    let text = value.trim_matches(is_invisible);
     if text.chars().any(|character| character.is_control() && !character.is_whitespace()) {
         return Err(Error::invalid_value(field, "must not contain control characters"));
     }
@@ -47,6 +47,12 @@ pub fn validate_text(field: &str, value: &str, length: RangeInclusive<usize>) ->
             .with_detail("maxLength", max));
     }
     Ok(text.to_owned())
+}
+
+/// Whitespace, and the zero-width characters that pasted text often carries.
+fn is_invisible(character: char) -> bool {
+    character.is_whitespace()
+        || matches!(character, '\u{200B}'..='\u{200F}' | '\u{2060}' | '\u{FEFF}')
 }
 
 #[cfg(test)]
@@ -62,6 +68,12 @@ mod tests {
     #[test]
     fn validate_line_normalises_whitespace() {
         assert_eq!(validate_line("name", "  Net \n Gains ", NAME_LENGTH).unwrap(), "Net Gains");
+    }
+
+    #[test]
+    fn validate_line_treats_zero_width_text_as_empty() {
+        let error = validate_line("name", "\u{200B} \u{FEFF}", NAME_LENGTH).unwrap_err();
+        assert_eq!(error.message, "name must have 1 to 80 characters, got 0");
     }
 
     #[test]

@@ -58,11 +58,19 @@ pub async fn validate_checkout(
     purchase: &Purchase,
 ) -> Result<()> {
     club.require_feature(Feature::Booking)?;
-    let court_id =
-        sqlx::query_scalar!("SELECT court_id FROM bookings WHERE id = $1", purchase.target.id)
+    let booking =
+        sqlx::query!("SELECT court_id, currency FROM bookings WHERE id = $1", purchase.target.id)
             .fetch_one(connection)
             .await?;
-    club.get_active_court(court_id)?;
+    club.get_active_court(booking.court_id)?;
+    // Possible only when the change raced the club's first hold.
+    if booking.currency != club.currency.code() {
+        let message = format!(
+            "{} is priced in {}, which the club no longer uses",
+            purchase.target, booking.currency
+        );
+        return Err(Error::new(ErrorCode::CourtUnavailable, message));
+    }
     if courts::find_opening_date(club, purchase.period)?.is_none() {
         let message = format!("{} is outside the opening hours", purchase.target);
         return Err(Error::new(ErrorCode::CourtUnavailable, message));
