@@ -1,6 +1,5 @@
-#![allow(dead_code)]
 use dinkline_server::domain::checkout::{self, CheckoutRequest};
-use dinkline_server::domain::payments::{PayAtClubGateway, PaymentGateway};
+use dinkline_server::domain::payments::PaymentGateway;
 use jiff::Timestamp;
 use sqlx::PgPool;
 
@@ -23,29 +22,13 @@ impl Demo {
         request: CheckoutRequest,
         time: Timestamp,
     ) -> anyhow::Result<()> {
-        self.run_checkout(&FakePaymentGateway::default(), request, time).await
-    }
-
-    pub async fn pay_at_club(
-        &self,
-        request: CheckoutRequest,
-        time: Timestamp,
-    ) -> anyhow::Result<()> {
-        self.run_checkout(&PayAtClubGateway, request, time).await
-    }
-
-    async fn run_checkout(
-        &self,
-        gateway: &dyn PaymentGateway,
-        request: CheckoutRequest,
-        time: Timestamp,
-    ) -> anyhow::Result<()> {
+        let gateway = FakePaymentGateway::default();
         let clock = AdjustableClock::default();
         clock.set_frozen_time(Some(time));
         let mut connection = self.pool.acquire().await?;
         let started =
             checkout::start_checkout(&mut connection, request, gateway.settlement_mode(), time)
                 .await?;
-        Ok(checkout::charge_payment(&self.pool, gateway, &clock, &started.payment).await?)
+        Ok(checkout::charge_payment(&self.pool, &gateway, &clock, &started.payment).await?)
     }
 }

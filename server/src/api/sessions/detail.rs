@@ -94,7 +94,7 @@ pub async fn load_session_detail(caller: &mut Caller, session_id: Uuid) -> Resul
     let deadline = club.get_cancel_deadline(session.period.start);
     let courts = club.courts.iter().filter(|court| session.court_ids.contains(&court.id));
     let is_starting = session.status == SessionStatus::Live || session.get_check_in_start() <= now;
-    let summary = state.summarise(user_id);
+    let summary = state.create_summary(user_id);
     let receipt = match &summary.my_entry {
         Some(entry) => find_receipt(caller, entry.id).await?,
         None => None,

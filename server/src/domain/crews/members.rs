@@ -41,7 +41,7 @@ pub async fn list_member_ids(connection: &mut PgConnection, crew_id: Uuid) -> Re
     .await?)
 }
 
-pub async fn require_member(
+pub(super) async fn require_member(
     connection: &mut PgConnection,
     crew_id: Uuid,
     user_id: Uuid,

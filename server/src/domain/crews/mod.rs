@@ -17,8 +17,6 @@ pub use match_rules::Match;
 pub use matches::{
     MatchResult, correct_result, delete_result, get_result, list_results, record_result,
 };
-pub use members::{
-    join_crew, leave_all_crews, leave_crew, list_member_ids, remove_member, require_member,
-};
+pub use members::{join_crew, leave_all_crews, leave_crew, list_member_ids, remove_member};
 pub use messages::{ResultChange, notify_players};
 pub use summaries::{CrewSummary, list_user_crews};

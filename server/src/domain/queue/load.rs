@@ -33,7 +33,7 @@ pub async fn load_queue(
 ) -> Result<SessionQueue> {
     let session = sessions::get_session(connection, session_id).await?;
     let mut state = load_stored_queue(connection, session).await?;
-    state.reconcile(now)?;
+    state.apply_session_state(now)?;
     Ok(state)
 }
 

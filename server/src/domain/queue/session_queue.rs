@@ -57,7 +57,7 @@ impl SessionQueue {
     }
 
     /// Applies what has happened to the session: its end or cancellation, its cancelled entries and its courts.
-    pub fn reconcile(&mut self, now: Timestamp) -> Result<()> {
+    pub fn apply_session_state(&mut self, now: Timestamp) -> Result<()> {
         if self.is_closed() {
             return self.apply(Command::End, now);
         }

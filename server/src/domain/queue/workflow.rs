@@ -71,7 +71,7 @@ async fn update_queue(
     let session = sessions::lock_session(connection, session_id).await?;
     let before = load_stored_queue(connection, session).await?;
     let mut after = before.clone();
-    after.reconcile(now)?;
+    after.apply_session_state(now)?;
     update(&mut after)?;
     if after.queue.version != before.queue.version {
         save_queue(connection, &before, &after, now).await?;

@@ -157,7 +157,7 @@ pub struct Entry {
 }
 
 impl Entry {
-    pub fn takes_spots(&self) -> bool {
+    pub fn occupies_spots(&self) -> bool {
         matches!(self.status, SessionEntryStatus::Held | SessionEntryStatus::Joined)
     }
 
@@ -178,5 +178,5 @@ impl Entry {
 }
 
 pub(super) fn count_taken_spots(entries: &[Entry]) -> i32 {
-    entries.iter().filter(|entry| entry.takes_spots()).map(|entry| entry.party_size).sum()
+    entries.iter().filter(|entry| entry.occupies_spots()).map(|entry| entry.party_size).sum()
 }

@@ -87,7 +87,7 @@ pub async fn update_session(
     }
     if updated.period != current.period {
         require_future_end(&updated, now)?;
-        announce_new_time(connection, club, current, &updated, now).await?;
+        notify_time_change(connection, club, current, &updated, now).await?;
     }
     refresh_entries(connection, club, &updated, now).await.map(drop)
 }
@@ -144,7 +144,7 @@ async fn replace_courts(
 }
 
 /// Players did not agree to a new start, so they may leave with a refund until it.
-async fn announce_new_time(
+async fn notify_time_change(
     connection: &mut PgConnection,
     club: &Club,
     current: &Session,

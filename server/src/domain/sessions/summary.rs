@@ -95,7 +95,7 @@ impl SessionState {
         self.entries.iter().filter(|entry| entry.status == SessionEntryStatus::Waitlisted)
     }
 
-    pub fn summarise(&self, user_id: Uuid) -> SessionSummary {
+    pub fn create_summary(&self, user_id: Uuid) -> SessionSummary {
         let Self { club, session, .. } = self;
         let my_entry = self.iter_active_entries().find(|entry| entry.user_id == user_id);
         SessionSummary {
@@ -172,7 +172,7 @@ pub async fn summarise_page(
         let club = clubs.iter().find(|club| club.id == session.club_id);
         let club = club.ok_or_else(|| Error::not_found("club", session.club_id))?;
         let entries = entries_by_session.remove(&session.id).unwrap_or_default();
-        items.push(SessionState::new(club.clone(), session, entries, now).summarise(user_id));
+        items.push(SessionState::new(club.clone(), session, entries, now).create_summary(user_id));
     }
     Ok(Page { items, next_cursor: page.next_cursor })
 }

@@ -109,7 +109,7 @@ async fn sixty_four_racing_clients_cause_no_overlap_or_server_error() {
             .map(|player| run_client(player, &club.court_ids, start, StdRng::from_rng(&mut rng)));
         let (results, ()) = tokio::join!(join_all(clients), expire_holds_concurrently(&app));
         responses.extend(results.into_iter().flatten());
-        // An overlap would be gone by the end, once one of its holds expires.
+        // An overlap is undetectable at the end of the test if one of its holds has expired.
         app.assert_invariants().await;
     }
 

@@ -56,7 +56,7 @@ async fn pay_at_club_gateway_confirms_the_booking_and_leaves_the_amount_due() {
 async fn checkout_joins_the_club() {
     let fixture = Fixture::start().await;
 
-    fixture.buy_hour(&fixture.player, 0, 0).await;
+    fixture.purchase_one_hour_booking(&fixture.player, 0, 0).await;
 
     let clubs = fixture.player.get("/me/clubs").await.assert_status(200);
     assert_eq!(select_fields(&clubs["items"], &["id"]), json!([[fixture.club.id]]));
@@ -68,7 +68,7 @@ async fn free_booking_gets_a_receipt_without_a_charge() {
     let club = app.create_club_with(|club| club.slot_price = 0).await;
     let fixture = Fixture::create_with_club(app, club).await;
 
-    let receipt = fixture.buy_hour(&fixture.player, 0, 0).await;
+    let receipt = fixture.purchase_one_hour_booking(&fixture.player, 0, 0).await;
 
     assert_eq!((&receipt["total"], &receipt["status"]), (&json!(0), &json!("paid")));
     assert_eq!(fixture.list_charged_amounts(), [0_i64; 0]);
@@ -80,7 +80,7 @@ async fn free_booking_is_not_due_at_the_club() {
     let club = app.create_club_with(|club| club.slot_price = 0).await;
     let fixture = Fixture::create_with_club(app, club).await;
 
-    let receipt = fixture.buy_hour(&fixture.player, 0, 0).await;
+    let receipt = fixture.purchase_one_hour_booking(&fixture.player, 0, 0).await;
 
     assert_eq!(receipt["settlement"], "collected");
 }

@@ -6,7 +6,7 @@ use crate::support::BOOKING_START;
 
 async fn start_with_due_payment() -> (Fixture, Value) {
     let fixture = Fixture::start_with_pay_at_club().await;
-    let receipt = fixture.buy_hour(&fixture.player, 0, 0).await;
+    let receipt = fixture.purchase_one_hour_booking(&fixture.player, 0, 0).await;
     (fixture, receipt)
 }
 
@@ -18,7 +18,7 @@ async fn list_balances(fixture: &Fixture, query: &str) -> Value {
 #[tokio::test]
 async fn balances_group_payments_by_player_earliest_first() {
     let (fixture, _) = start_with_due_payment().await;
-    fixture.buy_hour(&fixture.player, 1, 0).await;
+    fixture.purchase_one_hour_booking(&fixture.player, 1, 0).await;
     let earlier_player = fixture.app.create_user("Leo").await;
     earlier_player.book_court(fixture.club.court_ids[0], "2027-06-02T10:00:00-05:00", 30).await;
 
@@ -31,7 +31,7 @@ async fn balances_group_payments_by_player_earliest_first() {
 #[tokio::test]
 async fn page_of_balances_keeps_a_players_payments_together() {
     let (fixture, _) = start_with_due_payment().await;
-    fixture.buy_hour(&fixture.player, 1, 0).await;
+    fixture.purchase_one_hour_booking(&fixture.player, 1, 0).await;
     let later_player = fixture.app.create_user("Leo").await;
     later_player.book_court(fixture.club.court_ids[0], "2027-06-04T10:00:00-05:00", 30).await;
 
@@ -73,7 +73,7 @@ async fn balances_group_callers_with_no_account_by_name() {
 #[tokio::test]
 async fn balance_search_ignores_case_accents_and_spaces() {
     let (fixture, _) = start_with_due_payment().await;
-    fixture.buy_hour(&fixture.app.create_user("Ann Zoë").await, 1, 0).await;
+    fixture.purchase_one_hour_booking(&fixture.app.create_user("Ann Zoë").await, 1, 0).await;
 
     assert_eq!(
         list_balances(&fixture, "settlement=due&search=+ZOE+").await,
@@ -117,7 +117,7 @@ async fn return_clears_what_is_owed() {
 #[tokio::test]
 async fn concurrent_collections_credit_points_once() {
     let (fixture, first) = start_with_due_payment().await;
-    let second = fixture.buy_hour(&fixture.player, 1, 0).await;
+    let second = fixture.purchase_one_hour_booking(&fixture.player, 1, 0).await;
     let orders = [[&first, &second], [&second, &first]];
 
     let requests =
@@ -132,7 +132,7 @@ async fn concurrent_collections_credit_points_once() {
 #[tokio::test]
 async fn collection_that_includes_a_cancelled_payment_changes_nothing() {
     let (fixture, due_receipt) = start_with_due_payment().await;
-    let cancelled_receipt = fixture.buy_hour(&fixture.player, 1, 0).await;
+    let cancelled_receipt = fixture.purchase_one_hour_booking(&fixture.player, 1, 0).await;
     fixture.cancel_purchase(&cancelled_receipt).await.assert_status(200);
 
     let response = fixture.settle("collect", &[&due_receipt, &cancelled_receipt]).await;
@@ -181,7 +181,7 @@ async fn activity_names_the_staff_member_newest_first() {
 #[tokio::test]
 async fn activity_omits_money_that_the_gateway_moved() {
     let fixture = Fixture::start().await;
-    let receipt = fixture.buy_hour(&fixture.player, 0, 0).await;
+    let receipt = fixture.purchase_one_hour_booking(&fixture.player, 0, 0).await;
     fixture.cancel_purchase(&receipt).await.assert_status(200);
 
     assert_eq!(fixture.get_as_staff("desk/activity").await.assert_status(200)["items"], json!([]));

@@ -23,7 +23,9 @@ async fn export_starts_with_a_byte_order_mark_and_the_header() {
 async fn export_keeps_names_as_text() {
     let fixture = Fixture::start_with_pay_at_club().await;
     for (court_index, name) in ["+1 Crew", "=Ace=", "Zoë \"Z\", Jr"].into_iter().enumerate() {
-        fixture.buy_hour(&fixture.app.create_user(name).await, court_index, 0).await;
+        fixture
+            .purchase_one_hour_booking(&fixture.app.create_user(name).await, court_index, 0)
+            .await;
     }
 
     let rows = fixture.get_export_rows(DATE, DATE).await;
@@ -36,7 +38,7 @@ async fn export_keeps_names_as_text() {
 async fn export_has_a_row_for_each_event_with_refunds_as_negative_numbers() {
     let fixture = Fixture::start_with_pay_at_club().await;
     fixture.grant_points(&fixture.player, 100).await;
-    let receipt = fixture.buy_hour(&fixture.player, 0, 100).await;
+    let receipt = fixture.purchase_one_hour_booking(&fixture.player, 0, 100).await;
     fixture.settle("collect", &[&receipt]).await.assert_status(204);
     fixture.cancel_purchase(&receipt).await.assert_status(200);
     fixture.settle("return", &[&receipt]).await.assert_status(204);

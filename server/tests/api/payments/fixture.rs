@@ -35,7 +35,12 @@ impl Fixture {
     }
 
     /// Books an hour on the court at `court_index`. Returns the receipt.
-    pub async fn buy_hour(&self, player: &TestClient, court_index: usize, points: i64) -> Value {
+    pub async fn purchase_one_hour_booking(
+        &self,
+        player: &TestClient,
+        court_index: usize,
+        points: i64,
+    ) -> Value {
         let booking = player.hold_court(self.club.court_ids[court_index], BOOKING_START, 60).await;
         player.check_out_booking(&booking, points).await.assert_status(200)
     }

@@ -7,7 +7,7 @@ use super::fixture::{Fixture, format_quote_path, get_text, select_fields};
 async fn receipts_are_paged_newest_first() {
     let fixture = Fixture::start().await;
     for court_index in 0..3 {
-        fixture.buy_hour(&fixture.player, court_index, 0).await;
+        fixture.purchase_one_hour_booking(&fixture.player, court_index, 0).await;
         fixture.app.advance_time(SignedDuration::from_mins(1));
     }
 
@@ -22,7 +22,7 @@ async fn receipts_are_paged_newest_first() {
 #[tokio::test]
 async fn receipt_is_hidden_from_other_players_and_from_staff() {
     let fixture = Fixture::start().await;
-    let receipt = fixture.buy_hour(&fixture.player, 0, 0).await;
+    let receipt = fixture.purchase_one_hour_booking(&fixture.player, 0, 0).await;
     let path = format!("/receipts/{}", get_text(&receipt["id"]));
 
     for client in [&fixture.app.create_user("Leo").await, &fixture.club.staff] {
@@ -53,7 +53,7 @@ async fn checkout_of_another_players_paid_booking_reveals_no_receipt() {
 #[tokio::test]
 async fn financial_history_cannot_be_rewritten() {
     let fixture = Fixture::start().await;
-    fixture.buy_hour(&fixture.player, 0, 0).await;
+    fixture.purchase_one_hour_booking(&fixture.player, 0, 0).await;
 
     for statement in [
         "DELETE FROM payment_events",

@@ -28,7 +28,7 @@ async fn quote_caps_redemption_at_half_the_subtotal() {
 async fn redemption_lowers_the_charge_and_earns_on_the_remainder() {
     let fixture = start_with_points(500).await;
 
-    let receipt = fixture.buy_hour(&fixture.player, 0, 200).await;
+    let receipt = fixture.purchase_one_hour_booking(&fixture.player, 0, 200).await;
 
     assert_eq!(receipt["lines"][1], json!({ "description": "200 points", "amount": -1000 }));
     assert_eq!(fixture.list_charged_amounts(), [1000]);
@@ -136,7 +136,7 @@ async fn club_with_rewards_off_credits_no_points() {
     let fixture = Fixture::start().await;
     fixture.update_club(json!({ "features": { "rewards": false } })).await;
 
-    let receipt = fixture.buy_hour(&fixture.player, 0, 0).await;
+    let receipt = fixture.purchase_one_hour_booking(&fixture.player, 0, 0).await;
 
     assert_eq!(receipt["earnedPoints"], 0);
 }
@@ -165,7 +165,7 @@ async fn concurrent_checkouts_spend_one_balance_once() {
 #[tokio::test]
 async fn history_lists_every_change_newest_first() {
     let fixture = start_with_points(500).await;
-    let receipt = fixture.buy_hour(&fixture.player, 0, 200).await;
+    let receipt = fixture.purchase_one_hour_booking(&fixture.player, 0, 200).await;
     fixture.cancel_purchase(&receipt).await.assert_status(200);
 
     let path = format!("/clubs/{}/rewards", fixture.club.id);

@@ -13,7 +13,7 @@ async fn book_june_12(fixture: &Fixture) -> Value {
 #[tokio::test]
 async fn cancellation_refunds_the_charge_and_keeps_the_receipt_lines() {
     let fixture = Fixture::start().await;
-    let receipt = fixture.buy_hour(&fixture.player, 0, 0).await;
+    let receipt = fixture.purchase_one_hour_booking(&fixture.player, 0, 0).await;
 
     fixture.cancel_purchase(&receipt).await.assert_status(200);
 
@@ -61,7 +61,7 @@ async fn quoted_deadline_counts_elapsed_hours_across_a_clock_change() {
 async fn refund_reverses_earned_points_and_restores_redeemed_points() {
     let fixture = Fixture::start().await;
     fixture.grant_points(&fixture.player, 500).await;
-    let receipt = fixture.buy_hour(&fixture.player, 0, 200).await;
+    let receipt = fixture.purchase_one_hour_booking(&fixture.player, 0, 200).await;
 
     fixture.cancel_purchase(&receipt).await.assert_status(200);
 
@@ -71,8 +71,8 @@ async fn refund_reverses_earned_points_and_restores_redeemed_points() {
 #[tokio::test]
 async fn reversal_of_spent_points_leaves_a_negative_balance_that_blocks_redemption() {
     let fixture = Fixture::start().await;
-    let earning_receipt = fixture.buy_hour(&fixture.player, 0, 0).await;
-    fixture.buy_hour(&fixture.player, 1, 20).await;
+    let earning_receipt = fixture.purchase_one_hour_booking(&fixture.player, 0, 0).await;
+    fixture.purchase_one_hour_booking(&fixture.player, 1, 20).await;
 
     fixture.cancel_purchase(&earning_receipt).await.assert_status(200);
 
@@ -84,7 +84,7 @@ async fn reversal_of_spent_points_leaves_a_negative_balance_that_blocks_redempti
 #[tokio::test]
 async fn concurrent_cancellations_refund_once() {
     let fixture = Fixture::start().await;
-    let receipt = fixture.buy_hour(&fixture.player, 0, 0).await;
+    let receipt = fixture.purchase_one_hour_booking(&fixture.player, 0, 0).await;
 
     let requests = (0..8).map(|_| fixture.cancel_purchase(&receipt));
     for response in fixture.app.race_writes("bookings", requests).await {
@@ -99,7 +99,7 @@ async fn concurrent_cancellations_refund_once() {
 async fn failed_refund_is_retried_until_the_gateway_accepts_it() {
     let fixture = Fixture::start().await;
     let gateway = &fixture.app.fakes.payment_gateway;
-    let receipt = fixture.buy_hour(&fixture.player, 0, 0).await;
+    let receipt = fixture.purchase_one_hour_booking(&fixture.player, 0, 0).await;
     gateway.set_behaviour(GatewayBehaviour { refunds_fail: true, ..Default::default() });
     fixture.cancel_purchase(&receipt).await.assert_status(200);
     let mut refund_counts = Vec::new();
@@ -118,7 +118,7 @@ async fn failed_refund_is_retried_until_the_gateway_accepts_it() {
 async fn refund_notification_names_the_amount_and_the_points() {
     let fixture = Fixture::start().await;
     fixture.grant_points(&fixture.player, 200).await;
-    let receipt = fixture.buy_hour(&fixture.player, 0, 200).await;
+    let receipt = fixture.purchase_one_hour_booking(&fixture.player, 0, 200).await;
 
     fixture.cancel_purchase(&receipt).await.assert_status(200);
 
@@ -133,7 +133,7 @@ async fn refund_notification_names_the_amount_and_the_points() {
 #[tokio::test]
 async fn refund_of_an_uncollected_payment_voids_the_debt_and_reverses_no_points() {
     let fixture = Fixture::start_with_pay_at_club().await;
-    let receipt = fixture.buy_hour(&fixture.player, 0, 0).await;
+    let receipt = fixture.purchase_one_hour_booking(&fixture.player, 0, 0).await;
 
     fixture.cancel_purchase(&receipt).await.assert_status(200);
 
@@ -146,7 +146,7 @@ async fn refund_of_an_uncollected_payment_voids_the_debt_and_reverses_no_points(
 #[tokio::test]
 async fn refund_of_a_payment_collected_at_the_club_is_owed_to_the_player() {
     let fixture = Fixture::start_with_pay_at_club().await;
-    let receipt = fixture.buy_hour(&fixture.player, 0, 0).await;
+    let receipt = fixture.purchase_one_hour_booking(&fixture.player, 0, 0).await;
     fixture.settle("collect", &[&receipt]).await.assert_status(204);
 
     fixture.cancel_purchase(&receipt).await.assert_status(200);

@@ -24,9 +24,9 @@ fn list_used_cells(report: &Value) -> Value {
 async fn totals_account_for_discounts_refunds_and_write_offs() {
     let fixture = Fixture::start_with_pay_at_club().await;
     fixture.grant_points(&fixture.player, 100).await;
-    let discounted = fixture.buy_hour(&fixture.player, 0, 100).await;
-    let refunded = fixture.buy_hour(&fixture.player, 1, 0).await;
-    let written_off = fixture.buy_hour(&fixture.player, 2, 0).await;
+    let discounted = fixture.purchase_one_hour_booking(&fixture.player, 0, 100).await;
+    let refunded = fixture.purchase_one_hour_booking(&fixture.player, 1, 0).await;
+    let written_off = fixture.purchase_one_hour_booking(&fixture.player, 2, 0).await;
     fixture.settle("collect", &[&discounted, &refunded]).await.assert_status(204);
     fixture.settle("writeOff", &[&written_off]).await.assert_status(204);
     fixture.cancel_purchase(&refunded).await.assert_status(200);
@@ -44,7 +44,7 @@ async fn totals_account_for_discounts_refunds_and_write_offs() {
 #[tokio::test]
 async fn cancellation_after_a_write_off_is_deducted_once() {
     let fixture = Fixture::start_with_pay_at_club().await;
-    let receipt = fixture.buy_hour(&fixture.player, 0, 0).await;
+    let receipt = fixture.purchase_one_hour_booking(&fixture.player, 0, 0).await;
     fixture.settle("writeOff", &[&receipt]).await.assert_status(204);
     fixture.cancel_purchase(&receipt).await.assert_status(200);
 
@@ -56,7 +56,7 @@ async fn cancellation_after_a_write_off_is_deducted_once() {
 #[tokio::test]
 async fn revenue_is_split_by_kind() {
     let fixture = Fixture::start().await;
-    fixture.buy_hour(&fixture.player, 0, 0).await;
+    fixture.purchase_one_hour_booking(&fixture.player, 0, 0).await;
     fixture.player.join_and_pay(fixture.app.create_session(&fixture.club).await, 2).await;
 
     let kinds = &fixture.get_report("2027-06-01", "2027-06-01").await["revenue"]["kinds"];
@@ -146,8 +146,8 @@ async fn court_use_splits_a_session_across_its_hours() {
 #[tokio::test]
 async fn court_use_omits_holds_and_cancelled_bookings() {
     let fixture = Fixture::start().await;
-    fixture.buy_hour(&fixture.player, 1, 0).await;
-    let cancelled = fixture.buy_hour(&fixture.player, 2, 0).await;
+    fixture.purchase_one_hour_booking(&fixture.player, 1, 0).await;
+    let cancelled = fixture.purchase_one_hour_booking(&fixture.player, 2, 0).await;
     fixture.cancel_purchase(&cancelled).await.assert_status(200);
     fixture.hold_hour().await;
 

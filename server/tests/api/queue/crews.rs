@@ -10,7 +10,7 @@ async fn create_crew_queue(app: &TestApp) -> (TestQueue, Uuid) {
     (queue, crew.id)
 }
 
-async fn combine(
+async fn combine_players(
     queue: &TestQueue,
     crew_id: Uuid,
     caller_index: usize,
@@ -25,7 +25,7 @@ async fn combine_makes_one_entry_at_the_latest_position() {
     let app = TestApp::start().await;
     let (queue, crew_id) = create_crew_queue(&app).await;
 
-    let entry = combine(&queue, crew_id, 1, 3).await.assert_status(200)["myEntry"].take();
+    let entry = combine_players(&queue, crew_id, 1, 3).await.assert_status(200)["myEntry"].take();
 
     assert_eq!(entry["userIds"], json!([queue.players[1].id, queue.players[3].id]));
     assert_eq!((&entry["position"], &entry["crewId"]), (&json!(2), &json!(crew_id)));
@@ -36,7 +36,7 @@ async fn combine_returns_404_for_a_caller_outside_the_crew() {
     let app = TestApp::start().await;
     let (queue, crew_id) = create_crew_queue(&app).await;
 
-    combine(&queue, crew_id, 2, 3).await.assert_error(404, "not_found");
+    combine_players(&queue, crew_id, 2, 3).await.assert_error(404, "not_found");
 }
 
 #[tokio::test]
@@ -44,14 +44,14 @@ async fn combine_returns_422_for_a_player_outside_the_crew() {
     let app = TestApp::start().await;
     let (queue, crew_id) = create_crew_queue(&app).await;
 
-    combine(&queue, crew_id, 1, 2).await.assert_invalid_field("userIds");
+    combine_players(&queue, crew_id, 1, 2).await.assert_invalid_field("userIds");
 }
 
 #[tokio::test]
 async fn separate_returns_each_member_to_their_own_entry() {
     let app = TestApp::start().await;
     let (queue, crew_id) = create_crew_queue(&app).await;
-    combine(&queue, crew_id, 1, 3).await.assert_status(200);
+    combine_players(&queue, crew_id, 1, 3).await.assert_status(200);
 
     let body = queue.post_as(&queue.players[3], "separate", json!({})).await.assert_status(200);
 
@@ -63,7 +63,7 @@ async fn match_is_offered_from_a_crews_game_until_it_is_recorded() {
     let app = TestApp::start().await;
     let (queue, crew_id) = create_crew_queue(&app).await;
     let (first, second) = (&queue.players[1], &queue.players[3]);
-    combine(&queue, crew_id, 1, 3).await.assert_status(200);
+    combine_players(&queue, crew_id, 1, 3).await.assert_status(200);
     queue.advance(0).await;
     queue.advance(0).await;
     assert_eq!(queue.get_as(first).await["matchOffer"]["userIds"], json!([first.id, second.id]));

@@ -15,7 +15,7 @@ use uuid::Uuid;
 use super::{TestClient, TestDatabase};
 
 /// A Tuesday, 07:00 in the default test club's America/Chicago.
-pub const START_TIME: &str = "2027-06-01T12:00:00Z";
+const START_TIME: &str = "2027-06-01T12:00:00Z";
 const POOL_SIZE: u32 = 12;
 
 #[track_caller]

@@ -1,5 +1,4 @@
 //! Test support. Each feature adds its builders to `TestApp` in a file of its own.
-#![allow(dead_code, unused_imports)]
 
 mod accounts;
 mod app;
@@ -27,7 +26,7 @@ mod valid_requests;
 mod waiting;
 
 pub use accounts::RESEND_INTERVAL;
-pub use app::{START_TIME, TestApp, parse_time};
+pub use app::{TestApp, parse_time};
 pub use bookings::{BOOKING_START, pluck_field};
 pub use client::{TestClient, TestResponse, get_id};
 pub use clubs::{TestClub, create_daily_hours};

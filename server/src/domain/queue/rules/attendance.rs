@@ -55,7 +55,11 @@ impl Lineup {
     }
 
     /// Merges the entries of `player_ids` into one, at the latest of their positions.
-    pub(super) fn combine(&mut self, crew_id: Uuid, player_ids: &[Uuid]) -> Result<(), QueueError> {
+    pub(super) fn combine_entries(
+        &mut self,
+        crew_id: Uuid,
+        player_ids: &[Uuid],
+    ) -> Result<(), QueueError> {
         let mut indexes = player_ids
             .iter()
             .map(|&id| self.find_waiting_player(id))
@@ -83,7 +87,7 @@ impl Lineup {
     }
 
     /// Dissolves the player's crew entry into its parties, which keep the crew's position.
-    pub(super) fn separate(&mut self, player_id: Uuid) -> Result<(), QueueError> {
+    pub(super) fn separate_entry(&mut self, player_id: Uuid) -> Result<(), QueueError> {
         let index = self.find_waiting_player(player_id)?;
         let entry = &self.stack[index];
         if entry.crew_id.is_some() {

@@ -130,8 +130,10 @@ impl Queue {
             Command::SetBreak { player_id, is_on_break } => {
                 lineup.set_break(*player_id, *is_on_break)?
             }
-            Command::Combine { crew_id, player_ids } => lineup.combine(*crew_id, player_ids)?,
-            Command::Separate { player_id } => lineup.separate(*player_id)?,
+            Command::Combine { crew_id, player_ids } => {
+                lineup.combine_entries(*crew_id, player_ids)?
+            }
+            Command::Separate { player_id } => lineup.separate_entry(*player_id)?,
             Command::SetCourts { court_ids } => lineup.set_courts(court_ids, now),
             Command::Undo { expected_version } => self.undo(*expected_version)?,
             Command::End => self.finished_games.extend(lineup.end_session(now)),

@@ -16,4 +16,3 @@ pub use alerts::{Alert, AlertReason, find_alert};
 pub use commands::{Command, Queue, QueueError, UndoRecord};
 pub use estimates::{calculate_median_duration, estimate_turns};
 pub use model::{Court, Entry, FinishedGame, GROUP_SIZE, Game, Lineup, Phase, Player};
-pub use selection::select_next_group;

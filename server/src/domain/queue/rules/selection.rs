@@ -5,7 +5,7 @@ use super::model::{Entry, GROUP_SIZE};
 /// The result is the head entry plus the earliest entries that complete it or, if the head cannot
 /// be completed, the earliest set that can. Entries on a break are ignored. Entries already on deck
 /// are considered first, so a later arrival never displaces them.
-pub fn select_next_group(stack: &[Entry]) -> Option<Vec<usize>> {
+pub(super) fn select_next_group(stack: &[Entry]) -> Option<Vec<usize>> {
     select_earliest_set(stack, &list_candidates(stack), GROUP_SIZE)
 }
 
