@@ -2,7 +2,7 @@ import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
 
 import { synchronizeServerClock } from './serverClock';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 
 interface ApiClientOptions {
   baseUrl: string;

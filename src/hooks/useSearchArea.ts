@@ -9,7 +9,7 @@ import { usePermission } from './usePermission';
 
 const POSITION_STALE_TIME_MS = 5 * 60 * 1000;
 
-export type SearchArea = Coordinates | { city: string };
+type SearchArea = Coordinates | { city: string };
 
 /** Returns where to look for clubs: the chosen city, or else the phone's position. */
 export function useSearchArea() {
@@ -32,6 +32,7 @@ export function useSearchArea() {
 
   const coordinates = (isGranted && position.data) || null;
   const area: SearchArea | null = city === null ? coordinates : { city };
+  const isLocating = permission.status === undefined || (position.isLoading && !position.isFetched);
 
   return {
     /** Query parameters for the area; null until there is a city or a position. */
@@ -43,6 +44,7 @@ export function useSearchArea() {
     setCity: (newCity: string | null) => dispatch(preferencesChanged({ city: newCity })),
     locationPermission: permission.status,
     requestLocationPermission: permission.request,
-    isLocating: permission.status === undefined || (position.isLoading && !position.isFetched),
+    /** True when there is no area and no position request is pending. */
+    isAreaMissing: area === null && !isLocating,
   };
 }

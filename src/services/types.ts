@@ -1,4 +1,4 @@
-export type Unsubscribe = () => void;
+type Unsubscribe = () => void;
 
 export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
 

@@ -5,7 +5,7 @@ export const QUEUE_PATH = `/queue/${SESSION_ID}`;
 /** The name that `buildQueuePlayer` treats as the signed-in user. */
 export const OWN_NAME = 'Maya Ortiz';
 
-export function getTimeInMinutes(minutes: number): string {
+function getTimeInMinutes(minutes: number): string {
   return new Date(Date.now() + minutes * 60_000).toISOString();
 }
 

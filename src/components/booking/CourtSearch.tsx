@@ -26,7 +26,7 @@ function getSectionLabel({ city, distanceMeters }: CourtSearchResult): string {
 
 /** Find a court: one free court at each club of the search area. */
 export function CourtSearch() {
-  const { area, isLocating } = useSearchArea();
+  const { isAreaMissing } = useSearchArea();
   const [criteria, setCriteria] = useState(() => createInitialCriteria(new Date(getServerNow())));
   const [picker, setPicker] = useState<SearchPicker>(null);
   const filterProps = { criteria, onChange: setCriteria, onPickerChange: setPicker };
@@ -39,7 +39,7 @@ export function CourtSearch() {
       <View style={styles.city}>
         <CitySearchField />
       </View>
-      {area === null && !isLocating ? (
+      {isAreaMissing ? (
         <ScrollContent>
           <LocationNotice />
         </ScrollContent>

@@ -7,7 +7,7 @@ import {
 } from '@/shared/courtGrid/model';
 import { formatPrice } from '@/shared/helpers/money';
 
-export type PricedSlot = GridSlot & { price: number };
+type PricedSlot = GridSlot & { price: number };
 
 /** `bookingId` is set on the user's own booking. */
 export type TakenBlock = GridBlock & { bookingId?: string };

@@ -14,10 +14,9 @@ const PREVIEW_CLUB_COUNT = 5;
 
 export function NearbyClubsSection() {
   const navigation = useNavigation();
-  const { area, city, isLocating } = useSearchArea();
+  const { city, isAreaMissing } = useSearchArea();
   const query = useClubSearch();
-  const hasNoPosition = area === null && !isLocating;
-  const isCitySearch = city !== null || hasNoPosition;
+  const isCitySearch = city !== null || isAreaMissing;
   const openSearch = () => navigation.navigate('FindClubs');
 
   return (
@@ -28,7 +27,7 @@ export function NearbyClubsSection() {
       />
       {isCitySearch && <CitySearchField />}
       <LocationNotice />
-      {(area !== null || isLocating) && (
+      {!isAreaMissing && (
         <QueryView compact query={query}>
           {({ pages }) => (
             <ClubPreview clubs={pages[0]?.items ?? []} city={city} onSeeMore={openSearch} />

@@ -5,7 +5,7 @@ import { getPlayerName } from '@/shared/helpers/playerName';
 
 const AVATAR_SIZE = 48;
 
-export function formatHourlyRate({ ratePerHour, currency }: Coach): string {
+function formatHourlyRate({ ratePerHour, currency }: Coach): string {
   return ratePerHour === 0 ? 'Free' : `${formatMoneyCompact(ratePerHour, currency)}/hr`;
 }
 

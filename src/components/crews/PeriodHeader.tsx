@@ -4,7 +4,7 @@ import { useDisclosure } from '@/shared/hooks/useDisclosure';
 
 export const PERIOD_LABELS = { allTime: 'All time', thisMonth: 'This month' } as const;
 
-const periodOptions = (['allTime', 'thisMonth'] as const).map((value) => ({
+const PERIOD_OPTIONS = (['allTime', 'thisMonth'] as const).map((value) => ({
   value,
   label: PERIOD_LABELS[value],
 }));
@@ -32,7 +32,7 @@ export function PeriodHeader({ title, period, onChange }: PeriodHeaderProps) {
       <SelectSheet
         visible={sheet.isOpen}
         title="Count matches from"
-        options={periodOptions}
+        options={PERIOD_OPTIONS}
         value={period}
         onSelect={onChange}
         onClose={sheet.close}

@@ -5,7 +5,7 @@ export const MAX_SCORE = 99;
 const INITIAL_SCORE = 11;
 
 export type TeamName = 'teamA' | 'teamB';
-export type TeamSize = 1 | 2;
+type TeamSize = 1 | 2;
 
 export const TEAM_LABELS = { teamA: 'Team A', teamB: 'Team B' } as const;
 export const OPPOSING_TEAM = { teamA: 'teamB', teamB: 'teamA' } as const;

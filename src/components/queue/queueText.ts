@@ -33,7 +33,7 @@ export function formatElapsed(since: string, now: number): string {
 }
 
 /** "with Sam, Priya and Leo", for a user who is on deck or on court. */
-export function formatCoPlayers(queue: Queue, entry: QueueEntry): string | null {
+function formatCoPlayers(queue: Queue, entry: QueueEntry): string | null {
   if (entry.state !== 'onCourt' && entry.state !== 'onDeck') return null;
   const players =
     entry.state === 'onCourt'

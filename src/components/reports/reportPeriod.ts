@@ -10,7 +10,7 @@ import {
 export type PeriodLength = 'last7Days' | 'last30Days' | 'month' | 'year';
 
 /** `from` and `to` are club-local dates, both included. */
-export type ReportPeriod = { from: string; to: string; label: string };
+type ReportPeriod = { from: string; to: string; label: string };
 
 function getRollingPeriod(today: string, dayCount: number, offset: number): ReportPeriod {
   const to = addDaysToDate(today, -dayCount * offset);

@@ -8,7 +8,7 @@ import { CitySearchField } from '@/shared/searchArea/CitySearchField';
 import { LocationNotice } from '@/shared/searchArea/LocationNotice';
 
 export function FindClubsScreen({ navigation }: ScreenProps<'FindClubs'>) {
-  const { area, city, isLocating } = useSearchArea();
+  const { city, isAreaMissing } = useSearchArea();
   const query = useClubSearch();
 
   return (
@@ -24,7 +24,7 @@ export function FindClubsScreen({ navigation }: ScreenProps<'FindClubs'>) {
         />
       }
     >
-      {area === null && !isLocating ? (
+      {isAreaMissing ? (
         <ScrollContent>
           <LocationNotice />
         </ScrollContent>

@@ -5,15 +5,7 @@ import { RequestRow } from '@/components/coaching/RequestRow';
 import { useMyClubs } from '@/hooks/apis/clubs/useMyClubs';
 import { usePastCoachRequests } from '@/hooks/apis/coaching/usePastCoachRequests';
 import { useUpcomingCoachRequests } from '@/hooks/apis/coaching/useUpcomingCoachRequests';
-import {
-  Button,
-  EmptyState,
-  PagedList,
-  QueryFallback,
-  ScrollContent,
-  SectionLabel,
-  SelectSheet,
-} from '@/shared/components';
+import { Button, EmptyState, SelectSheet, UpcomingAndPastList } from '@/shared/components';
 import { useDisclosure } from '@/shared/hooks/useDisclosure';
 
 export function CoachingScreen() {
@@ -47,43 +39,24 @@ function PlayerRequestList({ onFindCoach }: { onFindCoach: () => void }) {
   const upcoming = useUpcomingCoachRequests();
   const past = usePastCoachRequests();
   const refresh = () => Promise.all([upcoming.refetch(), past.refetch()]);
-
-  if (upcoming.data === undefined) {
-    return (
-      <ScrollContent>
-        <QueryFallback query={{ ...upcoming, refetch: refresh }} />
-      </ScrollContent>
-    );
-  }
-
   const findAction = { label: 'Find a coach', onPress: onFindCoach };
-  const isEmpty = upcoming.data.length === 0 && !past.data?.pages[0]?.items.length;
-  const header = (
-    <>
-      {upcoming.data.length > 0 && <SectionLabel title="Upcoming" />}
-      {upcoming.data.map((request) => (
-        <RequestCard key={request.id} request={request} />
-      ))}
-      <Button {...findAction} variant="tonal" />
-    </>
-  );
-  const emptyState = (
-    <EmptyState
-      title="No lessons yet"
-      message="Request a lesson and follow it here, from the coach's answer to the receipt."
-      action={findAction}
-    />
-  );
 
   return (
-    <PagedList
-      query={past}
-      header={!isEmpty && header}
-      getKey={({ id }) => id}
-      getSectionLabel={() => 'Past'}
-      renderItem={(request) => <RequestRow request={request} />}
-      empty={isEmpty ? emptyState : undefined}
+    <UpcomingAndPastList
+      upcoming={upcoming}
+      past={past}
+      renderUpcoming={(request) => <RequestCard request={request} />}
+      renderPast={(request) => <RequestRow request={request} />}
       onRefresh={refresh}
-    />
+      empty={
+        <EmptyState
+          title="No lessons yet"
+          message="Request a lesson and follow it here, from the coach's answer to the receipt."
+          action={findAction}
+        />
+      }
+    >
+      <Button {...findAction} variant="tonal" />
+    </UpcomingAndPastList>
   );
 }

@@ -13,7 +13,6 @@ export { PickerButton } from './controls/PickerButton';
 export { SearchField } from './controls/SearchField';
 export { Stepper } from './controls/Stepper';
 export { SwitchRow } from './controls/SwitchRow';
-export { TextInput } from './controls/TextInput';
 export { Touchable } from './controls/Touchable';
 export { Avatar, AvatarStack } from './display/Avatar';
 export { Card, HighlightCard, ListCard } from './display/Card';
@@ -30,7 +29,7 @@ export { EmptyState } from './feedback/EmptyState';
 export { ErrorNotice } from './feedback/ErrorNotice';
 export { Notice } from './feedback/Notice';
 export { QueryFallback, QueryView } from './feedback/QueryView';
-export { Skeleton, SkeletonBlock, Spinner } from './feedback/Skeleton';
+export { Spinner } from './feedback/Skeleton';
 export { ToastHost } from './feedback/ToastHost';
 export {
   ChipField,
@@ -58,7 +57,7 @@ export { ScreenLoader } from './layout/ScreenLoader';
 export { ScrollContent } from './layout/ScrollContent';
 export { SectionHeader, SectionLabel } from './layout/SectionHeader';
 export { Row, Stack } from './layout/Stack';
-export { useRefreshControl } from './layout/useRefreshControl';
+export { UpcomingAndPastList } from './layout/UpcomingAndPastList';
 export { VirtualList } from './layout/VirtualList';
 export { ChipTabBar } from './navigation/ChipTabBar';
 export { TabBar } from './navigation/TabBar';

@@ -3,7 +3,7 @@
 import { addDays, differenceInCalendarDays, format, parseISO } from 'date-fns';
 
 /** Indexed by the API's `weekday`, where 0 is Sunday. */
-export const WEEKDAY_NAMES = [
+const WEEKDAY_NAMES = [
   'Sunday',
   'Monday',
   'Tuesday',

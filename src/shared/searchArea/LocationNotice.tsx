@@ -4,9 +4,9 @@ import { EmptyState, Notice } from '@/shared/components';
 
 /** Explains why there is no search area and offers the fix. Renders nothing once there is one. */
 export function LocationNotice() {
-  const { area, isLocating, locationPermission, requestLocationPermission } = useSearchArea();
+  const { isAreaMissing, locationPermission, requestLocationPermission } = useSearchArea();
   const { systemApps } = useServices();
-  if (area !== null || isLocating) return null;
+  if (!isAreaMissing) return null;
 
   if (locationPermission === 'undetermined') {
     return (

@@ -18,9 +18,9 @@ export function OpenPlayList() {
   const navigation = useNavigation();
   const [filter, setFilter] = useState<SessionFilter>({});
   const [isEditingCity, setIsEditingCity] = useState(false);
-  const { area, city, isLocating } = useSearchArea();
+  const { city, isAreaMissing } = useSearchArea();
   const today = fromCalendarDate(useNow());
-  const showsCityField = isEditingCity || city !== null || (area === null && !isLocating);
+  const showsCityField = isEditingCity || city !== null || isAreaMissing;
 
   return (
     <FilteredSessionList

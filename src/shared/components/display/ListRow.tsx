@@ -16,7 +16,7 @@ const MIN_INLINE_WIDTH = 310;
 const MIN_INLINE_WIDTH_FOR_LONG_TEXT = 340;
 const LONG_TEXT_LENGTH = 40;
 
-export type ListRowProps = {
+type ListRowProps = {
   title: string;
   subtitle?: string | null;
   titleColor?: ColorName;

@@ -18,7 +18,7 @@ export function Spinner() {
   return <ActivityIndicator aria-label="Loading" color={colors.primary} style={styles.spinner} />;
 }
 
-export function SkeletonBlock(style: ViewStyle) {
+function SkeletonBlock(style: ViewStyle) {
   const { colors } = useAppTheme();
   return <View style={[styles.block, { backgroundColor: colors.outline }, style]} />;
 }

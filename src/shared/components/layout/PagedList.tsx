@@ -7,7 +7,7 @@ import { Spinner } from '../feedback/Skeleton';
 import { useReportUpdatedAt } from './screenContext';
 import { VirtualList, type VirtualListProps } from './VirtualList';
 
-type PagedListProps<Item> = Omit<VirtualListProps<Item>, 'items' | 'onEndReached'> & {
+export type PagedListProps<Item> = Omit<VirtualListProps<Item>, 'items' | 'onEndReached'> & {
   query: UseInfiniteQueryResult<{ pages: { items: Item[] }[] }, unknown>;
 };
 
