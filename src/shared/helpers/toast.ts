@@ -25,6 +25,11 @@ export function restoreToast(): void {
   if (visibleToast) Toast.show(visibleToast);
 }
 
+/** An unmounted host never calls `onHide`, so its toast would otherwise be restored later. */
+export function discardToast(): void {
+  visibleToast = null;
+}
+
 export function showSuccessToast(title: string, detail?: string): void {
   playSuccessHaptic();
   showToast('success', title, detail);

@@ -5,7 +5,7 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 
 import type { ColorName } from '@/constants/colors';
 import { radius, spacing } from '@/constants/layout';
-import { restoreToast } from '@/shared/helpers/toast';
+import { discardToast, restoreToast } from '@/shared/helpers/toast';
 import { useAppTheme } from '@/shared/hooks/useAppTheme';
 
 import { Icon, type IconName } from '../display/Icon';
@@ -45,15 +45,20 @@ const toastConfig: ToastConfig = {
   info: (params) => <ToastCard {...params} icon="information" iconColor="onInverse" />,
 };
 
-export function ToastHost() {
+function ToastOutlet() {
   const { top } = useSafeAreaInsets();
   return <Toast config={toastConfig} topOffset={top + spacing.sm} />;
+}
+
+export function ToastHost() {
+  useEffect(() => discardToast, []);
+  return <ToastOutlet />;
 }
 
 /** A modal covers the app's `ToastHost`, so it needs its own. Its toast outlives the modal. */
 export function ModalToastHost() {
   useEffect(() => restoreToast, []);
-  return <ToastHost />;
+  return <ToastOutlet />;
 }
 
 const styles = StyleSheet.create({
