@@ -42,6 +42,8 @@ function serializeClient(client: PersistedClient): string {
     state: {
       ...query.state,
       data: limitPages(query.state.data),
+      // The server may change while the app is closed, however briefly.
+      isInvalidated: true,
       status: 'success',
       error: null,
       fetchFailureReason: null,
