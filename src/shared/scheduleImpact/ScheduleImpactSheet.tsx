@@ -56,7 +56,7 @@ export function ScheduleImpactSheet({ change, title, confirmLabel }: ScheduleImp
 
 function getConsequenceText({ refundTotal, currency }: ScheduleImpact): string {
   return refundTotal > 0
-    ? `We'll refund ${formatMoney(refundTotal, currency)} and notify everyone with an account.`
+    ? `We'll refund ${formatMoney(refundTotal, currency)}, or cancel the part that is still unpaid, and notify everyone with an account.`
     : "There's nothing to refund. We'll notify everyone with an account.";
 }
 
