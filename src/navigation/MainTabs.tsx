@@ -25,9 +25,14 @@ function createTabOptions(icon: IconName): BottomTabNavigationOptions {
 
 export function MainTabs() {
   const { data: me } = useMe();
+  // The route always exists, so a link to it survives a cached profile that is not yet staff.
+  const hiddenLabel = me?.isStaff ? undefined : 'Console';
 
   return (
-    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} hiddenLabel={hiddenLabel} />}
+      screenOptions={{ headerShown: false }}
+    >
       <Tab.Screen name="Home" component={HomeScreen} options={createTabOptions('home')} />
       <Tab.Screen name="Play" component={PlayScreen} options={createTabOptions('tennis-ball')} />
       <Tab.Screen
@@ -40,13 +45,11 @@ export function MainTabs() {
         component={ActivityTabs}
         options={createTabOptions('calendar-check')}
       />
-      {me?.isStaff && (
-        <Tab.Screen
-          name="Console"
-          component={ConsoleScreen}
-          options={createTabOptions('view-dashboard')}
-        />
-      )}
+      <Tab.Screen
+        name="Console"
+        component={ConsoleScreen}
+        options={createTabOptions('view-dashboard')}
+      />
     </Tab.Navigator>
   );
 }

@@ -9,8 +9,16 @@ import { Touchable } from '../controls/Touchable';
 import { Text } from '../display/Text';
 import { getTabs } from './getTabs';
 
-export function TabBar(props: BottomTabBarProps) {
+type TabBarProps = BottomTabBarProps & {
+  /** A tab that is shown only while it is focused. */
+  hiddenLabel?: string;
+};
+
+export function TabBar(props: TabBarProps) {
   const { colors } = useAppTheme();
+  const tabs = getTabs(props).filter(
+    ({ label, isFocused }) => isFocused || label !== props.hiddenLabel,
+  );
   const barStyle = {
     paddingBottom: Math.max(props.insets.bottom, spacing.sm),
     backgroundColor: colors.surface,
@@ -20,7 +28,7 @@ export function TabBar(props: BottomTabBarProps) {
   return (
     <View style={{ backgroundColor: colors.background }}>
       <View role="tablist" style={[styles.bar, barStyle]}>
-        {getTabs(props).map(({ key, label, renderIcon, isFocused, onPress }) => {
+        {tabs.map(({ key, label, renderIcon, isFocused, onPress }) => {
           const color = isFocused ? 'primaryText' : 'textSecondary';
           return (
             <Touchable
