@@ -35,8 +35,7 @@ async fn list_closures(
     Path(id): Path<Uuid>,
     Query(query): Query<PageQuery>,
 ) -> Result<Json<Page<Closure>>> {
-    clubs::require_staff(&mut caller.connection, id, caller.user_id).await?;
-    let club = clubs::get_club(&mut caller.connection, id).await?;
+    let club = clubs::get_club_as_staff(&mut caller.connection, id, caller.user_id).await?;
     let page = query.to_ascending_page()?;
     court_closures::list_closures(&mut caller.connection, &club, page, caller.now).await.map(Json)
 }
@@ -66,8 +65,7 @@ async fn create_closure(
     Json(body): Json<CreateClosureBody>,
 ) -> Result<(StatusCode, Json<Closure>)> {
     let mut transaction = caller.connection.begin().await?;
-    clubs::lock_club_as_staff(&mut transaction, id, caller.user_id).await?;
-    let club = clubs::get_club(&mut transaction, id).await?;
+    let club = clubs::lock_club_as_staff(&mut transaction, id, caller.user_id).await?;
     let new_closure = NewClosure {
         id: body.id.unwrap_or_else(Uuid::now_v7),
         court_ids: body.court_ids,
@@ -109,10 +107,8 @@ async fn deactivate_court(
     Path(id): Path<Uuid>,
     Json(body): Json<ConfirmationBody>,
 ) -> Result<StatusCode> {
-    let club_id = clubs::get_club_by_court(&mut caller.connection, id).await?.id;
     let mut transaction = caller.connection.begin().await?;
-    clubs::lock_club_as_staff(&mut transaction, club_id, caller.user_id).await?;
-    let club = clubs::get_club(&mut transaction, club_id).await?;
+    let club = clubs::lock_club_by_court_as_staff(&mut transaction, id, caller.user_id).await?;
     let change = ScheduleChange { staff_id: caller.user_id, confirmed: body.confirmed };
     court_closures::deactivate_court(&mut transaction, &club, id, change, caller.now).await?;
     transaction.commit().await?;
@@ -139,8 +135,7 @@ async fn update_opening_hours(
     Json(body): Json<UpdateOpeningHoursBody>,
 ) -> Result<StatusCode> {
     let mut transaction = caller.connection.begin().await?;
-    clubs::lock_club_as_staff(&mut transaction, id, caller.user_id).await?;
-    let club = clubs::get_club(&mut transaction, id).await?;
+    let club = clubs::lock_club_as_staff(&mut transaction, id, caller.user_id).await?;
     clubs::validate_opening_hours(&body.opening_hours)?;
     let change = ScheduleChange { staff_id: caller.user_id, confirmed: body.confirmed };
     court_closures::update_opening_hours(

@@ -53,8 +53,7 @@ async fn appoint_coach(
     Json(body): Json<AppointCoachBody>,
 ) -> Result<(StatusCode, Json<Coach>)> {
     let mut transaction = caller.connection.begin().await?;
-    clubs::lock_club_as_staff(&mut transaction, id, caller.user_id).await?;
-    let club = clubs::get_club(&mut transaction, id).await?;
+    let club = clubs::lock_club_as_staff(&mut transaction, id, caller.user_id).await?;
     club.require_feature(Feature::Coaching)?;
     let user_id = clubs::find_member_id_by_email(&mut transaction, id, &body.email).await?;
     let rate_per_hour = validate_range("ratePerHour", body.rate_per_hour, PRICE_RANGE)?;
@@ -118,8 +117,7 @@ async fn remove_coach(
 ) -> Result<StatusCode> {
     let club_id = coaching::get_coach(&mut caller.connection, id).await?.club_id;
     let mut transaction = caller.connection.begin().await?;
-    clubs::lock_club_as_staff(&mut transaction, club_id, caller.user_id).await?;
-    let club = clubs::get_club(&mut transaction, club_id).await?;
+    let club = clubs::lock_club_as_staff(&mut transaction, club_id, caller.user_id).await?;
     let change = ScheduleChange { staff_id: caller.user_id, confirmed: body.confirmed };
     court_closures::dismiss_coach(&mut transaction, &club, id, change, caller.now).await?;
     transaction.commit().await?;

@@ -1,13 +1,13 @@
 use axum::http::StatusCode;
 use serde::Deserialize;
-use sqlx::{Connection, PgConnection};
+use sqlx::Connection;
 use utoipa::ToSchema;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 use uuid::Uuid;
 
 use super::extract::{Caller, Json, Path};
-use crate::domain::clubs::{self, Club, Court};
+use crate::domain::clubs::{self, Court};
 use crate::error::Result;
 use crate::state::AppState;
 use crate::validation::{NAME_LENGTH, validate_line};
@@ -37,8 +37,7 @@ async fn create_court(
     Json(body): Json<CreateCourtBody>,
 ) -> Result<(StatusCode, Json<Court>)> {
     let mut transaction = caller.connection.begin().await?;
-    clubs::lock_club_as_staff(&mut transaction, id, caller.user_id).await?;
-    let club = clubs::get_club(&mut transaction, id).await?;
+    let club = clubs::lock_club_as_staff(&mut transaction, id, caller.user_id).await?;
     let court = Court {
         id: body.id.unwrap_or_else(Uuid::now_v7),
         label: validate_line("label", &body.label, NAME_LENGTH)?,
@@ -65,8 +64,7 @@ async fn reorder_courts(
     Json(body): Json<ReorderCourtsBody>,
 ) -> Result<StatusCode> {
     let mut transaction = caller.connection.begin().await?;
-    clubs::lock_club_as_staff(&mut transaction, id, caller.user_id).await?;
-    let club = clubs::get_club(&mut transaction, id).await?;
+    let club = clubs::lock_club_as_staff(&mut transaction, id, caller.user_id).await?;
     clubs::reorder_courts(&mut transaction, &club, &body.court_ids).await?;
     transaction.commit().await?;
     Ok(StatusCode::NO_CONTENT)
@@ -86,7 +84,7 @@ async fn update_court(
     Json(body): Json<UpdateCourtBody>,
 ) -> Result<Json<Court>> {
     let mut transaction = caller.connection.begin().await?;
-    let club = lock_club_of_court(&mut transaction, id, caller.user_id).await?;
+    let club = clubs::lock_club_by_court_as_staff(&mut transaction, id, caller.user_id).await?;
     let mut court = club.get_court(id)?.clone();
     court.label = validate_line("label", &body.label.unwrap_or(court.label), NAME_LENGTH)?;
     court.indoor = body.indoor.unwrap_or(court.indoor);
@@ -99,19 +97,9 @@ async fn update_court(
 #[utoipa::path(post, path = "/courts/{id}/activate", tags = ["courts", "staff"], params(("id" = Uuid, Path)), responses((status = 200, body = Court)))]
 async fn activate_court(mut caller: Caller, Path(id): Path<Uuid>) -> Result<Json<Court>> {
     let mut transaction = caller.connection.begin().await?;
-    let club = lock_club_of_court(&mut transaction, id, caller.user_id).await?;
+    let club = clubs::lock_club_by_court_as_staff(&mut transaction, id, caller.user_id).await?;
     let court = Court { active: true, ..club.get_court(id)?.clone() };
     clubs::update_court(&mut transaction, &club, &court).await?;
     transaction.commit().await?;
     Ok(Json(court))
-}
-
-async fn lock_club_of_court(
-    connection: &mut PgConnection,
-    court_id: Uuid,
-    user_id: Uuid,
-) -> Result<Club> {
-    let club_id = clubs::get_club_by_court(connection, court_id).await?.id;
-    clubs::lock_club_as_staff(connection, club_id, user_id).await?;
-    clubs::get_club(connection, club_id).await
 }

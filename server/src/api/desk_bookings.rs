@@ -56,8 +56,7 @@ async fn create_desk_booking(
     Json(body): Json<CreateDeskBookingBody>,
 ) -> Result<(StatusCode, Json<DeskBookingResult>)> {
     let mut transaction = caller.connection.begin().await?;
-    clubs::lock_club_as_staff(&mut transaction, id, caller.user_id).await?;
-    let club = clubs::get_club(&mut transaction, id).await?;
+    let club = clubs::lock_club_as_staff(&mut transaction, id, caller.user_id).await?;
     let customer = match (body.user_id, body.guest_name) {
         (Some(user_id), None) => Customer::Member(user_id),
         (None, Some(name)) => Customer::Guest(validate_line("guestName", &name, NAME_LENGTH)?),
@@ -92,8 +91,7 @@ async fn move_booking(
 ) -> Result<StatusCode> {
     let club_id = schedule::get_booking_club_id(&mut caller.connection, id).await?;
     let mut transaction = caller.connection.begin().await?;
-    clubs::lock_club_as_staff(&mut transaction, club_id, caller.user_id).await?;
-    let club = clubs::get_club(&mut transaction, club_id).await?;
+    let club = clubs::lock_club_as_staff(&mut transaction, club_id, caller.user_id).await?;
     schedule::move_booking(&mut transaction, &club, id, body.court_id, caller.now).await?;
     transaction.commit().await?;
     Ok(StatusCode::NO_CONTENT)
@@ -160,8 +158,7 @@ async fn cancel_as_staff(
 ) -> Result<StatusCode> {
     let club_id = checkout::get_purchase(&mut caller.connection, target, caller.now).await?.club_id;
     let mut transaction = caller.connection.begin().await?;
-    clubs::lock_club_as_staff(&mut transaction, club_id, caller.user_id).await?;
-    let club = clubs::get_club(&mut transaction, club_id).await?;
+    let club = clubs::lock_club_as_staff(&mut transaction, club_id, caller.user_id).await?;
     let reason = validate_line("reason", &body.reason.unwrap_or_default(), 0..=*NAME_LENGTH.end())?;
     let cancellation = Cancellation {
         actor_id: caller.user_id,

@@ -9,7 +9,7 @@ use utoipa_axum::routes;
 use uuid::Uuid;
 
 use super::extract::{Caller, Json, Path, Query};
-use crate::domain::clubs::{self, Club, MembershipRole};
+use crate::domain::clubs::{self, MembershipRole};
 use crate::domain::coaching;
 use crate::domain::members::{
     self, Member, MemberCounts, MemberFilter, MemberPurchase, MemberStatistics, PointAdjustment,
@@ -42,11 +42,6 @@ struct MemberPath {
     user_id: Uuid,
 }
 
-async fn get_club_as_staff(caller: &mut Caller, club_id: Uuid) -> Result<Club> {
-    clubs::require_staff(&mut caller.connection, club_id, caller.user_id).await?;
-    clubs::get_club(&mut caller.connection, club_id).await
-}
-
 #[derive(Deserialize, IntoParams)]
 #[into_params(parameter_in = Query)]
 struct MemberQuery {
@@ -64,7 +59,7 @@ async fn list_members(
     Query(query): Query<MemberQuery>,
     Query(page): Query<PageQuery>,
 ) -> Result<Json<Page<Member>>> {
-    let club = get_club_as_staff(&mut caller, id).await?;
+    let club = clubs::get_club_as_staff(&mut caller.connection, id, caller.user_id).await?;
     let search = validate_line("search", &query.search.unwrap_or_default(), SEARCH_LENGTH)?;
     let page = page.to_offset_page()?;
     members::search_members(&mut caller.connection, &club, &search, query.filter, page)
@@ -93,7 +88,7 @@ async fn get_member(
     mut caller: Caller,
     Path(path): Path<MemberPath>,
 ) -> Result<Json<MemberDetail>> {
-    let club = get_club_as_staff(&mut caller, path.id).await?;
+    let club = clubs::get_club_as_staff(&mut caller.connection, path.id, caller.user_id).await?;
     let connection = &mut *caller.connection;
     Ok(Json(MemberDetail {
         member: members::get_member(connection, &club, path.user_id).await?,
@@ -117,8 +112,7 @@ async fn update_member(
     Json(body): Json<UpdateMemberBody>,
 ) -> Result<Json<Member>> {
     let mut transaction = caller.connection.begin().await?;
-    clubs::lock_club_as_staff(&mut transaction, id, caller.user_id).await?;
-    let club = clubs::get_club(&mut transaction, id).await?;
+    let club = clubs::lock_club_as_staff(&mut transaction, id, caller.user_id).await?;
     if let Some(role) = body.role {
         members::set_role(&mut transaction, &club, user_id, role, caller.now).await?;
     }
@@ -140,7 +134,7 @@ async fn list_member_purchases(
     Path(path): Path<MemberPath>,
     Query(page): Query<PageQuery>,
 ) -> Result<Json<Page<MemberPurchase>>> {
-    let club = get_club_as_staff(&mut caller, path.id).await?;
+    let club = clubs::get_club_as_staff(&mut caller.connection, path.id, caller.user_id).await?;
     let page = page.to_descending_page()?;
     members::list_member_purchases(&mut caller.connection, &club, path.user_id, page)
         .await
@@ -179,7 +173,7 @@ async fn adjust_member_points(
     Json(body): Json<AdjustPointsBody>,
 ) -> Result<StatusCode> {
     let mut transaction = caller.connection.begin().await?;
-    clubs::lock_club_as_staff(&mut transaction, path.id, caller.user_id).await?;
+    let club = clubs::lock_club_as_staff(&mut transaction, path.id, caller.user_id).await?;
     if body.points == 0 {
         return Err(Error::invalid_value("points", "must not be 0"));
     }
@@ -190,7 +184,6 @@ async fn adjust_member_points(
         points: validate_range("points", body.points, POINTS_RANGE)?,
         reason: validate_line("reason", &body.reason, REASON_LENGTH)?,
     };
-    let club = clubs::get_club(&mut transaction, path.id).await?;
     members::adjust_points(&mut transaction, &club, adjustment, caller.now).await?;
     transaction.commit().await?;
     Ok(StatusCode::NO_CONTENT)

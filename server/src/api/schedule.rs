@@ -59,8 +59,7 @@ async fn get_schedule(
     Query(query): Query<ScheduleQuery>,
 ) -> Result<Json<Schedule>> {
     let (connection, now) = (&mut *caller.connection, caller.now);
-    clubs::require_staff(connection, id, caller.user_id).await?;
-    let club = clubs::get_club(connection, id).await?;
+    let club = clubs::get_club_as_staff(connection, id, caller.user_id).await?;
     let today = LocalDate(club.timezone.to_date(now));
     let date = query.date.unwrap_or(today);
     let slots = courts::list_slots(&club, date.0)?;
@@ -105,8 +104,7 @@ struct ClubToday {
 #[utoipa::path(get, path = "/clubs/{id}/today", tags = ["schedule", "staff"], params(("id" = Uuid, Path)), responses((status = 200, body = ClubToday)))]
 async fn get_club_today(mut caller: Caller, Path(id): Path<Uuid>) -> Result<Json<ClubToday>> {
     let (connection, now) = (&mut *caller.connection, caller.now);
-    clubs::require_staff(connection, id, caller.user_id).await?;
-    let club = clubs::get_club(connection, id).await?;
+    let club = clubs::get_club_as_staff(connection, id, caller.user_id).await?;
     let date = club.timezone.to_date(now);
     let day = club.timezone.to_day_period(date)?;
     let court_use =

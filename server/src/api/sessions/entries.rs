@@ -92,8 +92,7 @@ async fn remove_session_entry(
 ) -> Result<Json<SessionEntry>> {
     let session_id = sessions::get_entry(&mut caller.connection, id).await?.session_id;
     let club_id = sessions::get_session(&mut caller.connection, session_id).await?.club_id;
-    clubs::require_staff(&mut caller.connection, club_id, caller.user_id).await?;
-    let club = clubs::get_club(&mut caller.connection, club_id).await?;
+    let club = clubs::get_club_as_staff(&mut caller.connection, club_id, caller.user_id).await?;
 
     let target = Target::new(TargetType::Session, id);
     let cancellation =

@@ -77,8 +77,7 @@ async fn create_session(
     Json(body): Json<CreateSessionBody>,
 ) -> Result<(StatusCode, Json<SessionDetail>)> {
     let mut transaction = caller.connection.begin().await?;
-    clubs::lock_club_as_staff(&mut transaction, club_id, caller.user_id).await?;
-    let club = clubs::get_club(&mut transaction, club_id).await?;
+    let club = clubs::lock_club_as_staff(&mut transaction, club_id, caller.user_id).await?;
     let request = NewSessions {
         id: body.id.unwrap_or_else(Uuid::now_v7),
         settings: validate_settings(SessionSettings {
@@ -199,8 +198,7 @@ async fn lock_session_as_staff(
     user_id: Uuid,
 ) -> Result<(Club, Session)> {
     let club_id = sessions::get_session(connection, session_id).await?.club_id;
-    clubs::lock_club_as_staff(connection, club_id, user_id).await?;
-    let club = clubs::get_club(connection, club_id).await?;
+    let club = clubs::lock_club_as_staff(connection, club_id, user_id).await?;
     Ok((club, sessions::lock_session(connection, session_id).await?))
 }
 

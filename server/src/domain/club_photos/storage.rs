@@ -21,8 +21,7 @@ pub async fn replace_photo(
 ) -> Result<()> {
     let file_name = jpeg.map(|_| format!("{}.jpg", Uuid::new_v4()));
     let mut transaction = connection.begin().await?;
-    clubs::lock_club_as_staff(&mut transaction, club_id, staff_id).await?;
-    let previous_name = clubs::get_club(&mut transaction, club_id).await?.photo_file_name;
+    let club = clubs::lock_club_as_staff(&mut transaction, club_id, staff_id).await?;
     sqlx::query!("UPDATE clubs SET photo_file_name = $2 WHERE id = $1", club_id, file_name)
         .execute(&mut *transaction)
         .await?;
@@ -30,7 +29,7 @@ pub async fn replace_photo(
         write_file(directory, &file_name, jpeg).await?;
     }
     transaction.commit().await?;
-    if let Some(previous_name) = previous_name {
+    if let Some(previous_name) = club.photo_file_name {
         remove_file(directory, &previous_name).await;
     }
     Ok(())

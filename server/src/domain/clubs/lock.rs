@@ -1,7 +1,6 @@
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::require_staff;
 use crate::error::Result;
 
 #[derive(Clone, Copy, Debug)]
@@ -27,16 +26,4 @@ pub async fn lock_club(connection: &mut PgConnection, club_id: Uuid, lock: ClubL
     };
     query.execute(connection).await?;
     Ok(())
-}
-
-/// Takes `ClubLock::Exclusive` for a staff member. The first check keeps other users from
-/// blocking the club's bookings; the second sees a role that was removed during the wait.
-pub async fn lock_club_as_staff(
-    connection: &mut PgConnection,
-    club_id: Uuid,
-    user_id: Uuid,
-) -> Result<()> {
-    require_staff(connection, club_id, user_id).await?;
-    lock_club(connection, club_id, ClubLock::Exclusive).await?;
-    require_staff(connection, club_id, user_id).await
 }
