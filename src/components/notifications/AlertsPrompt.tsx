@@ -15,6 +15,7 @@ export function AlertsPrompt() {
 
   return (
     <ConfirmSheet
+      deferred
       visible={permission.status === 'undetermined' && items.length > 0 && !hasAnswered}
       title="Never miss your turn"
       message="Get a reminder an hour before you play, and an alert when you're up in the queue."

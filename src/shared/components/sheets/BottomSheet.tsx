@@ -20,11 +20,18 @@ import { useIsScreenFocused } from '@/shared/hooks/useIsScreenFocused';
 import { IconButton } from '../controls/IconButton';
 import { Caption, Text } from '../display/Text';
 import { ModalToastHost } from '../feedback/ToastHost';
+import { useIsTopSheet } from './useIsTopSheet';
 
 const ENTRY_OFFSET = 320;
 const DISMISS_DISTANCE = 80;
 
-export type SheetProps = { visible: boolean; onClose: () => void; title: string };
+export type SheetProps = {
+  visible: boolean;
+  onClose: () => void;
+  title: string;
+  /** Waits until every other sheet has closed. Set it on a sheet that no user action opens. */
+  deferred?: boolean;
+};
 
 type BottomSheetProps = SheetProps & {
   subtitle?: string;
@@ -35,11 +42,15 @@ type BottomSheetProps = SheetProps & {
   children?: ReactNode;
 };
 
-/** Its content is mounted only while visible, so state inside it starts fresh on each opening. */
-export function BottomSheet({ visible, ...props }: BottomSheetProps) {
+/**
+ * Its content is mounted only while on screen, so state inside it starts fresh on each opening.
+ * One sheet is on screen at a time, so `children` must not contain another.
+ */
+export function BottomSheet({ visible, deferred = false, ...props }: BottomSheetProps) {
   // A modal is above every screen, including one that a link or a notification has just opened.
   const isScreenFocused = useIsScreenFocused();
-  if (!visible || !isScreenFocused) return null;
+  const isTopSheet = useIsTopSheet(visible && isScreenFocused, deferred);
+  if (!isTopSheet) return null;
 
   // iOS cannot present a modal during another's dismissal, so the modal itself is not animated.
   return (
@@ -91,7 +102,7 @@ function useSheetMotion(onClose: () => void) {
   return { offset, panHandlers };
 }
 
-function SheetPanel(props: Omit<BottomSheetProps, 'visible'>) {
+function SheetPanel(props: Omit<BottomSheetProps, 'visible' | 'deferred'>) {
   const { title, subtitle, footer, scroll = true, onClose, children } = props;
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();

@@ -25,6 +25,7 @@ export function ConfirmSheet(props: ConfirmSheetProps) {
   return (
     <BottomSheet
       visible={visible}
+      deferred={props.deferred}
       title={title}
       onClose={props.onClose}
       footer={
