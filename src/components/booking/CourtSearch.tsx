@@ -2,20 +2,19 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { CourtSearchResult } from '@/api/generated/api.schemas';
-import { getServerNow } from '@/api/serverClock';
 import { spacing } from '@/constants/layout';
 import { useCourtSearch } from '@/hooks/apis/booking/useCourtSearch';
 import { useSearchArea } from '@/hooks/useSearchArea';
 import { LostTimeSheet } from '@/shared/booking/AlternativesSheet';
 import { useHoldCourt } from '@/shared/booking/useHoldCourt';
-import { EmptyState, PagedList, ScrollContent } from '@/shared/components';
+import { Button, EmptyState, PagedList, ScrollContent } from '@/shared/components';
 import { formatTime } from '@/shared/helpers/clubTime';
 import { CitySearchField } from '@/shared/searchArea/CitySearchField';
 import { LocationNotice } from '@/shared/searchArea/LocationNotice';
 
 import { CourtSearchFilters, CourtSearchPickers, type SearchPicker } from './CourtSearchFilters';
 import { CourtSearchResultRow } from './CourtSearchResultRow';
-import { createInitialCriteria } from './searchCriteria';
+import { useSearchCriteria } from './useSearchCriteria';
 
 const NEARBY_METERS = 50_000;
 
@@ -27,12 +26,20 @@ function getSectionLabel({ city, distanceMeters }: CourtSearchResult): string {
 /** Find a court: one free court at each club of the search area. */
 export function CourtSearch() {
   const { isAreaMissing } = useSearchArea();
-  const [criteria, setCriteria] = useState(() => createInitialCriteria(new Date(getServerNow())));
+  const { today, criteria, setCriteria } = useSearchCriteria();
   const [picker, setPicker] = useState<SearchPicker>(null);
-  const filterProps = { criteria, onChange: setCriteria, onPickerChange: setPicker };
+  const filterProps = { today, criteria, onChange: setCriteria, onPickerChange: setPicker };
   const query = useCourtSearch(criteria);
   const hold = useHoldCourt();
-  const searchMore = { label: 'Search more clubs', onPress: () => void query.fetchNextPage() };
+  const startTime = formatTime(criteria.startTime);
+  const hasResults = query.data?.pages.some(({ items }) => items.length > 0);
+  const searchMoreAction = {
+    label: 'Search more clubs',
+    requiresNetwork: true,
+    onPress: () => void query.fetchNextPage(),
+  };
+  const canSearchMore =
+    query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError;
 
   return (
     <>
@@ -51,12 +58,20 @@ export function CourtSearch() {
           getSectionLabel={getSectionLabel}
           renderItem={(result) => <CourtSearchResultRow result={result} hold={hold} />}
           empty={
-            <EmptyState
-              title={`No courts free at ${formatTime(criteria.startTime)}`}
-              message="Try another time, a shorter game or a different city."
-              action={query.hasNextPage ? searchMore : undefined}
-            />
+            query.hasNextPage ? (
+              <EmptyState
+                title="More clubs to check"
+                message={`The first clubs we checked have no court at ${startTime}.`}
+                action={canSearchMore ? searchMoreAction : undefined}
+              />
+            ) : (
+              <EmptyState
+                title={`No courts free at ${startTime}`}
+                message="Try another time, a shorter game or a different city."
+              />
+            )
           }
+          footer={hasResults && canSearchMore && <Button variant="tonal" {...searchMoreAction} />}
         />
       )}
       <CourtSearchPickers {...filterProps} picker={picker} />

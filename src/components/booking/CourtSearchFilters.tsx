@@ -1,26 +1,25 @@
 import type { CourtSearchCriteria } from '@/hooks/apis/booking/useCourtSearch';
 import { DateSheet, PickerButton, Row, Stack, TimeSheet } from '@/shared/components';
 import { formatTime } from '@/shared/helpers/clubTime';
-import { formatRelativeDate, fromCalendarDate } from '@/shared/helpers/dates';
-import { useNow } from '@/shared/hooks/useNow';
+import { formatRelativeDate } from '@/shared/helpers/dates';
 
 import { DurationChips } from './DurationChips';
 
 export type SearchPicker = 'date' | 'time' | null;
 
 type CourtSearchFiltersProps = {
+  today: string;
   criteria: CourtSearchCriteria;
   onChange: (criteria: CourtSearchCriteria) => void;
   onPickerChange: (picker: SearchPicker) => void;
 };
 
 export function CourtSearchFilters({
+  today,
   criteria,
   onChange,
   onPickerChange,
 }: CourtSearchFiltersProps) {
-  const today = fromCalendarDate(useNow());
-
   return (
     <Stack gap="sm">
       <Row align="stretch">
@@ -51,8 +50,7 @@ export function CourtSearchFilters({
 
 /** Render it outside the results list: a list nested in another does not scroll by itself. */
 export function CourtSearchPickers(props: CourtSearchFiltersProps & { picker: SearchPicker }) {
-  const { criteria, picker, onChange } = props;
-  const today = fromCalendarDate(useNow());
+  const { today, criteria, picker, onChange } = props;
   const closePicker = () => props.onPickerChange(null);
 
   return (

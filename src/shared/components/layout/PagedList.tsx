@@ -17,6 +17,8 @@ export function PagedList<Item>({ query, empty, footer, ...listProps }: PagedLis
   const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
   useReportUpdatedAt(query.dataUpdatedAt);
 
+  // After a failed or empty page the end stays in view, and would request page after page.
+  const fetchesOnScroll = !query.isFetchNextPageError && Boolean(pages?.at(-1)?.items.length);
   const fetchNextPage = () => {
     if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
   };
@@ -27,7 +29,7 @@ export function PagedList<Item>({ query, empty, footer, ...listProps }: PagedLis
       {...listProps}
       items={items}
       empty={pages ? empty : <QueryFallback query={query} />}
-      onEndReached={query.isFetchNextPageError ? undefined : fetchNextPage}
+      onEndReached={fetchesOnScroll ? fetchNextPage : undefined}
       footer={
         <>
           {query.isFetchingNextPage && <Spinner />}
