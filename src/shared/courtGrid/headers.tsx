@@ -54,7 +54,7 @@ export const TimeHeaders = memo(function TimeHeaders({ slots, width }: TimeHeade
         const hasPeriod = index === 0 || toMinuteOfDay(start) % 60 < 30;
         return (
           <View key={start} style={styles.time}>
-            <GridText variant="caption" color="textSecondary" align="left" style={styles.timeText}>
+            <GridText variant="footnote" color="textSecondary" align="left" numberOfLines={2}>
               {hasPeriod ? formatTime(start) : formatTimeWithoutPeriod(start)}
             </GridText>
           </View>
@@ -70,5 +70,4 @@ const styles = StyleSheet.create({
   courtRow: { flexDirection: 'row', alignItems: 'flex-end' },
   court: { paddingRight: CELL_GAP },
   time: { height: ROW_HEIGHT, paddingBottom: CELL_GAP, justifyContent: 'center' },
-  timeText: { fontSize: 12 },
 });
