@@ -26,11 +26,11 @@ function createTabOptions(icon: IconName): BottomTabNavigationOptions {
 export function MainTabs() {
   const { data: me } = useMe();
   // The route always exists, so a link to it survives a cached profile that is not yet staff.
-  const hiddenLabel = me?.isStaff ? undefined : 'Console';
+  const hiddenRouteName: keyof MainTabParamList | undefined = me?.isStaff ? undefined : 'Console';
 
   return (
     <Tab.Navigator
-      tabBar={(props) => <TabBar {...props} hiddenLabel={hiddenLabel} />}
+      tabBar={(props) => <TabBar {...props} hiddenRouteName={hiddenRouteName} />}
       screenOptions={{ headerShown: false }}
     >
       <Tab.Screen name="Home" component={HomeScreen} options={createTabOptions('home')} />

@@ -10,14 +10,14 @@ import { Text } from '../display/Text';
 import { getTabs } from './getTabs';
 
 type TabBarProps = BottomTabBarProps & {
-  /** A tab that is shown only while it is focused. */
-  hiddenLabel?: string;
+  /** The route whose tab is shown only while it is focused. */
+  hiddenRouteName?: string;
 };
 
 export function TabBar(props: TabBarProps) {
   const { colors } = useAppTheme();
   const tabs = getTabs(props).filter(
-    ({ label, isFocused }) => isFocused || label !== props.hiddenLabel,
+    ({ routeName, isFocused }) => isFocused || routeName !== props.hiddenRouteName,
   );
   const barStyle = {
     paddingBottom: Math.max(props.insets.bottom, spacing.sm),

@@ -17,6 +17,7 @@ export function getTabs({ state, descriptors, navigation }: BottomTabBarProps) {
 
     return {
       key: route.key,
+      routeName: route.name,
       label: options?.title ?? route.name,
       renderIcon: options?.tabBarIcon,
       isFocused,
