@@ -25,3 +25,9 @@ test.each<[NotificationSubject, string, object]>([
 
   expect(state?.routes).toMatchObject([{ name: 'Tabs' }, { name, params }]);
 });
+
+test('a link loses a date that is not valid', () => {
+  const state = getStateFromPath('console/club-1/schedule?date=2027-06', linkingConfig);
+
+  expect(state?.routes.at(-1)?.params).toEqual({ clubId: 'club-1' });
+});

@@ -40,10 +40,10 @@ export type RootStackParamList = { [Name in RouteName]: ReactNavigation.RootPara
 
 export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<RootStackParamList, Name>;
 
-export interface StackRoute<Name extends RouteName> {
+interface StackRoute<Name extends RouteName> {
   component: ComponentType<ScreenProps<Name>>;
   /** The deep link pattern, such as `clubs/:clubId`. Other parameters come from the query string. */
-  path?: string;
+  path: string;
   options?: NativeStackNavigationOptions;
 }
 
