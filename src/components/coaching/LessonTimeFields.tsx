@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -14,12 +15,18 @@ type LessonTimeFieldsProps = { club: Club; minutes: number; title: string };
 
 /** Needs a `FormProvider` whose values include those of `lessonTimeSchema`. */
 export function LessonTimeFields({ club, minutes, title }: LessonTimeFieldsProps) {
-  const { control } = useFormContext<z.input<typeof lessonTimeSchema>>();
-  const date = useWatch({ control, name: 'date' });
+  const { control, setValue } = useFormContext<z.input<typeof lessonTimeSchema>>();
+  const [date, startTime] = useWatch({ control, name: ['date', 'startTime'] });
   const times = listLessonStartTimes(club.openingHours, date, minutes).filter(
     (time) => `${date}T${time}` > getClubNow(club.now),
   );
   const zoneLabel = getZoneLabel(club.now);
+
+  // Another date or duration can exclude `startTime`, which the field then no longer shows.
+  const isStartTimeExcluded = startTime !== '' && !times.includes(startTime);
+  useEffect(() => {
+    if (isStartTimeExcluded) setValue('startTime', '');
+  }, [isStartTimeExcluded, setValue]);
 
   return (
     <Stack gap="sm">

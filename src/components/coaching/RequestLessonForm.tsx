@@ -16,11 +16,9 @@ import { useZodForm } from '@/shared/hooks/useZodForm';
 import { CoachSummary } from './CoachSummary';
 import { LessonTimeFields, lessonTimeSchema } from './LessonTimeFields';
 
-const MAX_NOTE_LENGTH = 500;
-
 const requestSchema = lessonTimeSchema.extend({
   minutes: z.number(),
-  note: createOptionalTextSchema(MAX_NOTE_LENGTH),
+  note: createOptionalTextSchema(),
 });
 
 export function RequestLessonForm({ coach, club }: { coach: Coach; club: Club }) {
@@ -81,12 +79,7 @@ export function RequestLessonForm({ coach, club }: { coach: Coach; club: Club })
           label: `${option.minutes} min`,
         }))}
       />
-      <MultilineField
-        control={form.control}
-        name="note"
-        label={`Anything ${name} should know?`}
-        maxLength={MAX_NOTE_LENGTH}
-      />
+      <MultilineField control={form.control} name="note" label={`Anything ${name} should know?`} />
     </FormScreen>
   );
 }

@@ -4,11 +4,10 @@ import type { Reservation } from '@/api/generated/api.schemas';
 import { useCancelReservation } from '@/hooks/apis/schedule/useCancelReservation';
 import { ConfirmSheet, SwitchField, TextField } from '@/shared/components';
 import { formatMoney } from '@/shared/helpers/money';
-import { createOptionalTextSchema } from '@/shared/helpers/schemas';
+import { createOptionalTextSchema, MAX_NAME_LENGTH } from '@/shared/helpers/schemas';
 import { showSuccessToast } from '@/shared/helpers/toast';
 import { useZodForm } from '@/shared/hooks/useZodForm';
 
-import { MAX_REASON_LENGTH } from './closureSchema';
 import { getReservationTitle } from './scheduleGrid';
 
 type CancelReservationSheetProps = {
@@ -18,7 +17,7 @@ type CancelReservationSheetProps = {
 };
 
 const cancellationSchema = z.object({
-  reason: createOptionalTextSchema(MAX_REASON_LENGTH),
+  reason: createOptionalTextSchema(MAX_NAME_LENGTH),
   includeFollowing: z.boolean(),
 });
 

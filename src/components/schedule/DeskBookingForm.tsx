@@ -15,7 +15,7 @@ import {
 import { type CourtRange, overlapsRange } from '@/shared/courtGrid/model';
 import { formatClubDateTimeRange } from '@/shared/helpers/clubTime';
 import { formatMoney } from '@/shared/helpers/money';
-import { createOptionalTextSchema } from '@/shared/helpers/schemas';
+import { createOptionalTextSchema, MAX_NAME_LENGTH } from '@/shared/helpers/schemas';
 import { formatCount } from '@/shared/helpers/text';
 import { showSuccessToast } from '@/shared/helpers/toast';
 import { listRepeatOptions } from '@/shared/helpers/weeklyRepeat';
@@ -24,7 +24,6 @@ import { useZodForm } from '@/shared/hooks/useZodForm';
 import { MemberPicker } from './MemberPicker';
 import { SkippedWeeksSheet } from './SkippedWeeksSheet';
 
-const MAX_NAME_LENGTH = 80;
 const CUSTOMER_OPTIONS = [
   { value: 'member', label: 'A member' },
   { value: 'guest', label: 'A caller' },

@@ -6,14 +6,12 @@ import { getWeekday } from '@/shared/helpers/dates';
 import { createRequiredTextSchema, dateSchema, timeSchema } from '@/shared/helpers/schemas';
 import { SLOT_MINUTES } from '@/shared/courtGrid/selection';
 
-export const MAX_REASON_LENGTH = 80;
-
 export const closureSchema = z.object({
   courtIds: z.array(z.string()).min(1, 'Pick at least one court.'),
   date: dateSchema,
   startTime: timeSchema,
   endTime: timeSchema,
-  reason: createRequiredTextSchema('Say why the courts are closed.', MAX_REASON_LENGTH),
+  reason: createRequiredTextSchema('Say why the courts are closed.'),
 });
 
 /** From the current slot, or from opening on another day, until closing. */

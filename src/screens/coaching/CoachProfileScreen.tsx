@@ -18,10 +18,9 @@ import { showSuccessToast } from '@/shared/helpers/toast';
 import { useZodForm } from '@/shared/hooks/useZodForm';
 
 const TITLE = 'Your coach profile';
-const MAX_BIO_LENGTH = 500;
 
 const profileSchema = z.object({
-  bio: createOptionalTextSchema(MAX_BIO_LENGTH),
+  bio: createOptionalTextSchema(),
   published: z.boolean(),
 });
 
@@ -66,7 +65,6 @@ function CoachProfileForm({ coach }: { coach: Coach }) {
         name="bio"
         label="About you"
         placeholder="What you teach, and who your lessons suit"
-        maxLength={MAX_BIO_LENGTH}
       />
       <SwitchField
         control={control}

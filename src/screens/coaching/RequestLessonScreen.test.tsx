@@ -10,8 +10,8 @@ import { RequestLessonScreen } from './RequestLessonScreen';
 
 const NOTE_LABEL = 'Anything Rosa should know?';
 
-async function renderForm() {
-  const club = buildClub({ today: '2099-06-02', now: '2099-06-02T09:00:00-05:00' });
+async function renderForm(openingHours = buildClub().openingHours) {
+  const club = buildClub({ openingHours, today: '2099-06-02', now: '2099-06-02T09:00:00-05:00' });
   mockApi.get('/coaches/coach-1', buildCoach());
   mockApi.get(`/clubs/${club.id}`, club);
   await renderScreen(RequestLessonScreen, { params: { coachId: 'coach-1' } });
@@ -53,4 +53,26 @@ test('keeps the note when the server refuses the request', async () => {
 
   expect(await screen.findByText('The club is closed at that time.')).toBeOnTheScreen();
   expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue('Dinks');
+});
+
+test('keeps a note that exceeds the limit, and states the limit', async () => {
+  await renderForm();
+  await fillField(NOTE_LABEL, 'a'.repeat(500));
+
+  await userEvent.type(screen.getByLabelText(NOTE_LABEL), 'b');
+  await pressButton('Send request');
+
+  expect(await screen.findByText('Use 500 characters or fewer.')).toBeOnTheScreen();
+  expect(screen.getByText('501 / 500')).toBeOnTheScreen();
+});
+
+test('asks for another time when a longer lesson would end after closing', async () => {
+  await renderForm([{ weekday: 3, opens: '07:00', closes: '09:00' }]);
+  await pickTime('8:00 AM');
+
+  await userEvent.press(screen.getByRole('radio', { name: '90 min' }));
+  await pressButton('Send request');
+
+  expect(await screen.findByText('Pick a time.')).toBeOnTheScreen();
+  expect(mockApi.getRequests('POST', '/coach-requests')).toEqual([]);
 });
