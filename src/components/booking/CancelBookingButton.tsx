@@ -4,7 +4,7 @@ import { Button, type ButtonProps, ConfirmSheet, Text } from '@/shared/component
 import { formatClubDateTimeRange } from '@/shared/helpers/clubTime';
 import { joinDetails } from '@/shared/helpers/text';
 import { showSuccessToast } from '@/shared/helpers/toast';
-import { useDisclosure } from '@/shared/hooks/useDisclosure';
+import { useConfirmation } from '@/shared/hooks/useConfirmation';
 import { describeRefund } from '@/shared/payments/refundText';
 
 type CancelBookingButtonProps = Omit<ButtonProps, 'onPress'> & { booking: Booking };
@@ -27,13 +27,9 @@ function getSheetText({ receipt, currency }: Booking) {
 
 /** Cancels a booking or releases a hold, after stating the refund. */
 export function CancelBookingButton({ booking, ...buttonProps }: CancelBookingButtonProps) {
-  const sheet = useDisclosure();
   const cancellation = useCancelBooking(booking.id);
+  const sheet = useConfirmation(cancellation);
 
-  const openSheet = () => {
-    cancellation.reset();
-    sheet.open();
-  };
   const onSuccess = ({ receipt }: Booking) => {
     sheet.close();
     showSuccessToast(receipt ? 'Booking cancelled' : 'Court released');
@@ -41,15 +37,12 @@ export function CancelBookingButton({ booking, ...buttonProps }: CancelBookingBu
 
   return (
     <>
-      <Button requiresNetwork disabled={!booking.canCancel} onPress={openSheet} {...buttonProps} />
+      <Button requiresNetwork disabled={!booking.canCancel} onPress={sheet.open} {...buttonProps} />
       <ConfirmSheet
+        {...sheet.sheetProps}
         {...getSheetText(booking)}
         destructive
-        visible={sheet.isOpen}
-        loading={cancellation.isPending}
-        error={cancellation.error}
         onConfirm={() => cancellation.mutate(undefined, { onSuccess })}
-        onClose={sheet.close}
       >
         <Text variant="bodyStrong">
           {joinDetails(booking.courtLabel, formatClubDateTimeRange(booking.start, booking.end))}

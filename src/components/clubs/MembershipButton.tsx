@@ -3,7 +3,7 @@ import { useJoinClub } from '@/hooks/apis/clubs/useJoinClub';
 import { useLeaveClub } from '@/hooks/apis/clubs/useLeaveClub';
 import { Button, ConfirmSheet } from '@/shared/components';
 import { showSuccessToast } from '@/shared/helpers/toast';
-import { useDisclosure } from '@/shared/hooks/useDisclosure';
+import { useConfirmation } from '@/shared/hooks/useConfirmation';
 
 export function MembershipButton({ club }: { club: Club }) {
   return club.role === null ? <JoinButton club={club} /> : <LeaveButton club={club} />;
@@ -25,13 +25,9 @@ function JoinButton({ club }: { club: Club }) {
 
 function LeaveButton({ club }: { club: Club }) {
   const leave = useLeaveClub(club.id);
-  const sheet = useDisclosure();
+  const sheet = useConfirmation(leave);
   const staffWarning = club.role === 'staff' ? " You'll lose access to its console." : '';
 
-  const openSheet = () => {
-    leave.reset();
-    sheet.open();
-  };
   const handleSuccess = () => {
     sheet.close();
     showSuccessToast(`You left ${club.name}`);
@@ -39,17 +35,14 @@ function LeaveButton({ club }: { club: Club }) {
 
   return (
     <>
-      <Button variant="outline" size="small" label="Leave" requiresNetwork onPress={openSheet} />
+      <Button variant="outline" size="small" label="Leave" requiresNetwork onPress={sheet.open} />
       <ConfirmSheet
-        visible={sheet.isOpen}
+        {...sheet.sheetProps}
         title={`Leave ${club.name}?`}
         message={`Your bookings, points and anything you owe stay as they are.${staffWarning}`}
         confirmLabel="Leave club"
         cancelLabel="Stay"
         destructive
-        loading={leave.isPending}
-        error={leave.error}
-        onClose={sheet.close}
         onConfirm={() => leave.mutate(undefined, { onSuccess: handleSuccess })}
       />
     </>

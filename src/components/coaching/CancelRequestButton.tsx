@@ -3,7 +3,7 @@ import { useCancelCoachRequest } from '@/hooks/apis/coaching/useCancelCoachReque
 import { useReceipt } from '@/hooks/apis/receipts/useReceipt';
 import { Button, ConfirmSheet, QueryView, Text } from '@/shared/components';
 import { showSuccessToast } from '@/shared/helpers/toast';
-import { useDisclosure } from '@/shared/hooks/useDisclosure';
+import { useConfirmation } from '@/shared/hooks/useConfirmation';
 import { describeRefund } from '@/shared/payments/refundText';
 
 import { getOtherFirstName } from './requestText';
@@ -17,8 +17,8 @@ function describeConsequence(request: CoachRequest): string {
 }
 
 export function CancelRequestButton({ request }: { request: CoachRequest }) {
-  const sheet = useDisclosure();
   const cancellation = useCancelCoachRequest(request.id);
+  const sheet = useConfirmation(cancellation);
   const noun = request.courtLabel === null ? 'request' : 'lesson';
 
   function handleCancelled() {
@@ -36,16 +36,13 @@ export function CancelRequestButton({ request }: { request: CoachRequest }) {
         onPress={sheet.open}
       />
       <ConfirmSheet
+        {...sheet.sheetProps}
         destructive
-        visible={sheet.isOpen}
         title={`Cancel this ${noun}?`}
         message={describeConsequence(request)}
         confirmLabel="Yes, cancel it"
         cancelLabel={`Keep the ${noun}`}
-        loading={cancellation.isPending}
-        error={cancellation.error}
         onConfirm={() => cancellation.mutate(undefined, { onSuccess: handleCancelled })}
-        onClose={sheet.close}
       >
         {request.receiptId && <RefundText receiptId={request.receiptId} />}
       </ConfirmSheet>

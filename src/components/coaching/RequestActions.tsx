@@ -6,7 +6,7 @@ import { useDeclineCoachRequest } from '@/hooks/apis/coaching/useDeclineCoachReq
 import { Button, type ButtonProps, ConfirmSheet, Row } from '@/shared/components';
 import { formatMoney } from '@/shared/helpers/money';
 import { showSuccessToast } from '@/shared/helpers/toast';
-import { useDisclosure } from '@/shared/hooks/useDisclosure';
+import { useConfirmation } from '@/shared/hooks/useConfirmation';
 
 import { getOtherFirstName } from './requestText';
 
@@ -62,8 +62,8 @@ export function RequestActions({ request, size }: RequestActionsProps) {
 }
 
 function DeclineButton({ request, size }: RequestActionsProps) {
-  const sheet = useDisclosure();
   const decline = useDeclineCoachRequest(request.id);
+  const sheet = useConfirmation(decline);
 
   return (
     <>
@@ -76,16 +76,13 @@ function DeclineButton({ request, size }: RequestActionsProps) {
         onPress={sheet.open}
       />
       <ConfirmSheet
+        {...sheet.sheetProps}
         destructive
-        visible={sheet.isOpen}
         title={request.myParty === 'coach' ? 'Decline this request?' : 'Decline this time?'}
         message={`This closes the request, and we'll let ${getOtherFirstName(request)} know. Nothing has been charged.`}
         confirmLabel="Yes, decline"
         cancelLabel="Go back"
-        loading={decline.isPending}
-        error={decline.error}
         onConfirm={() => decline.mutate(undefined, { onSuccess: sheet.close })}
-        onClose={sheet.close}
       />
     </>
   );

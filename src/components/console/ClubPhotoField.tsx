@@ -7,7 +7,7 @@ import { useUploadClubPhoto } from '@/hooks/apis/console/useUploadClubPhoto';
 import { useServices } from '@/services/ServicesContext';
 import { Button, ClubImage, ConfirmSheet, Field, Row } from '@/shared/components';
 import { showSuccessToast } from '@/shared/helpers/toast';
-import { useDisclosure } from '@/shared/hooks/useDisclosure';
+import { useConfirmation } from '@/shared/hooks/useConfirmation';
 
 const MAX_PHOTO_BYTES = 8 * 1024 * 1024;
 const TOO_LARGE_TEXT = 'That photo is too large. Choose one under 8 MB and 40 megapixels.';
@@ -58,20 +58,17 @@ export function ClubPhotoField({ club }: { club: Club }) {
 
 function RemovePhotoButton({ clubId }: { clubId: string }) {
   const deletePhoto = useDeleteClubPhoto(clubId);
-  const sheet = useDisclosure();
+  const sheet = useConfirmation(deletePhoto);
   return (
     <>
       <Button requiresNetwork variant="outline" size="small" label="Remove" onPress={sheet.open} />
       <ConfirmSheet
+        {...sheet.sheetProps}
         destructive
-        visible={sheet.isOpen}
         title="Remove the photo?"
         message="Players will see a drawing of a court instead."
         confirmLabel="Remove photo"
-        loading={deletePhoto.isPending}
-        error={deletePhoto.error}
         onConfirm={() => deletePhoto.mutate(undefined, { onSuccess: sheet.close })}
-        onClose={sheet.close}
       />
     </>
   );

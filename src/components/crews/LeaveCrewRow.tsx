@@ -5,7 +5,7 @@ import { useLeaveCrew } from '@/hooks/apis/crews/useLeaveCrew';
 import { useUserId } from '@/hooks/useUserId';
 import { ConfirmSheet, ListRow } from '@/shared/components';
 import { showSuccessToast } from '@/shared/helpers/toast';
-import { useDisclosure } from '@/shared/hooks/useDisclosure';
+import { useConfirmation } from '@/shared/hooks/useConfirmation';
 
 function describeConsequences({ members, ownerId }: Crew, userId: string | null): string {
   const successor = members.find(({ id }) => id !== userId);
@@ -19,8 +19,8 @@ function describeConsequences({ members, ownerId }: Crew, userId: string | null)
 export function LeaveCrewRow({ crew }: { crew: Crew }) {
   const navigation = useNavigation();
   const userId = useUserId();
-  const sheet = useDisclosure();
   const leaveCrew = useLeaveCrew(crew.id);
+  const sheet = useConfirmation(leaveCrew);
 
   function handleLeft() {
     sheet.close();
@@ -39,16 +39,13 @@ export function LeaveCrewRow({ crew }: { crew: Crew }) {
         onPress={sheet.open}
       />
       <ConfirmSheet
-        visible={sheet.isOpen}
+        {...sheet.sheetProps}
         title={`Leave ${crew.name}?`}
         message={describeConsequences(crew, userId)}
         confirmLabel="Leave"
         cancelLabel="Stay"
         destructive
-        loading={leaveCrew.isPending}
-        error={leaveCrew.error}
         onConfirm={() => leaveCrew.mutate(undefined, { onSuccess: handleLeft })}
-        onClose={sheet.close}
       />
     </>
   );

@@ -4,7 +4,7 @@ import { useUserId } from '@/hooks/useUserId';
 import { Avatar, Button, ConfirmSheet, ListRow, Tag } from '@/shared/components';
 import { formatSkill } from '@/shared/helpers/skill';
 import { joinDetails } from '@/shared/helpers/text';
-import { useDisclosure } from '@/shared/hooks/useDisclosure';
+import { useConfirmation } from '@/shared/hooks/useConfirmation';
 
 import { usePlayerNames } from './playerNames';
 
@@ -29,8 +29,8 @@ export function MemberRow({ crew, member }: { crew: Crew; member: Player }) {
 type RemoveButtonProps = { crewId: string; memberId: string; name: string };
 
 function RemoveButton({ crewId, memberId, name }: RemoveButtonProps) {
-  const sheet = useDisclosure();
   const removeMember = useRemoveCrewMember(crewId);
+  const sheet = useConfirmation(removeMember);
   return (
     <>
       <Button
@@ -42,15 +42,12 @@ function RemoveButton({ crewId, memberId, name }: RemoveButtonProps) {
         onPress={sheet.open}
       />
       <ConfirmSheet
-        visible={sheet.isOpen}
+        {...sheet.sheetProps}
         title={`Remove ${name}?`}
         message="Their results stay in the win table. The invite code changes, so they can't rejoin with the old one."
         confirmLabel="Remove from crew"
         destructive
-        loading={removeMember.isPending}
-        error={removeMember.error}
         onConfirm={() => removeMember.mutate(memberId, { onSuccess: sheet.close })}
-        onClose={sheet.close}
       />
     </>
   );

@@ -4,7 +4,7 @@ import { useUpdateMember } from '@/hooks/apis/members/useUpdateMember';
 import { useUserId } from '@/hooks/useUserId';
 import { ConfirmSheet, ListCard, ListRow } from '@/shared/components';
 import { showSuccessToast } from '@/shared/helpers/toast';
-import { useDisclosure } from '@/shared/hooks/useDisclosure';
+import { useConfirmation } from '@/shared/hooks/useConfirmation';
 
 import { CoachRateRow, RemoveCoachRow } from './CoachRows';
 import { ADD_STAFF, type MemberChange, REINSTATE, REMOVE_STAFF, SUSPEND } from './memberChanges';
@@ -30,12 +30,7 @@ function MemberChangeRow({ club, member, change }: MemberProps & { change: Membe
   const navigation = useNavigation();
   const isOwnMembership = useUserId() === member.userId;
   const updateMember = useUpdateMember(club.id, member.userId);
-  const sheet = useDisclosure();
-
-  function openSheet() {
-    updateMember.reset();
-    sheet.open();
-  }
+  const sheet = useConfirmation(updateMember);
 
   function handleChanged() {
     sheet.close();
@@ -51,18 +46,15 @@ function MemberChangeRow({ club, member, change }: MemberProps & { change: Membe
         iconTone={change.destructive ? 'error' : 'primary'}
         title={change.label}
         subtitle={change.summary}
-        onPress={openSheet}
+        onPress={sheet.open}
       />
       <ConfirmSheet
-        visible={sheet.isOpen}
+        {...sheet.sheetProps}
         title={`${change.label}: ${getMemberName(member)}`}
         message={change.consequence}
         confirmLabel={change.label}
         destructive={change.destructive}
-        loading={updateMember.isPending}
-        error={updateMember.error}
         onConfirm={() => updateMember.mutate(change.body, { onSuccess: handleChanged })}
-        onClose={sheet.close}
       />
     </>
   );

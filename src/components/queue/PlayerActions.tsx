@@ -4,7 +4,7 @@ import type { Queue, QueueEntry } from '@/api/generated/api.schemas';
 import { checkInToQueue, leaveQueue, setQueueBreak } from '@/api/generated/queue';
 import { useQueueCommand } from '@/hooks/apis/queue/useQueueCommand';
 import { ActionBar, ConfirmSheet } from '@/shared/components';
-import { useDisclosure } from '@/shared/hooks/useDisclosure';
+import { useConfirmation } from '@/shared/hooks/useConfirmation';
 
 import { getActiveEntry, getOwnPlayer } from './queueSelectors';
 
@@ -26,7 +26,7 @@ function CheckInBar({ queue, label }: { queue: Queue; label: string }) {
 function InQueueBar({ queue, entry }: { queue: Queue; entry: QueueEntry }) {
   const setBreak = useQueueCommand(queue.sessionId, setQueueBreak);
   const leave = useQueueCommand(queue.sessionId, (id) => leaveQueue(id), { errorToast: false });
-  const leaveSheet = useDisclosure();
+  const leaveSheet = useConfirmation(leave);
   const isOnCourt = entry.state === 'onCourt';
   const endBreakLabel = isOnCourt ? 'Cancel break' : "I'm back";
   return (
@@ -47,8 +47,8 @@ function InQueueBar({ queue, entry }: { queue: Queue; entry: QueueEntry }) {
         }}
       />
       <ConfirmSheet
+        {...leaveSheet.sheetProps}
         destructive
-        visible={leaveSheet.isOpen}
         title={isOnCourt ? 'Make this your last game?' : 'Leave the queue?'}
         message={
           isOnCourt
@@ -57,10 +57,7 @@ function InQueueBar({ queue, entry }: { queue: Queue; entry: QueueEntry }) {
         }
         confirmLabel={isOnCourt ? 'Leave after this game' : 'Leave now'}
         cancelLabel="Stay"
-        loading={leave.isPending}
-        error={leave.error}
         onConfirm={() => leave.mutate(undefined, { onSuccess: leaveSheet.close })}
-        onClose={leaveSheet.close}
       />
     </>
   );

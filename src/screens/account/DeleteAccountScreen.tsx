@@ -5,7 +5,7 @@ import { useDeleteAccount } from '@/hooks/apis/account/useDeleteAccount';
 import { useDeletionPreview } from '@/hooks/apis/account/useDeletionPreview';
 import { useMe } from '@/hooks/apis/account/useMe';
 import { ActionBar, ConfirmSheet, Screen, ScreenLoader } from '@/shared/components';
-import { useDisclosure } from '@/shared/hooks/useDisclosure';
+import { useConfirmation } from '@/shared/hooks/useConfirmation';
 
 const TITLE = 'Delete account';
 
@@ -40,12 +40,7 @@ export function DeleteAccountScreen() {
 
 function DeleteAction({ isBlocked }: { isBlocked: boolean }) {
   const deleteAccount = useDeleteAccount();
-  const sheet = useDisclosure();
-
-  function openSheet() {
-    deleteAccount.reset();
-    sheet.open();
-  }
+  const sheet = useConfirmation(deleteAccount);
 
   return (
     <>
@@ -55,21 +50,18 @@ function DeleteAction({ isBlocked }: { isBlocked: boolean }) {
           label: 'Delete my account',
           variant: 'destructive',
           requiresNetwork: true,
-          onPress: openSheet,
+          onPress: sheet.open,
         }}
       />
       <ConfirmSheet
-        visible={sheet.isOpen}
+        {...sheet.sheetProps}
         title="Delete your account for good?"
         message="Your profile, points and history can't be brought back. Signing in again starts a new account."
         confirmLabel="Delete for good"
         cancelLabel="Keep my account"
         destructive
         disabled={isBlocked}
-        loading={deleteAccount.isPending}
-        error={deleteAccount.error}
         onConfirm={() => deleteAccount.mutate()}
-        onClose={sheet.close}
       />
     </>
   );

@@ -9,7 +9,7 @@ import { useDeleteResult } from '@/hooks/apis/crews/useDeleteResult';
 import type { ScreenProps } from '@/navigation/types';
 import { Button, ConfirmSheet, ScreenLoader } from '@/shared/components';
 import { showSuccessToast } from '@/shared/helpers/toast';
-import { useDisclosure } from '@/shared/hooks/useDisclosure';
+import { useConfirmation } from '@/shared/hooks/useConfirmation';
 
 const TITLE = 'Edit match';
 
@@ -31,7 +31,7 @@ function CorrectMatchForm({ crew, result }: { crew: Crew; result: MatchResult })
   const { teamA, teamB, scoreA, scoreB } = result;
   const correctResult = useCorrectResult(result.id);
   const deleteResult = useDeleteResult(result.id);
-  const deleteSheet = useDisclosure();
+  const deleteSheet = useConfirmation(deleteResult);
 
   function handleDeleted() {
     deleteSheet.close();
@@ -54,16 +54,13 @@ function CorrectMatchForm({ crew, result }: { crew: Crew; result: MatchResult })
         onPress={deleteSheet.open}
       />
       <ConfirmSheet
-        visible={deleteSheet.isOpen}
+        {...deleteSheet.sheetProps}
         title="Delete this match?"
         message="It comes off the win table for everyone in the crew."
         confirmLabel="Delete"
         cancelLabel="Keep it"
         destructive
-        loading={deleteResult.isPending}
-        error={deleteResult.error}
         onConfirm={() => deleteResult.mutate(undefined, { onSuccess: handleDeleted })}
-        onClose={deleteSheet.close}
       />
     </MatchForm>
   );

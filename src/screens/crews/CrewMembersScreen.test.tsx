@@ -1,8 +1,9 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildCrew, CREW_ID, mockCrew } from '@test/builders/crews';
-import { mockApi } from '@test/mockApi';
+import { dropConnection, mockApi } from '@test/mockApi';
 import { renderScreen } from '@test/renderScreen';
+import { pressButton } from '@test/userActions';
 
 import { CrewMembersScreen } from './CrewMembersScreen';
 
@@ -47,4 +48,18 @@ test('tells a leaving owner who takes over', async () => {
   await userEvent.press(await screen.findByText('Leave crew'));
 
   expect(screen.getByText(/^Alex Whitfield becomes the owner/)).toBeOnTheScreen();
+});
+
+test('a reopened confirmation does not show the previous failure', async () => {
+  mockCrew();
+  mockApi.post(`/crews/${CREW_ID}/invite-code`, dropConnection);
+  await renderMembers();
+  await pressButton(/Get a new invite code/);
+  await pressButton('Replace the code');
+  await screen.findByText(/can't reach Dinkline/);
+
+  await pressButton('Not now');
+  await pressButton(/Get a new invite code/);
+
+  await waitFor(() => expect(screen.queryByText(/can't reach Dinkline/)).toBeNull());
 });
