@@ -19,8 +19,13 @@ module.exports = {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src'],
+    // A .test.ts file renders no component, so one preset is enough for it.
+    testPathIgnorePatterns: platform === 'ios' ? [] : ['\\.test\\.ts$'],
     resolver: 'react-native-reanimated/jest/resolver',
-    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '@testing-library/react-native/dont-cleanup-after-each',
+    ],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',

@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager } from '@tanstack/react-query';
-import { configure } from '@testing-library/react-native';
+import { cleanup, configure } from '@testing-library/react-native';
 import { act } from 'react';
+import { Platform } from 'react-native';
 
 import { fetchFromMockApi, mockApi } from './mockApi';
 
@@ -21,8 +22,14 @@ jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 globalThis.fetch = fetchFromMockApi;
 jest.mock('expo/fetch', () => ({ fetch: globalThis.fetch }));
 
+// Animated then finishes at once, instead of updating state from a timer between two test steps.
+jest.spyOn(Platform, 'isDisableAnimations', 'get').mockReturnValue(true);
+
 // The first render of a file loads React Native's modules, which takes seconds on a slow computer.
 configure({ asyncUtilTimeout: 10_000 });
+
+// Testing Library sets this flag only together with its automatic cleanup.
+Reflect.set(globalThis, 'IS_REACT_ACT_ENVIRONMENT', true);
 
 // A response can arrive between two steps of a test, where React expects updates inside `act`.
 notifyManager.setNotifyFunction((notify) =>
@@ -30,6 +37,8 @@ notifyManager.setNotifyFunction((notify) =>
 );
 
 afterEach(async () => {
+  // The automatic cleanup first yields to the event loop, where a list's timer updates state.
+  await cleanup();
   jest.useRealTimers();
   mockApi.reset();
   await AsyncStorage.clear();
