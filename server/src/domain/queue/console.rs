@@ -6,7 +6,7 @@ use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::players::QueuePlayer;
+use super::players::{QueuePlayer, Viewer};
 use super::rules::{Alert, Command, Lineup, Player, UndoRecord, find_alert};
 use super::session_queue::{Party, SessionQueue};
 
@@ -55,7 +55,7 @@ pub struct StaffCommand {
     pub players: Vec<QueuePlayer>,
 }
 
-pub(super) fn create_console(state: &SessionQueue, viewer_id: Uuid) -> QueueConsole {
+pub(super) fn create_console(state: &SessionQueue, viewer: Viewer) -> QueueConsole {
     let lineup = &state.queue.lineup;
     let active_ids: HashSet<Uuid> = lineup.iter_active_players().map(|player| player.id).collect();
     let arrived_party_ids: HashSet<Uuid> =
@@ -79,14 +79,14 @@ pub(super) fn create_console(state: &SessionQueue, viewer_id: Uuid) -> QueueCons
             .queue
             .undo_record
             .as_ref()
-            .and_then(|record| describe_command(state, record, viewer_id)),
+            .and_then(|record| describe_command(state, record, viewer)),
     }
 }
 
 fn describe_command(
     state: &SessionQueue,
     record: &UndoRecord,
-    viewer_id: Uuid,
+    viewer: Viewer,
 ) -> Option<StaffCommand> {
     use StaffCommandKind::*;
     let (lineup, previous) = (&state.queue.lineup, &record.previous_lineup);
@@ -112,7 +112,7 @@ fn describe_command(
         _ => return None,
     };
     let players =
-        players.into_iter().map(|player| QueuePlayer::new(player, &state.parties, viewer_id));
+        players.into_iter().map(|player| QueuePlayer::new(player, &state.parties, viewer));
     Some(StaffCommand { kind, court_id, players: players.collect() })
 }
 

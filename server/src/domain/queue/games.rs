@@ -10,7 +10,7 @@ use sqlx::types::Json;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::players::{FALLBACK_NAME, QueuePlayer};
+use super::players::{FALLBACK_NAME, QueuePlayer, Viewer};
 use super::rules::Player;
 use super::session_queue::Party;
 use crate::error::Result;
@@ -72,6 +72,7 @@ async fn list_open_play_games(
     user_id: Uuid,
     page: KeysetPage,
 ) -> Result<Vec<PlayedGame>> {
+    let viewer = Viewer { user_id, can_see_guest_names: true };
     Ok(sqlx::query!(
         r#"SELECT game.id, session_id, started_at, ended_at, title, clubs.name AS club_name, label,
                timezone AS "timezone: ClubTimeZone", players AS "players: Json<Vec<Player>>",
@@ -104,7 +105,7 @@ async fn list_open_play_games(
             court_label: row.label,
             start: row.timezone.to_club_time(started_at),
             minutes: Timestamp::from(row.ended_at).duration_since(started_at).as_mins(),
-            co_players: co_players.map(|player| QueuePlayer::new(player, &row.parties, user_id)).collect(),
+            co_players: co_players.map(|player| QueuePlayer::new(player, &row.parties, viewer)).collect(),
         };
         PlayedGame { id: row.id, played_at: started_at, open_play: Some(open_play), crew_match: None }
     })

@@ -8,7 +8,7 @@ use uuid::Uuid;
 
 use super::console::{QueueConsole, create_console};
 use super::match_offers::{MatchOffer, find_match_offer};
-use super::players::QueuePlayer;
+use super::players::{QueuePlayer, Viewer};
 use super::rows::{EntryRow, EntryState, to_entry_rows};
 use super::rules::{Court, estimate_turns};
 use super::session_queue::SessionQueue;
@@ -98,14 +98,16 @@ pub async fn create_view(
     now: Timestamp,
 ) -> Result<QueueView> {
     let timezone = &state.club.timezone;
+    let has_joined = state.get_joined_party(viewer_id).is_ok();
+    let is_staff = state.is_staff(viewer_id);
+    let viewer = Viewer { user_id: viewer_id, can_see_guest_names: has_joined || is_staff };
     let turns = estimate_turns(&state.queue, now);
     let mut entries: Vec<QueueEntry> = to_entry_rows(&state.queue.lineup)
         .iter()
-        .map(|row| create_entry(state, row, turns.get(&row.id).copied(), viewer_id))
+        .map(|row| create_entry(state, row, turns.get(&row.id).copied(), viewer))
         .collect();
     let my_entry = entries.iter().find(|entry| entry.user_ids.contains(&viewer_id)).cloned();
     entries.retain(|entry| entry.state != QueueEntryState::Done);
-    let has_joined = state.get_joined_party(viewer_id).is_ok();
     let to_court = |court: &Court| QueueCourt {
         id: court.id,
         label: state.get_court_label(court.id).to_owned(),
@@ -128,7 +130,7 @@ pub async fn create_view(
             .then(|| timezone.to_club_time(state.session.get_check_in_start())),
         can_check_in: has_joined && state.is_check_in_open(now),
         match_offer: find_match_offer(connection, state, viewer_id).await?,
-        console: state.is_staff(viewer_id).then(|| create_console(state, viewer_id)),
+        console: is_staff.then(|| create_console(state, viewer)),
     })
 }
 
@@ -136,7 +138,7 @@ fn create_entry(
     state: &SessionQueue,
     row: &EntryRow,
     turn: Option<Timestamp>,
-    viewer_id: Uuid,
+    viewer: Viewer,
 ) -> QueueEntry {
     let (entry_state, position) = match row.state {
         EntryState::Waiting => (QueueEntryState::Waiting, row.position),
@@ -152,7 +154,7 @@ fn create_entry(
         players: row
             .players
             .iter()
-            .map(|player| QueuePlayer::new(player, &state.parties, viewer_id))
+            .map(|player| QueuePlayer::new(player, &state.parties, viewer))
             .collect(),
         user_ids: row.players.iter().filter_map(|player| player.user_id).collect(),
         court_id: row.court_id,

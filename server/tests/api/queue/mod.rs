@@ -2,6 +2,7 @@ mod crews;
 mod games;
 mod lifecycle;
 mod morning;
+mod names;
 mod players;
 mod staff;
 
