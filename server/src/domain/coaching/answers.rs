@@ -28,8 +28,9 @@ pub async fn accept_request(
     let unlocked = get_request(connection, request_id).await?;
     let party = unlocked.get_party(user_id)?;
     clubs::lock_club(connection, unlocked.club_id, ClubLock::Exclusive).await?;
-    // The coach's lock serialises acceptances at different clubs.
-    users::lock_user(connection, unlocked.coach_user_id).await?;
+    // The coach's lock serialises acceptances at different clubs. A deleted coach has no open
+    // request, so the status check below refuses it.
+    users::lock_user_unless_deleted(connection, unlocked.coach_user_id).await?;
     let mut request = lock_request(connection, request_id).await?;
     if matches!(request.get_status(now), CoachRequestStatus::Accepted | CoachRequestStatus::Paid) {
         return Ok(());

@@ -88,14 +88,25 @@ pub async fn set_push_token(
     Ok(())
 }
 
-/// Serialises one user's transactions. Fails if the account was deleted while this one waited.
+/// Serialises the caller's transactions. Fails if the account was deleted during the wait.
 pub async fn lock_user(connection: &mut PgConnection, user_id: Uuid) -> Result<()> {
-    sqlx::query_scalar!(
+    if lock_user_unless_deleted(connection, user_id).await? {
+        return Ok(());
+    }
+    Err(Error::new(ErrorCode::Unauthenticated, format!("user {user_id} is deleted")))
+}
+
+/// Returns false for a deleted account. Use it for a user other than the caller, because the error
+/// of `lock_user` signs the caller out.
+pub async fn lock_user_unless_deleted(
+    connection: &mut PgConnection,
+    user_id: Uuid,
+) -> Result<bool> {
+    let locked_id = sqlx::query_scalar!(
         "SELECT id FROM users WHERE id = $1 AND deleted_at IS NULL FOR NO KEY UPDATE",
         user_id
     )
     .fetch_optional(connection)
-    .await?
-    .map(drop)
-    .ok_or_else(|| Error::new(ErrorCode::Unauthenticated, format!("user {user_id} is deleted")))
+    .await?;
+    Ok(locked_id.is_some())
 }

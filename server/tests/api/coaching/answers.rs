@@ -127,3 +127,15 @@ async fn suspended_coach_cannot_accept_a_request() {
 
     response.assert_error(403, "member_suspended");
 }
+
+#[tokio::test]
+async fn accepting_the_proposal_of_a_deleted_coach_returns_409() {
+    let CoachingFixture { coach, player, .. } = &create_fixture().await;
+    let request = player.request_lesson(coach, "12:00").await;
+    propose_time(coach, &request, "14:00").await;
+    coach.user.delete("/me").await.assert_status(204);
+
+    let response = player.send_request_action(&request, "accept").await;
+
+    response.assert_error(409, "invalid_state");
+}
