@@ -8,13 +8,13 @@ use uuid::Uuid;
 
 use super::extract::{Caller, Json, Path, Query};
 use crate::domain::clubs::{self, Court, Currency};
-use crate::domain::courts::{self, Slot};
+use crate::domain::courts;
 use crate::domain::payments;
 use crate::domain::reports::{self, DateRange};
-use crate::domain::schedule::{self, LiveSession, Reservation, ReservationKind};
+use crate::domain::schedule::{self, LiveSession, Reservation, ReservationKind, ScheduleSlot};
 use crate::error::Result;
 use crate::state::AppState;
-use crate::time::{ClubTime, LocalDate, Period};
+use crate::time::LocalDate;
 
 pub fn create_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new().routes(routes!(get_schedule)).routes(routes!(get_club_today))
@@ -35,20 +35,12 @@ struct Schedule {
     currency: Currency,
     /// The active courts.
     courts: Vec<Court>,
-    /// Empty on a day when the club is closed.
+    /// Consecutive. They cover the opening hours and any reservation outside them, so a closed day
+    /// with no reservation has none.
     slots: Vec<ScheduleSlot>,
     max_slots_per_booking: usize,
     /// By start, including any outside the opening hours.
     reservations: Vec<Reservation>,
-}
-
-#[derive(Serialize, ToSchema)]
-struct ScheduleSlot {
-    start: ClubTime,
-    end: ClubTime,
-    price: i64,
-    /// Staff can book a slot until it ends.
-    ended: bool,
 }
 
 /// Get a day's courts with their bookings, sessions, lessons and closures
@@ -62,25 +54,14 @@ async fn get_schedule(
     let club = clubs::get_club_as_staff(connection, id, caller.user_id).await?;
     let today = LocalDate(club.timezone.to_date(now));
     let date = query.date.unwrap_or(today);
-    let slots = courts::list_slots(&club, date.0)?;
-    let day = club.timezone.to_day_period(date.0)?;
-    // The opening hours may run past midnight.
-    let end = slots.last().map_or(day.end, |slot| slot.period.end.max(day.end));
-    let reservations =
-        schedule::list_reservations(connection, &club, Period::new(day.start, end), now).await?;
-
-    let to_schedule_slot = |slot: &Slot| ScheduleSlot {
-        start: club.timezone.to_club_time(slot.period.start),
-        end: club.timezone.to_club_time(slot.period.end),
-        price: slot.price,
-        ended: slot.period.end <= now,
-    };
+    let day = schedule::get_day_period(&club, date.0)?;
+    let reservations = schedule::list_reservations(connection, &club, day, now).await?;
     Ok(Json(Schedule {
         date,
         today,
         currency: club.currency,
         courts: club.iter_active_courts().cloned().collect(),
-        slots: slots.iter().map(to_schedule_slot).collect(),
+        slots: schedule::list_day_slots(&club, date.0, &reservations, now)?,
         max_slots_per_booking: courts::MAX_SLOTS_PER_BOOKING,
         reservations,
     }))

@@ -1935,9 +1935,12 @@ export interface RewardRuleChanges {
 }
 
 export interface ScheduleSlot {
+  /** True outside the opening hours, and otherwise absent. */
+  closed?: boolean;
   end: ClubTime;
-  /** Staff can book a slot until it ends. */
+  /** Staff can book a slot until it ends. Always true for a closed slot. */
   ended: boolean;
+  /** 0 for a closed slot. */
   price: number;
   start: ClubTime;
 }
@@ -1951,7 +1954,10 @@ export interface Schedule {
   maxSlotsPerBooking: number;
   /** By start, including any outside the opening hours. */
   reservations: Reservation[];
-  /** Empty on a day when the club is closed. */
+  /**
+     * Consecutive. They cover the opening hours and any reservation outside them, so a closed day
+     * with no reservation has none.
+     */
   slots: ScheduleSlot[];
   today: LocalDate;
 }

@@ -1,6 +1,7 @@
 mod closure_races;
 mod closures;
 mod day;
+mod day_range;
 mod desk_bookings;
 mod settings;
 
