@@ -43,7 +43,6 @@ mod slot_alerts;
 use axum::Router;
 use utoipa_axum::router::OpenApiRouter;
 
-pub use self::openapi::render_openapi;
 use crate::state::AppState;
 
 /// Routes whose request body, if any, is JSON of at most 64 KB.
@@ -53,17 +52,16 @@ fn create_json_routes() -> OpenApiRouter<AppState> {
         .merge(auth::create_routes())
         .merge(availability::create_routes())
         .merge(bookings::create_routes())
-        .merge(court_offers::create_routes())
-        .merge(slot_alerts::create_routes())
         .merge(checkout::create_routes())
         .merge(closures::create_routes())
         .merge(clubs::create_routes())
         .merge(coach_requests::create_routes())
         .merge(coaches::create_routes())
+        .merge(court_offers::create_routes())
         .merge(courts::create_routes())
-        .merge(desk::create_routes())
         .merge(crew_results::create_routes())
         .merge(crews::create_routes())
+        .merge(desk::create_routes())
         .merge(desk_bookings::create_routes())
         .merge(events::create_routes())
         .merge(games::create_routes())
@@ -78,6 +76,7 @@ fn create_json_routes() -> OpenApiRouter<AppState> {
         .merge(rewards::create_routes())
         .merge(schedule::create_routes())
         .merge(sessions::create_routes())
+        .merge(slot_alerts::create_routes())
 }
 
 fn create_routes() -> OpenApiRouter<AppState> {
@@ -92,4 +91,9 @@ pub fn create_router(state: AppState) -> Router {
         .fallback(error_response::handle_unknown_path)
         .method_not_allowed_fallback(error_response::handle_unknown_method);
     middleware::add_common_layers(router).with_state(state)
+}
+
+/// Returns the contents of `openapi.json`.
+pub fn render_openapi() -> serde_json::Result<String> {
+    openapi::render_document(create_routes().into_openapi())
 }

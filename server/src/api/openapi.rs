@@ -16,9 +16,7 @@ use crate::time::{LocalDate, LocalTime, RequestTime};
 )]
 struct BaseDocument;
 
-/// Returns the contents of `openapi.json`.
-pub fn render_openapi() -> serde_json::Result<String> {
-    let routes = super::create_routes().into_openapi();
+pub fn render_document(routes: utoipa::openapi::OpenApi) -> serde_json::Result<String> {
     let mut document = serde_json::to_value(BaseDocument::openapi().merge_from(routes))?;
     document["components"]["securitySchemes"] =
         json!({ "authToken": { "type": "http", "scheme": "bearer" } });

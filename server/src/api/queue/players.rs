@@ -4,7 +4,8 @@ use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 use uuid::Uuid;
 
-use super::{commit_command, load_view, run_command};
+use super::commands::{commit_command, run_command};
+use super::reads::load_view;
 use crate::api::extract::{Caller, Json, Path};
 use crate::domain::crews;
 use crate::domain::queue::QueueView;
@@ -100,10 +101,8 @@ async fn combine_crew_entries(
 ) -> Result<Json<QueueView>> {
     let user_id = caller.user_id;
     let CombineCrewEntriesBody { crew_id, user_ids } = body;
-    let member_ids = crews::list_member_ids(&mut caller.connection, crew_id).await?;
-    if !member_ids.contains(&user_id) {
-        return Err(Error::not_found("crew", crew_id));
-    }
+    let member_ids =
+        crews::list_member_ids_as_member(&mut caller.connection, crew_id, user_id).await?;
     validate_range("userIds", user_ids.len(), 1..=GROUP_SIZE)?;
     if let Some(id) = user_ids.iter().find(|id| !member_ids.contains(id)) {
         return Err(Error::invalid_value("userIds", format!("must be crew members, got {id}")));

@@ -6,7 +6,7 @@ use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 use uuid::Uuid;
 
-use super::run_command;
+use super::commands::run_command;
 use crate::api::extract::{Caller, Json, Path};
 use crate::domain::queue::rules::{Command, GROUP_SIZE};
 use crate::domain::queue::{QueueView, SessionQueue};

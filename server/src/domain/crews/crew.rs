@@ -6,9 +6,9 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::standings::{Standing, compute_standings};
-use super::{invite_codes, matches, members};
+use super::{access, invite_codes, matches};
 use crate::domain::users::{self, Player};
-use crate::error::{Error, Result};
+use crate::error::Result;
 
 #[derive(Debug, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -61,10 +61,7 @@ pub async fn get_crew(
     viewer_id: Uuid,
     since: Option<Timestamp>,
 ) -> Result<Crew> {
-    let member_ids = members::list_member_ids(connection, crew_id).await?;
-    if !member_ids.contains(&viewer_id) {
-        return Err(Error::not_found("crew", crew_id));
-    }
+    let member_ids = access::list_member_ids_as_member(connection, crew_id, viewer_id).await?;
     let crew = sqlx::query!("SELECT name, invite_code, owner_id FROM crews WHERE id = $1", crew_id)
         .fetch_one(&mut *connection)
         .await?;
@@ -95,7 +92,7 @@ pub async fn rename_crew(
     caller_id: Uuid,
     name: &str,
 ) -> Result<()> {
-    members::lock_crew(connection, crew_id, caller_id).await?.require_owner(caller_id)?;
+    access::lock_crew(connection, crew_id, caller_id).await?.require_owner(caller_id)?;
     sqlx::query!("UPDATE crews SET name = $2 WHERE id = $1", crew_id, name)
         .execute(connection)
         .await?;
@@ -107,6 +104,6 @@ pub async fn replace_invite_code(
     crew_id: Uuid,
     caller_id: Uuid,
 ) -> Result<()> {
-    members::lock_crew(connection, crew_id, caller_id).await?.require_owner(caller_id)?;
+    access::lock_crew(connection, crew_id, caller_id).await?.require_owner(caller_id)?;
     invite_codes::replace_code(connection, crew_id).await
 }

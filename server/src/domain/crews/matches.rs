@@ -6,7 +6,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::Match;
-use super::members::{self, LockedCrew};
+use super::access::{self, LockedCrew};
 use crate::domain::users::{self, Player};
 use crate::error::{Error, ErrorCode, Result};
 use crate::pagination::{KeysetPage, Page};
@@ -35,7 +35,7 @@ pub async fn record_result(
     details: &Match,
     now: Timestamp,
 ) -> Result<bool> {
-    let crew = members::lock_crew(connection, crew_id, recorder_id).await?;
+    let crew = access::lock_crew(connection, crew_id, recorder_id).await?;
     details.validate(&crew.member_ids)?;
     let inserted = sqlx::query!(
         "INSERT INTO match_results (id, crew_id, team_a, team_b, score_a, score_b, recorded_by, played_at)
@@ -99,7 +99,7 @@ async fn lock_editable_result(
             format!("only its recorder or the crew's owner can change result {result_id}");
         return Err(Error::new(ErrorCode::Forbidden, message));
     }
-    Ok((members::lock_crew(connection, result.crew_id, caller_id).await?, result))
+    Ok((access::lock_crew(connection, result.crew_id, caller_id).await?, result))
 }
 
 pub async fn get_result(
@@ -118,7 +118,7 @@ pub async fn list_results(
     viewer_id: Uuid,
     page: KeysetPage,
 ) -> Result<Page<MatchResult>> {
-    members::require_member(connection, crew_id, viewer_id).await?;
+    access::list_member_ids_as_member(connection, crew_id, viewer_id).await?;
     let result_ids = sqlx::query_scalar!(
         "SELECT id FROM match_results WHERE crew_id = $1 AND (played_at, id) < ($2, $3)
          ORDER BY played_at DESC, id DESC LIMIT $4",

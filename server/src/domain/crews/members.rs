@@ -3,6 +3,7 @@ use jiff_sqlx::ToSqlx;
 use sqlx::{Connection, PgConnection};
 use uuid::Uuid;
 
+use super::access::{LockedCrew, lock_crew, lock_crew_by_code};
 use super::invite_codes;
 use super::messages::{MemberChange, notify_member};
 use crate::domain::rate_limits::RateLimit;
@@ -12,59 +13,6 @@ use crate::error::{Error, ErrorCode, Result};
 const MAX_MEMBERS: usize = 100;
 const WRONG_INVITE_CODES: RateLimit =
     RateLimit::new("wrong_invite_codes", 10, SignedDuration::from_hours(1));
-
-/// A crew whose row the current transaction has locked.
-pub(super) struct LockedCrew {
-    pub id: Uuid,
-    pub name: String,
-    pub owner_id: Uuid,
-    /// In joining order.
-    pub member_ids: Vec<Uuid>,
-}
-
-impl LockedCrew {
-    pub fn require_owner(&self, user_id: Uuid) -> Result<()> {
-        if self.owner_id == user_id {
-            return Ok(());
-        }
-        Err(Error::new(ErrorCode::Forbidden, format!("only the owner can change crew {}", self.id)))
-    }
-}
-
-/// In joining order.
-pub async fn list_member_ids(connection: &mut PgConnection, crew_id: Uuid) -> Result<Vec<Uuid>> {
-    Ok(sqlx::query_scalar!(
-        "SELECT user_id FROM crew_members WHERE crew_id = $1 ORDER BY sequence_number",
-        crew_id
-    )
-    .fetch_all(connection)
-    .await?)
-}
-
-pub(super) async fn require_member(
-    connection: &mut PgConnection,
-    crew_id: Uuid,
-    user_id: Uuid,
-) -> Result<()> {
-    let is_member = list_member_ids(connection, crew_id).await?.contains(&user_id);
-    if is_member { Ok(()) } else { Err(Error::not_found("crew", crew_id)) }
-}
-
-/// Fails unless `member_id` is a member.
-pub(super) async fn lock_crew(
-    connection: &mut PgConnection,
-    crew_id: Uuid,
-    member_id: Uuid,
-) -> Result<LockedCrew> {
-    let row =
-        sqlx::query!("SELECT name, owner_id FROM crews WHERE id = $1 FOR NO KEY UPDATE", crew_id)
-            .fetch_optional(&mut *connection)
-            .await?;
-    let member_ids = list_member_ids(connection, crew_id).await?;
-    row.filter(|_| member_ids.contains(&member_id))
-        .map(|row| LockedCrew { id: crew_id, name: row.name, owner_id: row.owner_id, member_ids })
-        .ok_or_else(|| Error::not_found("crew", crew_id))
-}
 
 /// Returns the crew's ID, also to a user who is already a member.
 ///
@@ -88,23 +36,6 @@ pub async fn join_crew(
     WRONG_INVITE_CODES.refund_attempt(&mut transaction, &user_id.to_string()).await?;
     transaction.commit().await?;
     Ok(crew.id)
-}
-
-/// A crew that everyone has left is not found.
-async fn lock_crew_by_code(
-    connection: &mut PgConnection,
-    typed_code: &str,
-) -> Result<Option<LockedCrew>> {
-    let row = sqlx::query!(
-        "SELECT id, name, owner_id FROM crews WHERE invite_code = $1 FOR NO KEY UPDATE",
-        invite_codes::normalize_code(typed_code),
-    )
-    .fetch_optional(&mut *connection)
-    .await?;
-    let Some(row) = row else { return Ok(None) };
-    let member_ids = list_member_ids(connection, row.id).await?;
-    let crew = LockedCrew { id: row.id, name: row.name, owner_id: row.owner_id, member_ids };
-    Ok(Some(crew).filter(|crew| !crew.member_ids.is_empty()))
 }
 
 async fn insert_member(

@@ -3,7 +3,7 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::MatchResult;
-use super::members::LockedCrew;
+use super::access::{LockedCrew, lock_crew};
 use crate::domain::notifications::{self, NewNotification, NotificationKind, Subject};
 use crate::error::Result;
 
@@ -46,7 +46,7 @@ pub async fn notify_players(
     author_id: Uuid,
     now: Timestamp,
 ) -> Result<()> {
-    let crew = super::members::lock_crew(connection, result.crew_id, author_id).await?;
+    let crew = lock_crew(connection, result.crew_id, author_id).await?;
     let title = match change {
         ResultChange::Recorded => "Match recorded",
         ResultChange::Corrected => "Match corrected",

@@ -6,9 +6,10 @@ use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use super::party::Party;
 use super::players::{QueuePlayer, Viewer};
 use super::rules::{Alert, Command, Lineup, Player, UndoRecord, find_alert};
-use super::session_queue::{Party, SessionQueue};
+use super::session_queue::SessionQueue;
 
 #[derive(Debug, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]

@@ -10,9 +10,9 @@ use sqlx::types::Json;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::players::{FALLBACK_NAME, QueuePlayer, Viewer};
+use super::party::{FALLBACK_NAME, Party};
+use super::players::{QueuePlayer, Viewer};
 use super::rules::Player;
-use super::session_queue::Party;
 use crate::error::Result;
 use crate::pagination::{KeysetPage, Page};
 use crate::time::{ClubTime, ClubTimeZone};

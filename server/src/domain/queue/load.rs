@@ -5,9 +5,10 @@ use sqlx::PgConnection;
 use sqlx::types::Json;
 use uuid::Uuid;
 
+use super::party::Party;
 use super::rows::{CourtRow, EntryRow, EntryState, to_lineup};
 use super::rules::{FinishedGame, Lineup, Phase, Queue, UndoRecord};
-use super::session_queue::{Party, SessionQueue};
+use super::session_queue::SessionQueue;
 use crate::domain::clubs;
 use crate::domain::sessions::{self, Session, SessionStatus};
 use crate::error::{Error, Result};

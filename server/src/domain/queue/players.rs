@@ -4,11 +4,9 @@ use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use super::party::{FALLBACK_NAME, Party};
 use super::rules::Player;
-use super::session_queue::Party;
 
-/// Shown for a deleted account.
-pub(super) const FALLBACK_NAME: &str = "Former player";
 /// Replaces a walk-in's name for a viewer who may not see it.
 const WALK_IN_LABEL: &str = "Walk-in";
 
@@ -69,11 +67,5 @@ impl QueuePlayer {
             game_count: player.game_count,
             is_leaving: player.is_leaving,
         }
-    }
-}
-
-impl Party {
-    pub(super) fn get_name(&self) -> &str {
-        self.display_name.as_deref().unwrap_or(FALLBACK_NAME)
     }
 }

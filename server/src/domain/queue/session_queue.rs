@@ -1,9 +1,9 @@
 use std::collections::{HashMap, HashSet};
 
 use jiff::Timestamp;
-use serde::Deserialize;
 use uuid::Uuid;
 
+use super::party::Party;
 use super::rules::{Command, Phase, Player, Queue, QueueError, calculate_median_duration};
 use crate::domain::clubs::{Club, Feature};
 use crate::domain::sessions::{Session, SessionStatus};
@@ -11,23 +11,6 @@ use crate::error::{Error, ErrorCode, Result};
 
 /// Twice the largest capacity, which leaves room for walk-ins and for players who have left.
 const MAX_PLAYER_COUNT: usize = 1000;
-
-/// A session entry that is joined, or that was cancelled and may have played.
-#[derive(Clone, Debug, Deserialize)]
-pub struct Party {
-    pub id: Uuid,
-    pub user_id: Uuid,
-    pub display_name: Option<String>,
-    pub party_size: u8,
-    pub guest_names: Vec<String>,
-    pub is_joined: bool,
-}
-
-impl Party {
-    pub fn to_players(&self) -> Vec<Player> {
-        Player::create_party(self.id, self.user_id, self.party_size)
-    }
-}
 
 /// A queue with the facts about its session that commands and views need.
 #[derive(Clone, Debug)]

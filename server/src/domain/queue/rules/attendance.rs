@@ -4,7 +4,7 @@
 use jiff::Timestamp;
 use uuid::Uuid;
 
-use super::commands::QueueError;
+use super::error::QueueError;
 use super::model::{Entry, GROUP_SIZE, Lineup, Player, count_players, extract_players};
 
 impl Lineup {

@@ -3,7 +3,7 @@
 use jiff::{SignedDuration, Timestamp};
 use uuid::Uuid;
 
-use super::commands::QueueError;
+use super::error::QueueError;
 use super::model::{
     Court, Entry, FinishedGame, Game, Lineup, MIN_GAME_SIZE, Phase, count_players, extract_players,
 };

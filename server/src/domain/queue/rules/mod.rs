@@ -4,6 +4,7 @@ mod alerts;
 mod attendance;
 mod commands;
 mod courts;
+mod error;
 mod estimates;
 mod model;
 mod rotation;
@@ -13,6 +14,7 @@ mod staff_commands;
 mod tests;
 
 pub use alerts::{Alert, AlertReason, find_alert};
-pub use commands::{Command, Queue, QueueError, UndoRecord};
+pub use commands::{Command, Queue, UndoRecord};
+pub use error::QueueError;
 pub use estimates::{calculate_median_duration, estimate_turns};
 pub use model::{Court, Entry, FinishedGame, GROUP_SIZE, Game, Lineup, Phase, Player};

@@ -3,7 +3,7 @@
 use jiff::Timestamp;
 use uuid::Uuid;
 
-use super::commands::QueueError;
+use super::error::QueueError;
 use super::model::{
     Entry, GROUP_SIZE, Lineup, MIN_GAME_SIZE, Phase, Player, count_players, extract_players,
 };
