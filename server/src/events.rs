@@ -78,7 +78,7 @@ impl EventHub {
         self.lock_senders().retain(|_, sender| sender.receiver_count() > 0);
     }
 
-    pub fn close_channels(&self) {
+    fn close_channels(&self) {
         self.lock_senders().clear();
     }
 

@@ -1,6 +1,7 @@
 //! The Dinkline server. `api` handles HTTP and calls `domain`, which holds the rules and the SQL.
 
 pub mod api;
+mod blocking;
 pub mod clock;
 pub mod config;
 pub mod database;

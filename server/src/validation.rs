@@ -12,6 +12,8 @@ pub const NOTE_LENGTH: RangeInclusive<usize> = 0..=500;
 pub const SKILL_RANGE: RangeInclusive<f64> = 2.0..=5.5;
 /// In minor units. The upper bound keeps every sum and points product within `i64`.
 pub const PRICE_RANGE: RangeInclusive<i64> = 0..=1_000_000_000;
+/// The length of a weekly series of bookings or sessions.
+pub const WEEK_COUNT_RANGE: RangeInclusive<i32> = 1..=26;
 
 /// Rejects NaN too, since no range contains it.
 pub fn validate_range<T>(field: &str, value: T, range: RangeInclusive<T>) -> Result<T>

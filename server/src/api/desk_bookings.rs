@@ -18,9 +18,7 @@ use crate::domain::{checkout, clubs};
 use crate::error::{Error, Result};
 use crate::state::AppState;
 use crate::time::{Period, RequestTime};
-use crate::validation::{NAME_LENGTH, validate_line, validate_range};
-
-const MAX_WEEK_COUNT: i32 = 26;
+use crate::validation::{NAME_LENGTH, WEEK_COUNT_RANGE, validate_line, validate_range};
 
 pub fn create_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
@@ -68,7 +66,7 @@ async fn create_desk_booking(
         court_id: body.court_id,
         period: Period::new(body.start.0, body.end.0),
         customer,
-        week_count: validate_range("weekCount", body.week_count.unwrap_or(1), 1..=MAX_WEEK_COUNT)?,
+        week_count: validate_range("weekCount", body.week_count.unwrap_or(1), WEEK_COUNT_RANGE)?,
     };
     let result =
         schedule::create_desk_bookings(&mut transaction, &club, &request, caller.now).await?;
@@ -160,10 +158,7 @@ async fn cancel_as_staff(
     let mut transaction = caller.connection.begin().await?;
     let club = clubs::lock_club_as_staff(&mut transaction, club_id, caller.user_id).await?;
     let reason = validate_line("reason", &body.reason.unwrap_or_default(), 0..=*NAME_LENGTH.end())?;
-    let cancellation = Cancellation {
-        actor_id: caller.user_id,
-        reason: Some(&*reason).filter(|text| !text.is_empty()),
-    };
+    let cancellation = Cancellation { actor_id: caller.user_id, reason: Some(&reason) };
     if body.include_following && target.target_type == TargetType::Booking {
         let mut ids = vec![target.id];
         ids.extend(schedule::list_following_booking_ids(&mut transaction, target.id).await?);

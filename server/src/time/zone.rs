@@ -69,6 +69,11 @@ impl ClubTimeZone {
     pub fn format_datetime(&self, timestamp: Timestamp) -> String {
         self.to_datetime(timestamp).strftime("%a, %b %-d at %-I:%M %p").to_string()
     }
+
+    /// Like `format_datetime`, without the date: "5:30 PM".
+    pub fn format_time(&self, timestamp: Timestamp) -> String {
+        self.to_datetime(timestamp).strftime("%-I:%M %p").to_string()
+    }
 }
 
 impl Type<Postgres> for ClubTimeZone {

@@ -1,4 +1,3 @@
-use dinkline_server::domain::checkout::CheckoutRequest;
 use dinkline_server::domain::coaching::{self, NewRequest};
 use dinkline_server::domain::payments::{Target, TargetType};
 use jiff::civil::time;
@@ -105,7 +104,7 @@ async fn create_request(demo: &Demo, coach_id: Uuid, request: DemoRequest) -> an
     }
     if outcome == Outcome::Paid {
         let target = Target::new(TargetType::Coaching, id);
-        demo.pay_by_card(CheckoutRequest::new(player_id, target), requested_at).await?;
+        demo.pay_by_card(player_id, target, requested_at).await?;
     }
     Ok(())
 }

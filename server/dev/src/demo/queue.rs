@@ -1,8 +1,6 @@
 //! A session that has been live for an hour at Riverside, with the demo player waiting.
 
-use dinkline_server::domain::checkout::CheckoutRequest;
 use dinkline_server::domain::notifications;
-use dinkline_server::domain::payments::{Target, TargetType};
 use dinkline_server::domain::queue::rules::Command;
 use dinkline_server::domain::queue::{self, SessionQueue};
 use dinkline_server::domain::sessions::{
@@ -130,9 +128,7 @@ async fn join_session(
     let time = started_at - SignedDuration::from_hours(26);
     let request =
         JoinRequest { session_id, user_id, party_size: 1 + guest_names.len() as i32, guest_names };
-    let id = sessions::join_session(&mut *demo.pool.acquire().await?, request, time).await?;
-    let target = Target { target_type: TargetType::Session, id };
-    demo.pay_by_card(CheckoutRequest::new(user_id, target), time).await
+    demo.join_session(request, time).await
 }
 
 async fn run_command(

@@ -1,14 +1,12 @@
-use dinkline_server::domain::checkout::CheckoutRequest;
 use dinkline_server::domain::clubs::{self, Club};
-use dinkline_server::domain::payments::{Target, TargetType};
 use dinkline_server::domain::sessions::{
-    self, JoinRequest, NewSessions, Rotation, SessionEntryStatus, SessionSettings,
+    self, JoinRequest, NewSessions, Rotation, SessionSettings,
 };
 use jiff::Span;
 use jiff::civil::time;
 use uuid::Uuid;
 
-use super::Demo;
+use super::context::Demo;
 
 const WEEK_COUNT: i32 = 3;
 
@@ -124,12 +122,6 @@ async fn add_party(
     user_id: Uuid,
     party_size: i32,
 ) -> anyhow::Result<()> {
-    let mut connection = demo.pool.acquire().await?;
     let request = JoinRequest { session_id, user_id, party_size, guest_names: Vec::new() };
-    let entry_id = sessions::join_session(&mut connection, request, demo.now).await?;
-    if sessions::get_entry(&mut connection, entry_id).await?.status == SessionEntryStatus::Held {
-        let target = Target::new(TargetType::Session, entry_id);
-        demo.pay_by_card(CheckoutRequest::new(user_id, target), demo.now).await?;
-    }
-    Ok(())
+    demo.join_session(request, demo.now).await
 }

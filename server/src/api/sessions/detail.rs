@@ -119,10 +119,8 @@ pub async fn load_session_detail(caller: &mut Caller, session_id: Uuid) -> Resul
 async fn find_receipt(caller: &mut Caller, entry_id: Uuid) -> Result<Option<Receipt>> {
     let Caller { connection, user_id, .. } = caller;
     let target = Target::new(TargetType::Session, entry_id);
-    let Some(payment) = payments::find_latest_payment(connection, target).await? else {
-        return Ok(None);
-    };
-    match payments::find_receipt_id(connection, payment.id).await? {
+    let attempt = payments::find_latest_attempt(connection, target).await?;
+    match attempt.and_then(|attempt| attempt.receipt_id) {
         Some(receipt_id) => payments::get_receipt(connection, *user_id, receipt_id).await.map(Some),
         None => Ok(None),
     }

@@ -24,11 +24,11 @@ use crate::error::Result;
 use crate::state::AppState;
 use crate::time::{LocalDate, LocalTime};
 use crate::validation::{
-    NAME_LENGTH, NOTE_LENGTH, PRICE_RANGE, SKILL_RANGE, validate_line, validate_range,
+    NAME_LENGTH, NOTE_LENGTH, PRICE_RANGE, SKILL_RANGE, WEEK_COUNT_RANGE, validate_line,
+    validate_range,
 };
 
 const CAPACITY_RANGE: RangeInclusive<i32> = 1..=500;
-const WEEK_COUNT_RANGE: RangeInclusive<i32> = 1..=26;
 
 pub fn create_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
@@ -179,8 +179,7 @@ async fn cancel_session(
     if body.include_following {
         session_ids.extend(sessions::list_following_session_ids(&mut transaction, &session).await?);
     }
-    let cancellation =
-        Cancellation { actor_id, reason: Some(reason.as_str()).filter(|text| !text.is_empty()) };
+    let cancellation = Cancellation { actor_id, reason: Some(&reason) };
     for session_id in session_ids {
         cancellations::cancel_session(&mut transaction, &club, session_id, cancellation, now)
             .await?;

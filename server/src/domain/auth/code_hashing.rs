@@ -5,6 +5,7 @@ use argon2::password_hash::{PasswordHasher, PasswordVerifier};
 use argon2::{Argon2, Params};
 use tokio::sync::Semaphore;
 
+use crate::blocking::run_with_permit;
 use crate::error::{Error, Result};
 
 /// Above glibc's largest mmap threshold, so the memory returns to the system after each hash.
@@ -16,7 +17,7 @@ const LANE_COUNT: u32 = 1;
 static HASHING_PERMITS: Semaphore = Semaphore::const_new(2);
 
 pub async fn hash_code(code: String) -> Result<String> {
-    run_with_permit(move || {
+    run_with_permit(&HASHING_PERMITS, move || {
         let params =
             Params::new(MEMORY_COST_KIB, PASS_COUNT, LANE_COUNT, None).map_err(Error::internal)?;
         let hash = Argon2::from(params).hash_password(code.as_bytes()).map_err(Error::internal)?;
@@ -26,22 +27,9 @@ pub async fn hash_code(code: String) -> Result<String> {
 }
 
 pub async fn is_matching_code(code: String, hash: String) -> Result<bool> {
-    run_with_permit(move || {
+    run_with_permit(&HASHING_PERMITS, move || {
         let hash = PasswordHash::new(&hash).map_err(Error::internal)?;
         Ok(Argon2::default().verify_password(code.as_bytes(), &hash).is_ok())
     })
     .await
-}
-
-async fn run_with_permit<T: Send + 'static>(
-    compute: impl FnOnce() -> Result<T> + Send + 'static,
-) -> Result<T> {
-    let permit = HASHING_PERMITS.acquire().await.map_err(Error::internal)?;
-    tokio::task::spawn_blocking(move || {
-        // The task owns the permit, because it keeps running if the request is dropped.
-        let _permit = permit;
-        compute()
-    })
-    .await
-    .map_err(Error::internal)?
 }

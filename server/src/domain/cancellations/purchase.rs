@@ -15,13 +15,14 @@ use crate::error::{Error, ErrorCode, Result};
 pub struct Cancellation<'a> {
     /// The player, the coach or the staff member who cancels.
     pub actor_id: Uuid,
-    /// Shown to the player, such as "Rain".
+    /// Shown to the player, such as "Rain", unless it is empty.
     pub reason: Option<&'a str>,
 }
 
 impl Cancellation<'_> {
     pub(super) fn describe_reason(self) -> Option<String> {
-        self.reason.map(|reason| format!("Reason: {}.", reason.trim_end_matches('.')))
+        let reason = self.reason.filter(|reason| !reason.is_empty())?;
+        Some(format!("Reason: {}.", reason.trim_end_matches('.')))
     }
 }
 

@@ -21,13 +21,6 @@ pub struct CheckoutRequest {
     pub expected_total: Option<i64>,
 }
 
-impl CheckoutRequest {
-    /// A request that redeems no points.
-    pub fn new(user_id: Uuid, target: Target) -> Self {
-        Self { user_id, target, redeem_points: 0, expected_total: None }
-    }
-}
-
 #[derive(Debug)]
 pub struct StartedCheckout {
     pub payment: Payment,

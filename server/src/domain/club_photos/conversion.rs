@@ -4,6 +4,7 @@ use image::codecs::jpeg::JpegEncoder;
 use image::{DynamicImage, ImageDecoder, ImageReader, Rgba, RgbaImage, imageops};
 use tokio::sync::Semaphore;
 
+use crate::blocking::run_with_permit;
 use crate::error::{Error, ErrorCode, Result};
 
 const MAX_MEGAPIXELS: u64 = 40;
@@ -15,13 +16,8 @@ static CONVERSION_PERMITS: Semaphore = Semaphore::const_new(1);
 
 /// Converts a JPEG, PNG or WebP file to an upright JPEG of bounded size that has no metadata.
 pub async fn convert_photo(upload: impl AsRef<[u8]> + Send + 'static) -> Result<Vec<u8>> {
-    let permit = CONVERSION_PERMITS.acquire().await.map_err(Error::internal)?;
-    let conversion = tokio::task::spawn_blocking(move || {
-        // The task owns the permit, because it continues after a client disconnects.
-        let _permit = permit;
-        encode_jpeg(&decode_scaled(upload.as_ref())?)
-    });
-    conversion.await.map_err(Error::internal)?
+    run_with_permit(&CONVERSION_PERMITS, move || encode_jpeg(&decode_scaled(upload.as_ref())?))
+        .await
 }
 
 fn decode_scaled(upload: &[u8]) -> Result<DynamicImage> {

@@ -63,7 +63,7 @@ pub struct PriceRule {
     pub price: i64,
 }
 
-#[derive(Clone, Copy, Debug, Serialize, Deserialize, ToSchema)]
+#[derive(Clone, Copy, Debug, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct RewardRule {
     /// Points earned for each 100 minor units charged.

@@ -77,13 +77,12 @@ impl Request {
         }
     }
 
-    pub fn find_party(&self, user_id: Uuid) -> Option<Party> {
-        [Party::Player, Party::Coach].into_iter().find(|party| self.get_user_id(*party) == user_id)
-    }
-
     /// A request is reported as missing to everyone but its two parties.
     pub fn get_party(&self, user_id: Uuid) -> Result<Party> {
-        self.find_party(user_id).ok_or_else(|| Error::not_found("coach request", self.id))
+        [Party::Player, Party::Coach]
+            .into_iter()
+            .find(|party| self.get_user_id(*party) == user_id)
+            .ok_or_else(|| Error::not_found("coach request", self.id))
     }
 
     pub(super) fn get_user_id(&self, party: Party) -> Uuid {

@@ -158,7 +158,7 @@ impl ClosureRow {
 }
 
 fn validate_closure(club: &Club, closure: &NewClosure, now: Timestamp) -> Result<()> {
-    let is_club_court = |court_id: &Uuid| club.courts.iter().any(|court| court.id == *court_id);
+    let is_club_court = |court_id: &Uuid| club.get_court(*court_id).is_ok();
     if closure.court_ids.is_empty() || !closure.court_ids.iter().all(is_club_court) {
         return Err(Error::invalid_value(
             "courtIds",

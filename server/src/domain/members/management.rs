@@ -110,9 +110,8 @@ pub async fn adjust_points(
     if !rewards::add_ledger_entry(connection, &entry, now).await? {
         return Ok(());
     }
-    let unit = if entry.points.abs() == 1 { "point" } else { "points" };
     let verb = if entry.points > 0 { "added" } else { "removed" };
-    let title = format!("{} {unit} {verb}", entry.points.abs());
+    let title = format!("{} {verb}", rewards::format_points(entry.points));
     let body = format!("{} adjusted your balance. Your points history has the reason.", club.name);
     let notification = NewNotification {
         kind: NotificationKind::Rewards,

@@ -5,7 +5,7 @@ mod history;
 mod management;
 
 pub use directory::{
-    Member, MemberCoach, MemberCounts, MemberFilter, count_members, get_member, search_members,
+    Member, MemberCounts, MemberFilter, count_members, get_member, search_members,
 };
 pub use history::{MemberPurchase, MemberStatistics, get_member_statistics, list_member_purchases};
 pub use management::{PointAdjustment, adjust_points, set_role, set_suspended};

@@ -13,7 +13,7 @@ use crate::time::Period;
 /// How long a booking or a session entry waits for its checkout.
 pub const HOLD_DURATION: SignedDuration = SignedDuration::from_mins(10);
 
-#[derive(Clone, Copy, Debug, PartialEq, Eq, Hash, Serialize, Deserialize, ToSchema, sqlx::Type)]
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "camelCase")]
 #[sqlx(type_name = "target_type", rename_all = "snake_case")]
 pub enum TargetType {

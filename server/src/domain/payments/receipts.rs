@@ -8,6 +8,7 @@ use uuid::Uuid;
 
 use super::{Payment, Purchase, ReceiptLine, Settlement, SettlementMode, TargetType};
 use crate::domain::clubs::Currency;
+use crate::domain::rewards;
 use crate::error::{Error, Result};
 use crate::pagination::{KeysetPage, Page};
 use crate::time::{ClubTime, ClubTimeZone};
@@ -66,8 +67,7 @@ pub async fn create_receipt(
 ) -> Result<()> {
     let mut lines = purchase.lines.clone();
     if payment.redeemed_points > 0 {
-        let unit = if payment.redeemed_points == 1 { "point" } else { "points" };
-        let description = format!("{} {unit}", payment.redeemed_points);
+        let description = rewards::format_points(payment.redeemed_points);
         lines.push(ReceiptLine { description, amount: -payment.discount });
     }
     sqlx::query!(

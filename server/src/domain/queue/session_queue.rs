@@ -113,7 +113,7 @@ impl SessionQueue {
     }
 
     pub fn get_court_label(&self, court_id: Uuid) -> &str {
-        self.club.courts.iter().find(|court| court.id == court_id).map_or("", |court| &court.label)
+        self.club.get_court(court_id).map_or("", |court| &court.label)
     }
 
     pub fn is_check_in_open(&self, now: Timestamp) -> bool {

@@ -42,6 +42,14 @@ pub fn calculate_max_redeemable_points(
     (discount * rate + minor_units - 1) / minor_units
 }
 
+/// Formats the magnitude of `points` for a receipt or a notification: "200 points".
+pub fn format_points(points: i64) -> String {
+    match points.abs() {
+        1 => "1 point".to_owned(),
+        point_count => format!("{point_count} points"),
+    }
+}
+
 #[cfg(test)]
 mod tests {
     use proptest::prelude::*;

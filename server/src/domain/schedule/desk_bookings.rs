@@ -34,7 +34,7 @@ pub struct DeskBookingRequest {
     pub week_count: i32,
 }
 
-#[derive(Debug, Default, Serialize, ToSchema)]
+#[derive(Debug, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct DeskBookingResult {
     pub booking_ids: Vec<Uuid>,

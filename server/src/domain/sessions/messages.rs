@@ -25,7 +25,7 @@ pub(super) fn create_offer_notification(
     let expires_at = entry.expires_at.filter(|_| entry.offered)?;
     let is_held = entry.status == SessionEntryStatus::Held;
     let (title, advice) = if is_held {
-        let expiry = club.timezone.to_datetime(expires_at).strftime("%-I:%M %p");
+        let expiry = club.timezone.format_time(expires_at);
         let (title, pronoun) = if entry.party_size == 1 {
             ("A spot opened up", "it")
         } else {

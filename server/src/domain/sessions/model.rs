@@ -157,7 +157,7 @@ pub struct Entry {
 }
 
 impl Entry {
-    pub fn occupies_spots(&self) -> bool {
+    fn occupies_spots(&self) -> bool {
         matches!(self.status, SessionEntryStatus::Held | SessionEntryStatus::Joined)
     }
 

@@ -151,7 +151,7 @@ async fn notify_time_change(
     updated: &Session,
     now: Timestamp,
 ) -> Result<()> {
-    let end = club.timezone.to_datetime(updated.period.end).strftime("%-I:%M %p");
+    let end = club.timezone.format_time(updated.period.end);
     let mut explanation = format!("It now ends at {end}.");
     if updated.period.start != current.period.start && updated.period.start > now {
         set_cancel_deadlines(connection, updated.id, updated.period.start).await?;

@@ -135,7 +135,12 @@ async fn job_finishes_a_payment_that_was_left_started() {
     let fixture = Fixture::start().await;
     let booking = fixture.hold_hour().await;
     let target = Target::new(TargetType::Booking, get_id(&booking));
-    let request = CheckoutRequest::new(fixture.player.id, target);
+    let request = CheckoutRequest {
+        user_id: fixture.player.id,
+        target,
+        redeem_points: 0,
+        expected_total: None,
+    };
     let mut connection = fixture.app.state.pool.acquire().await.unwrap();
     checkout::start_checkout(
         &mut connection,
