@@ -23,7 +23,7 @@ enum Job {
     NotifyFreedSlotAlerts,
     DeleteStartedSlotAlerts,
     ExpireHeldSessionEntries,
-    EndForgottenSessions,
+    EndOverdueSessions,
     CloseDueCoachRequests,
     SendRefunds,
     SendNotificationEmails,
@@ -39,7 +39,7 @@ const JOBS: &[Job] = &[
     Job::NotifyFreedSlotAlerts,
     Job::DeleteStartedSlotAlerts,
     Job::ExpireHeldSessionEntries,
-    Job::EndForgottenSessions,
+    Job::EndOverdueSessions,
     Job::CloseDueCoachRequests,
     Job::SendRefunds,
     Job::SendNotificationEmails,
@@ -57,7 +57,7 @@ async fn run_job(job: Job, state: &AppState) -> Result<()> {
         }
         Job::ExpirePendingBookings => bookings::expire_pending_bookings(pool, now).await,
         Job::ExpireHeldSessionEntries => sessions::expire_held_entries(pool, now).await,
-        Job::EndForgottenSessions => queue::end_forgotten_sessions(pool, now).await,
+        Job::EndOverdueSessions => queue::end_overdue_sessions(pool, now).await,
         Job::CloseDueCoachRequests => coaching::close_due_requests(pool, now).await,
         Job::NotifyFreedSlotAlerts => slot_alerts::notify_freed_alerts(pool, now).await,
         Job::DeleteStartedSlotAlerts => slot_alerts::delete_started_alerts(pool, now).await,
@@ -86,11 +86,11 @@ pub async fn start_scheduler(state: &AppState) -> anyhow::Result<JobScheduler> {
     let scheduler = JobScheduler::new().await?;
     for &job in JOBS {
         let state = state.clone();
-        let running = Arc::new(Mutex::new(()));
+        let run_lock = Arc::new(Mutex::new(()));
         let scheduled_job = tokio_cron_scheduler::Job::new_async(SCHEDULE, move |_, _| {
-            let (job_state, running) = (state.clone(), running.clone());
+            let (job_state, run_lock) = (state.clone(), run_lock.clone());
             Box::pin(state.tasks.track_future(async move {
-                let Ok(_guard) = running.try_lock() else { return };
+                let Ok(_guard) = run_lock.try_lock() else { return };
                 if let Err(error) = run_job(job, &job_state).await {
                     tracing::warn!(?job, %error, "job failed");
                 }

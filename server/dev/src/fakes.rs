@@ -6,7 +6,7 @@ use crate::clock::AdjustableClock;
 use crate::mailer::FakeMailer;
 use crate::payment_gateway::FakePaymentGateway;
 
-/// The stand-ins, with their concrete types so that routes and tests can control them.
+/// The fakes, with their concrete types so that routes and tests can control them.
 #[derive(Clone, Default)]
 pub struct Fakes {
     pub clock: Arc<AdjustableClock>,

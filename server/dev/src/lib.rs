@@ -1,4 +1,4 @@
-//! Stand-ins, demo data and control routes for development and tests. No release contains them.
+//! Fakes, demo data and control routes for development and tests. No release contains them.
 
 pub mod clock;
 pub mod database;

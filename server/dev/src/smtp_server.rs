@@ -25,10 +25,10 @@ impl LoopbackSmtpServer {
     pub fn start_on(listener: TcpListener) -> io::Result<Self> {
         let url = format!("smtp://{}", listener.local_addr()?);
         let transcripts = Arc::new(Mutex::new(Vec::new()));
-        let recorded = transcripts.clone();
+        let task_transcripts = transcripts.clone();
         let task = tokio::spawn(async move {
             while let Ok((socket, _)) = listener.accept().await {
-                tokio::spawn(serve_connection(socket, recorded.clone()));
+                tokio::spawn(serve_connection(socket, task_transcripts.clone()));
             }
         });
         Ok(Self { url, transcripts, task })

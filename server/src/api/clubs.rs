@@ -101,7 +101,7 @@ struct CreateClubBody {
 }
 
 impl CreateClubBody {
-    fn validate(self) -> Result<NewClub> {
+    fn into_new_club(self) -> Result<NewClub> {
         let Coordinates { lat, lng } = Coordinates::parse(self.lat, self.lng)?;
         clubs::validate_opening_hours(&self.opening_hours)?;
         Ok(NewClub {
@@ -126,7 +126,7 @@ async fn create_club(
     mut caller: Caller,
     Json(body): Json<CreateClubBody>,
 ) -> Result<(StatusCode, Json<ClubResponse>)> {
-    let club = body.validate()?;
+    let club = body.into_new_club()?;
     let mut transaction = caller.connection.begin().await?;
     users::lock_user(&mut transaction, caller.user_id).await?;
     clubs::create_club(&mut transaction, &club, caller.user_id, caller.now).await?;

@@ -55,7 +55,7 @@ async fn appoint_coach(
     let mut transaction = caller.connection.begin().await?;
     let club = clubs::lock_club_as_staff(&mut transaction, id, caller.user_id).await?;
     club.require_feature(Feature::Coaching)?;
-    let user_id = clubs::find_member_id_by_email(&mut transaction, id, &body.email).await?;
+    let user_id = clubs::get_member_id_by_email(&mut transaction, id, &body.email).await?;
     let rate_per_hour = validate_range("ratePerHour", body.rate_per_hour, PRICE_RANGE)?;
     let coach_id = coaching::appoint_coach(&mut transaction, id, user_id, rate_per_hour).await?;
     let coach = coaching::get_coach(&mut transaction, coach_id).await?;
@@ -119,7 +119,7 @@ async fn remove_coach(
     let mut transaction = caller.connection.begin().await?;
     let club = clubs::lock_club_as_staff(&mut transaction, club_id, caller.user_id).await?;
     let change = ScheduleChange { staff_id: caller.user_id, confirmed: body.confirmed };
-    court_closures::dismiss_coach(&mut transaction, &club, id, change, caller.now).await?;
+    court_closures::deactivate_coach(&mut transaction, &club, id, change, caller.now).await?;
     transaction.commit().await?;
     drop(caller);
     send_refunds_promptly(&state).await;

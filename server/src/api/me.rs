@@ -70,7 +70,7 @@ async fn list_my_upcoming(
     Query(query): Query<PageQuery>,
 ) -> Result<Json<Page<UpcomingItem>>> {
     let page = query.to_ascending_page()?;
-    account_overview::list_upcoming(&mut caller.connection, caller.user_id, page, caller.now)
+    account_overview::list_upcoming_items(&mut caller.connection, caller.user_id, page, caller.now)
         .await
         .map(Json)
 }

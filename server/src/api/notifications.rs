@@ -37,7 +37,8 @@ struct UnreadCount {
 /// Count the caller's unread notifications
 #[utoipa::path(get, path = "/me/notifications/unread-count", tag = "notifications", responses((status = 200, body = UnreadCount)))]
 async fn get_unread_count(mut caller: Caller) -> Result<Json<UnreadCount>> {
-    let count = notifications::count_unread(&mut caller.connection, caller.user_id).await?;
+    let count =
+        notifications::count_unread_notifications(&mut caller.connection, caller.user_id).await?;
     Ok(Json(UnreadCount { count }))
 }
 

@@ -2044,7 +2044,7 @@ export interface SlotAlert {
   clubId: string;
   clubName: string;
   /**
-     * Null when any of the club's courts will do.
+     * Null when the alert covers every court of the club.
      * @nullable
      */
   courtId: string | null;

@@ -32,10 +32,10 @@ pub async fn create_clubs(
         create_club_with_members(connection, &RIVERSIDE, users, now - RIVERSIDE_AGE).await?;
     let eastside =
         create_club_with_members(connection, &EASTSIDE, users, now - EASTSIDE_AGE).await?;
-    for (template, staff_id) in OTHER_CLUBS.iter().zip(users.members.iter().rev()) {
+    for (template, staff_id) in OTHER_CLUBS.iter().zip(users.member_ids.iter().rev()) {
         create_club(connection, template, *staff_id, now).await?;
     }
-    for user_id in users.members.iter().rev().take(2) {
+    for user_id in users.member_ids.iter().rev().take(2) {
         members::set_role(connection, &riverside, *user_id, MembershipRole::Staff, now).await?;
     }
     Ok(DemoClubs { riverside, eastside })
@@ -47,9 +47,9 @@ async fn create_club_with_members(
     users: &DemoUsers,
     created_at: Timestamp,
 ) -> anyhow::Result<Club> {
-    let club = create_club(connection, template, users.staff, created_at).await?;
+    let club = create_club(connection, template, users.staff_id, created_at).await?;
     for (index, user_id) in
-        (1..).zip([&users.coach, &users.player].into_iter().chain(&users.members))
+        (1..).zip([&users.coach_id, &users.player_id].into_iter().chain(&users.member_ids))
     {
         clubs::join_club(connection, club.id, *user_id, created_at + JOINING_INTERVAL * index)
             .await?;

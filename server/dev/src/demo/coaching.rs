@@ -25,31 +25,31 @@ struct DemoRequest {
 pub async fn load_coaching(demo: &Demo) -> anyhow::Result<()> {
     use Outcome::*;
 
-    let (player, members) = (demo.users.player, &demo.users.members);
-    let coach_id = create_coach(demo, demo.users.coach, 6000, "Third-shot drops and doubles strategy. Twelve years of teaching, from first paddle to tournament play.").await?;
+    let (player_id, member_ids) = (demo.users.player_id, &demo.users.member_ids);
+    let coach_id = create_coach(demo, demo.users.coach_id, 6000, "Third-shot drops and doubles strategy. Twelve years of teaching, from first paddle to tournament play.").await?;
     create_coach(
         demo,
-        members[34],
+        member_ids[34],
         5500,
         "Patient, drill-heavy lessons for beginners. We start with the serve and the kitchen line.",
     )
     .await?;
     create_coach(
         demo,
-        members[27],
+        member_ids[27],
         7500,
         "Former college tennis player. Fast hands, counters and singles footwork for 4.0 and up.",
     )
     .await?;
 
     let requests = [
-        (player, -6, 11, "Resets from the transition zone.", Paid),
-        (player, 4, 18, "My backhand dink keeps popping up.", Paid),
-        (player, 8, 17, "Serve returns, please.", Proposed),
-        (members[1], 2, 10, "First tournament next month.", Paid),
-        (members[2], 4, 12, "", Accepted),
-        (members[4], 5, 15, "I'd like to stop driving every third shot.", Unanswered),
-        (members[5], 5, 15, "Complete beginner, I have my own paddle.", Unanswered),
+        (player_id, -6, 11, "Resets from the transition zone.", Paid),
+        (player_id, 4, 18, "My backhand dink keeps popping up.", Paid),
+        (player_id, 8, 17, "Serve returns, please.", Proposed),
+        (member_ids[1], 2, 10, "First tournament next month.", Paid),
+        (member_ids[2], 4, 12, "", Accepted),
+        (member_ids[4], 5, 15, "I'd like to stop driving every third shot.", Unanswered),
+        (member_ids[5], 5, 15, "Complete beginner, I have my own paddle.", Unanswered),
     ];
     for (player_id, day_offset, hour, note, outcome) in requests {
         create_request(demo, coach_id, DemoRequest { player_id, day_offset, hour, note, outcome })
@@ -75,7 +75,7 @@ async fn create_coach(
 async fn create_request(demo: &Demo, coach_id: Uuid, request: DemoRequest) -> anyhow::Result<()> {
     let DemoRequest { player_id, day_offset, hour, note, outcome } = request;
     let (id, coach_user_id, timezone) =
-        (Uuid::now_v7(), demo.users.coach, &demo.clubs.riverside.timezone);
+        (Uuid::now_v7(), demo.users.coach_id, &demo.clubs.riverside.timezone);
     let date = timezone.to_date(demo.now) + Span::new().days(day_offset);
     let start_time = time(hour, 0, 0, 0);
     let requested_at =

@@ -26,10 +26,10 @@ const EARLY_BIRDS_MATCHES: &[DemoMatch] =
     &[(20, &[0, 1], &[2, 3], 8, 11), (13, &[0, 3], &[1, 2], 11, 5), (6, &[1, 3], &[0, 2], 15, 13)];
 
 pub async fn load_crews(demo: &Demo) -> anyhow::Result<()> {
-    let (player, members) = (demo.users.player, &demo.users.members);
-    let net_gains = [&[player], &members[..5]].concat();
+    let (player_id, member_ids) = (demo.users.player_id, &demo.users.member_ids);
+    let net_gains = [&[player_id], &member_ids[..5]].concat();
     create_crew(demo, "Net Gains", &net_gains, NET_GAINS_MATCHES).await?;
-    let early_birds = [members[6], members[7], members[8], player];
+    let early_birds = [member_ids[6], member_ids[7], member_ids[8], player_id];
     create_crew(demo, "Early Birds", &early_birds, EARLY_BIRDS_MATCHES).await
 }
 

@@ -5,14 +5,14 @@ use super::context::Demo;
 
 /// Turns two of Riverside's due payments into a write-off and a refund that is owed to a player.
 pub async fn load_desk_activity(demo: &Demo) -> anyhow::Result<()> {
-    let (club, staff_id) = (&demo.clubs.riverside, demo.users.staff);
+    let (club, staff_id) = (&demo.clubs.riverside, demo.users.staff_id);
     let mut transaction = demo.pool.begin().await?;
     let payment_ids = sqlx::query_scalar!(
         "SELECT id FROM payments
          WHERE club_id = $1 AND settlement = 'due' AND target_type = 'booking' AND user_id <> $2
          ORDER BY created_at DESC LIMIT 2",
         club.id,
-        demo.users.player,
+        demo.users.player_id,
     )
     .fetch_all(&mut *transaction)
     .await?;

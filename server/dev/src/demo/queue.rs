@@ -35,14 +35,14 @@ const WALK_IN_MINUTE: i64 = 56;
 pub async fn load_queue(demo: &Demo) -> anyhow::Result<()> {
     let started_at = demo.now - SignedDuration::from_hours(1);
     let session_id = create_session(demo, started_at).await?;
-    let members = &demo.users.members;
-    let (late, absent) = (&members[20..23], &members[23..26]);
-    let mut present = members[2..20].to_vec();
-    let crew = [members[0], demo.users.player, members[1]];
-    for (index, user_id) in WAITING_INDEXES.into_iter().zip(crew) {
-        present.insert(index, user_id);
+    let member_ids = &demo.users.member_ids;
+    let (late_ids, absent_ids) = (&member_ids[20..23], &member_ids[23..26]);
+    let mut present_ids = member_ids[2..20].to_vec();
+    let crew_member_ids = [member_ids[0], demo.users.player_id, member_ids[1]];
+    for (index, user_id) in WAITING_INDEXES.into_iter().zip(crew_member_ids) {
+        present_ids.insert(index, user_id);
     }
-    for (index, user_id) in present.into_iter().enumerate() {
+    for (index, user_id) in present_ids.into_iter().enumerate() {
         let guest_names = if index == HOST_INDEX { vec!["Marco".to_owned()] } else { Vec::new() };
         join_session(demo, session_id, user_id, guest_names, started_at).await?;
     }
@@ -51,14 +51,14 @@ pub async fn load_queue(demo: &Demo) -> anyhow::Result<()> {
     play_games(demo, session_id, started_at).await?;
 
     let arrived_at = demo.now - SignedDuration::from_mins(1);
-    for &user_id in late {
+    for &user_id in late_ids {
         join_session(demo, session_id, user_id, Vec::new(), started_at).await?;
         run_command(demo, session_id, arrived_at, |state| {
             state.create_own_check_in(user_id, arrived_at)
         })
         .await?;
     }
-    for &user_id in absent {
+    for &user_id in absent_ids {
         join_session(demo, session_id, user_id, Vec::new(), started_at).await?;
     }
     Ok(())
@@ -69,7 +69,7 @@ async fn play_games(demo: &Demo, session_id: Uuid, started_at: Timestamp) -> any
         let time = started_at + SignedDuration::from_mins(minute);
         if minute == WALK_IN_MINUTE {
             // The demo player has seen the morning's earlier turns.
-            notifications::mark_all_read(&mut *demo.pool.acquire().await?, demo.users.player)
+            notifications::mark_all_read(&mut *demo.pool.acquire().await?, demo.users.player_id)
                 .await?;
             let name = "Frankie Dunn".to_owned();
             run_command(demo, session_id, time, |state| state.create_walk_in(Uuid::new_v4(), name))

@@ -15,7 +15,7 @@ const WEEK_COUNT: i32 = 3;
 struct Template {
     title: &'static str,
     format: &'static str,
-    /// At least 1, which keeps it clear of the live session.
+    /// At least 1, so that it cannot overlap the live session.
     days_ahead: i32,
     hours: (i8, i8),
     capacity: i32,
@@ -82,14 +82,14 @@ pub async fn load_sessions(demo: &Demo) -> anyhow::Result<()> {
     let schedule = (RIVERSIDE_TEMPLATES.iter().map(|template| (riverside, template)))
         .chain(EASTSIDE_TEMPLATES.iter().map(|template| (eastside, template)))
         .chain(other_clubs.iter().zip(OTHER_TEMPLATES.iter().cycle()));
-    let mut member_ids = demo.users.members.iter().take(30).cycle();
+    let mut member_ids = demo.users.member_ids.iter().take(30).cycle();
     for (club, template) in schedule {
         let session_id = create_series(demo, club, template).await?;
         for (&party_size, &user_id) in template.party_sizes.iter().zip(&mut member_ids) {
             add_party(demo, session_id, user_id, party_size).await?;
         }
         if template.has_demo_player {
-            add_party(demo, session_id, demo.users.player, 1).await?;
+            add_party(demo, session_id, demo.users.player_id, 1).await?;
         }
     }
     Ok(())

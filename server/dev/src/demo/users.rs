@@ -19,11 +19,11 @@ const MEMBER_NAMES: [&str; 40] = [
 ];
 
 pub struct DemoUsers {
-    pub player: Uuid,
-    pub staff: Uuid,
-    pub coach: Uuid,
+    pub player_id: Uuid,
+    pub staff_id: Uuid,
+    pub coach_id: Uuid,
     /// Each signs in with their first name, such as alex@example.com.
-    pub members: Vec<Uuid>,
+    pub member_ids: Vec<Uuid>,
 }
 
 pub fn print_test_logins() {
@@ -38,19 +38,19 @@ pub async fn create_users(
     connection: &mut PgConnection,
     now: Timestamp,
 ) -> anyhow::Result<DemoUsers> {
-    let mut members = Vec::new();
+    let mut member_ids = Vec::new();
     for (name, skill) in
         MEMBER_NAMES.into_iter().zip([3.5, 3.0, 4.0, 3.0, 3.5, 2.5, 4.5].into_iter().cycle())
     {
         let first_name: String = name.chars().take_while(char::is_ascii_alphabetic).collect();
         let email = format!("{}@example.com", first_name.to_lowercase());
-        members.push(create_user(connection, &email, name, skill, now).await?);
+        member_ids.push(create_user(connection, &email, name, skill, now).await?);
     }
     Ok(DemoUsers {
-        player: create_user(connection, PLAYER_EMAIL, "Maya Okafor", 4.0, now).await?,
-        staff: create_user(connection, STAFF_EMAIL, "Owen Hart", 3.5, now).await?,
-        coach: create_user(connection, COACH_EMAIL, "Rosa Castillo", 5.0, now).await?,
-        members,
+        player_id: create_user(connection, PLAYER_EMAIL, "Maya Okafor", 4.0, now).await?,
+        staff_id: create_user(connection, STAFF_EMAIL, "Owen Hart", 3.5, now).await?,
+        coach_id: create_user(connection, COACH_EMAIL, "Rosa Castillo", 5.0, now).await?,
+        member_ids,
     })
 }
 

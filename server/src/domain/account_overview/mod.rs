@@ -4,4 +4,4 @@ mod account;
 mod upcoming;
 
 pub use account::{Me, get_me};
-pub use upcoming::{UpcomingItem, list_upcoming};
+pub use upcoming::{UpcomingItem, list_upcoming_items};

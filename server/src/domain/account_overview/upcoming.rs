@@ -33,7 +33,7 @@ pub struct UpcomingItem {
 }
 
 /// Confirmed bookings, joined sessions and paid lessons that have not started, soonest first.
-pub async fn list_upcoming(
+pub async fn list_upcoming_items(
     connection: &mut PgConnection,
     user_id: Uuid,
     page: KeysetPage,

@@ -61,7 +61,7 @@ pub async fn send_code(pool: &PgPool, mailer: &dyn Mailer, request: &SignInReque
         // The user received nothing, so they may retry at once.
         let mut connection = pool.acquire().await?;
         for limit in CODES_PER_ADDRESS {
-            limit.refund_attempt(&mut connection, &request.email).await?;
+            limit.revert_attempt(&mut connection, &request.email).await?;
         }
     }
     result
@@ -70,11 +70,11 @@ pub async fn send_code(pool: &PgPool, mailer: &dyn Mailer, request: &SignInReque
 /// Creates the account if the address has none. Whitespace in `code` is ignored.
 pub async fn verify_code(pool: &PgPool, request: &SignInRequest, code: &str) -> Result<SignedIn> {
     let SignInRequest { email, now, .. } = request;
-    let attempts_left = record_guess(pool, request).await?;
+    let remaining_attempt_count = record_code_attempt(pool, request).await?;
     let create_error = || {
         Error::new(ErrorCode::InvalidCode, "code is wrong, expired or already used")
             .with_field("code")
-            .with_detail("attemptsLeft", attempts_left)
+            .with_detail("attemptsLeft", remaining_attempt_count)
     };
     let code_hash = codes::find_code_hash(pool, email, *now).await?.ok_or_else(create_error)?;
     let code = code.split_whitespace().collect();
@@ -88,7 +88,7 @@ pub async fn verify_code(pool: &PgPool, request: &SignInRequest, code: &str) -> 
     }
     WRONG_CODES_PER_ADDRESS.reset_attempts(&mut transaction, email).await?;
     WRONG_CODES_PER_ADDRESS_AND_IP
-        .refund_attempt(&mut transaction, &request.get_address_and_ip_key())
+        .revert_attempt(&mut transaction, &request.get_address_and_ip_key())
         .await?;
     let user_id = users::find_or_create_user(&mut transaction, email, *now).await?;
     let token = tokens::create_token(&mut transaction, user_id, *now).await?;
@@ -101,26 +101,26 @@ async fn record_code_request(pool: &PgPool, request: &SignInRequest) -> Result<(
     let SignInRequest { email, now, .. } = request;
     let mut transaction = pool.begin().await?;
     record_ip_request(&mut transaction, request).await?;
-    WRONG_CODES_PER_ADDRESS.require_attempt_left(&mut transaction, email, *now).await?;
+    WRONG_CODES_PER_ADDRESS.require_remaining_attempt(&mut transaction, email, *now).await?;
     for limit in CODES_PER_ADDRESS {
         limit.record_attempt(&mut transaction, email, *now).await?;
     }
     Ok(transaction.commit().await?)
 }
 
-/// Counts the guess as wrong before it is checked, so concurrent guesses cannot exceed the limits.
-/// Returns the number of guesses that remain.
-async fn record_guess(pool: &PgPool, request: &SignInRequest) -> Result<i64> {
+/// Counts the attempt as failed before the code is checked, so concurrent attempts cannot exceed
+/// the limits. Returns the number of attempts that remain.
+async fn record_code_attempt(pool: &PgPool, request: &SignInRequest) -> Result<i64> {
     let SignInRequest { email, now, .. } = request;
     let mut transaction = pool.begin().await?;
     record_ip_request(&mut transaction, request).await?;
-    let left_for_address =
+    let remaining_for_address =
         WRONG_CODES_PER_ADDRESS.record_attempt(&mut transaction, email, *now).await?;
-    let left_for_ip = WRONG_CODES_PER_ADDRESS_AND_IP
+    let remaining_for_ip = WRONG_CODES_PER_ADDRESS_AND_IP
         .record_attempt(&mut transaction, &request.get_address_and_ip_key(), *now)
         .await?;
     transaction.commit().await?;
-    Ok(left_for_address.min(left_for_ip))
+    Ok(remaining_for_address.min(remaining_for_ip))
 }
 
 async fn record_ip_request(connection: &mut PgConnection, request: &SignInRequest) -> Result<()> {

@@ -54,14 +54,14 @@ fn create_summary_notification(
     cancelled: &[CancelledBooking],
     cancellation: Cancellation<'_>,
 ) -> Option<NewNotification> {
-    let (first, later) = cancelled.split_first()?;
+    let (first, remaining) = cancelled.split_first()?;
     let notification = create_cancellation_notification(
         club,
         &first.purchase,
         first.refund.as_ref(),
         cancellation,
     )?;
-    let Some(last) = later.last() else { return Some(notification) };
+    let Some(last) = remaining.last() else { return Some(notification) };
     let mut sentences = vec![
         format!("The first was {}", checkout::describe_purchase(club, &first.purchase)),
         format!("The last was {}.", club.timezone.format_datetime(last.purchase.period.start)),

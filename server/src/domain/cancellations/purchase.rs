@@ -99,7 +99,7 @@ pub(super) fn is_cancellable(purchase: &Purchase) -> bool {
     !matches!(purchase.state, PurchaseState::Cancelled | PurchaseState::Expired)
 }
 
-/// Leaves a `started` payment alone: its checkout finds the target cancelled and refunds it.
+/// Skips a `started` payment: its checkout finds the target cancelled and refunds it.
 pub(super) async fn refund_target(
     connection: &mut PgConnection,
     target: Target,

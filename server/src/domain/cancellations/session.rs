@@ -22,7 +22,7 @@ pub async fn cancel_session(
         return Ok(());
     }
     // The status changes first, so that the freed spots are not offered to the waitlist.
-    sessions::mark_cancelled(connection, session_id).await?;
+    sessions::mark_session_cancelled(connection, session_id).await?;
     queue::sync_with_session(connection, session_id, now).await?;
     for entry in sessions::list_entries(connection, &[session_id]).await? {
         let target = Target::new(TargetType::Session, entry.id);

@@ -14,8 +14,8 @@ use crate::domain::payments::{
 };
 use crate::error::{Error, Result};
 
-/// Longer than `GATEWAY_TIMEOUT`, so the request that started the payment has given up by then.
-const ABANDONED_AFTER: SignedDuration = SignedDuration::from_secs(30);
+/// Longer than `GATEWAY_TIMEOUT`, so the request that started the payment has timed out by then.
+const STARTED_PAYMENT_TIMEOUT: SignedDuration = SignedDuration::from_secs(30);
 
 /// Charges a `started` payment and records the outcome. On an error the payment stays `started`.
 pub async fn charge_payment(
@@ -60,7 +60,7 @@ pub async fn resolve_started_payments(
 ) -> Result<()> {
     let payment_ids = sqlx::query_scalar!(
         "SELECT id FROM payments WHERE status = 'started' AND created_at <= $1 ORDER BY created_at",
-        (clock.now() - ABANDONED_AFTER).to_sqlx(),
+        (clock.now() - STARTED_PAYMENT_TIMEOUT).to_sqlx(),
     )
     .fetch_all(pool)
     .await?;

@@ -25,15 +25,15 @@ pub fn describe_purchase(club: &Club, purchase: &Purchase) -> String {
 /// Says what happens to the money and the redeemed points of a refunded payment.
 pub fn describe_refund(payment: &Payment) -> String {
     let amount = payment.currency.format_amount(payment.amount);
-    let money = match payment.settlement {
+    let settlement_text = match payment.settlement {
         Some(Settlement::Returned) => format!("{amount} is on its way back to you."),
         Some(Settlement::Owed) => format!("Collect your {amount} refund at the club."),
         _ => "There is nothing to pay.".to_owned(),
     };
     if payment.redeemed_points == 0 {
-        return money;
+        return settlement_text;
     }
-    format!("{money} The points you used are back in your balance.")
+    format!("{settlement_text} The points you used are back in your balance.")
 }
 
 pub(super) fn create_confirmation_notification(

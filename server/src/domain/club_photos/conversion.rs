@@ -16,11 +16,13 @@ static CONVERSION_PERMITS: Semaphore = Semaphore::const_new(1);
 
 /// Converts a JPEG, PNG or WebP file to an upright JPEG of bounded size that has no metadata.
 pub async fn convert_photo(upload: impl AsRef<[u8]> + Send + 'static) -> Result<Vec<u8>> {
-    run_with_permit(&CONVERSION_PERMITS, move || encode_jpeg(&decode_scaled(upload.as_ref())?))
-        .await
+    run_with_permit(&CONVERSION_PERMITS, move || {
+        encode_jpeg(&decode_scaled_image(upload.as_ref())?)
+    })
+    .await
 }
 
-fn decode_scaled(upload: &[u8]) -> Result<DynamicImage> {
+fn decode_scaled_image(upload: &[u8]) -> Result<DynamicImage> {
     let reader =
         ImageReader::new(Cursor::new(upload)).with_guessed_format().map_err(Error::internal)?;
     let mut decoder = reader.into_decoder().map_err(create_decoding_error)?;

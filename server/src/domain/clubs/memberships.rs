@@ -150,7 +150,7 @@ pub async fn list_member_club_ids(
 }
 
 /// An unknown address and a non-member's get the same error, so it reveals no account.
-pub async fn find_member_id_by_email(
+pub async fn get_member_id_by_email(
     connection: &mut PgConnection,
     club_id: Uuid,
     email: &str,

@@ -21,7 +21,7 @@ pub use currency::Currency;
 pub use load::{get_club, get_club_by_court, list_clubs};
 pub use lock::{ClubLock, lock_club};
 pub use memberships::{
-    Membership, MembershipRole, find_member_id_by_email, find_membership, join_club, leave_club,
+    Membership, MembershipRole, find_membership, get_member_id_by_email, join_club, leave_club,
     list_member_club_ids, list_sole_staff_club_ids, require_not_suspended, require_other_staff,
     require_staff,
 };

@@ -25,12 +25,12 @@ pub async fn accept_request(
     user_id: Uuid,
     now: Timestamp,
 ) -> Result<()> {
-    let unlocked = get_request(connection, request_id).await?;
-    let party = unlocked.get_party(user_id)?;
-    clubs::lock_club(connection, unlocked.club_id, ClubLock::Exclusive).await?;
+    let unlocked_request = get_request(connection, request_id).await?;
+    let party = unlocked_request.get_party(user_id)?;
+    clubs::lock_club(connection, unlocked_request.club_id, ClubLock::Exclusive).await?;
     // The coach's lock serialises acceptances at different clubs. A deleted coach has no open
     // request, so the status check below refuses it.
-    users::lock_user_unless_deleted(connection, unlocked.coach_user_id).await?;
+    users::lock_user_unless_deleted(connection, unlocked_request.coach_user_id).await?;
     let mut request = lock_request(connection, request_id).await?;
     if matches!(request.get_status(now), CoachRequestStatus::Accepted | CoachRequestStatus::Paid) {
         return Ok(());
@@ -149,11 +149,11 @@ async fn reserve_free_court(
     now: Timestamp,
 ) -> Result<()> {
     let period = request.period;
-    let taken = courts::list_allocations(connection, &[club.id], period, now).await?;
+    let allocations = courts::list_allocations(connection, &[club.id], period, now).await?;
     // From the last court backwards, since players and sessions fill the first ones first.
     let free_court = club
         .iter_active_courts()
-        .filter(|court| taken.iter().all(|other| other.court_id != court.id))
+        .filter(|court| allocations.iter().all(|other| other.court_id != court.id))
         .last();
     if let Some(court) = free_court {
         let allocation = NewAllocation {

@@ -21,7 +21,7 @@ pub(super) enum Step {
         by: Party,
     },
     Paid,
-    /// Tells the coach. `cancellations` tells the player, together with the refund.
+    /// Notifies the coach. `cancellations` notifies the player, together with the refund.
     Cancelled,
     Unanswered,
     Unpaid,

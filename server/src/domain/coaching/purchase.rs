@@ -61,7 +61,7 @@ pub async fn confirm_lesson(
     Ok(true)
 }
 
-/// Frees the court and tells the coach. `cancellations::cancel_purchase` also refunds.
+/// Frees the court and notifies the coach. `cancellations::cancel_purchase` also refunds.
 pub async fn cancel_request(
     connection: &mut PgConnection,
     request_id: Uuid,

@@ -36,7 +36,7 @@ pub struct Closure {
     pub reason: String,
 }
 
-/// Does nothing if `closure.id` exists. Reservations that have already ended are left alone.
+/// Does nothing if `closure.id` exists. Reservations that have already ended are unaffected.
 pub async fn create_closure(
     connection: &mut PgConnection,
     club: &Club,

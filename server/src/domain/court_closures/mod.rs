@@ -10,4 +10,4 @@ pub use closures::{
     list_closures,
 };
 pub use impact::{ScheduleChange, ScheduleImpact};
-pub use settings::{deactivate_court, dismiss_coach, update_opening_hours};
+pub use settings::{deactivate_coach, deactivate_court, update_opening_hours};

@@ -62,7 +62,7 @@ pub async fn update_opening_hours(
 }
 
 /// Removes the coach. The preview lists their lessons; unanswered requests are cancelled too.
-pub async fn dismiss_coach(
+pub async fn deactivate_coach(
     connection: &mut PgConnection,
     club: &Club,
     coach_id: Uuid,

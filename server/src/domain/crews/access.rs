@@ -66,11 +66,11 @@ pub(super) async fn lock_crew(
 /// A crew that everyone has left is not found.
 pub(super) async fn lock_crew_by_code(
     connection: &mut PgConnection,
-    typed_code: &str,
+    input_code: &str,
 ) -> Result<Option<LockedCrew>> {
     let row = sqlx::query!(
         "SELECT id, name, owner_id FROM crews WHERE invite_code = $1 FOR NO KEY UPDATE",
-        invite_codes::normalize_code(typed_code),
+        invite_codes::normalize_code(input_code),
     )
     .fetch_optional(&mut *connection)
     .await?;

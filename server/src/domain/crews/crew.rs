@@ -5,7 +5,7 @@ use sqlx::PgConnection;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::standings::{Standing, compute_standings};
+use super::standings::{Standing, calculate_standings};
 use super::{access, invite_codes, matches};
 use crate::domain::users::{self, Player};
 use crate::error::Result;
@@ -67,7 +67,7 @@ pub async fn get_crew(
         .await?;
     let since = since.unwrap_or(Timestamp::UNIX_EPOCH);
     let matches = matches::list_matches_since(connection, crew_id, since).await?;
-    let standings = compute_standings(&member_ids, &matches);
+    let standings = calculate_standings(&member_ids, &matches);
 
     let user_ids: Vec<Uuid> = standings.iter().map(|standing| standing.user_id).collect();
     let players = users::list_players(connection, &user_ids).await?;

@@ -7,7 +7,7 @@ use crate::error::Result;
 const ALPHABET: &[u8] = b"ACDEFGHJKMNPQRTUWXY234679";
 const CODE_LENGTH: usize = 6;
 
-/// The unique index still rejects the code if a concurrent request draws the same one.
+/// The unique index still rejects the code if a concurrent request generates the same one.
 pub async fn generate_unused_code(connection: &mut PgConnection) -> Result<String> {
     loop {
         let code = generate_code();
@@ -31,8 +31,8 @@ fn generate_code() -> String {
 }
 
 /// Ignores case and separators.
-pub fn normalize_code(typed_code: &str) -> String {
-    typed_code
+pub fn normalize_code(input_code: &str) -> String {
+    input_code
         .chars()
         .filter(|character| character.is_alphanumeric())
         .collect::<String>()

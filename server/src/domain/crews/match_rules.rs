@@ -39,7 +39,7 @@ impl Side<'_> {
 }
 
 impl Match {
-    pub(super) fn list_player_ids(&self) -> impl Iterator<Item = Uuid> {
+    pub(super) fn iter_player_ids(&self) -> impl Iterator<Item = Uuid> {
         self.team_a.iter().chain(&self.team_b).copied()
     }
 

@@ -63,7 +63,7 @@ pub async fn correct_result(
 ) -> Result<bool> {
     let (crew, result) = lock_editable_result(connection, result_id, caller_id).await?;
     let mut eligible_ids = crew.member_ids;
-    eligible_ids.extend(result.details.list_player_ids());
+    eligible_ids.extend(result.details.iter_player_ids());
     details.validate(&eligible_ids)?;
     sqlx::query!(
         "UPDATE match_results SET team_a = $2, team_b = $3, score_a = $4, score_b = $5 WHERE id = $1",
@@ -166,11 +166,11 @@ async fn load_results(
     .await?;
 
     let player_ids: Vec<_> =
-        results.iter().flat_map(|item| item.details.list_player_ids()).collect();
+        results.iter().flat_map(|item| item.details.iter_player_ids()).collect();
     let players = users::list_players(connection, &player_ids).await?;
     for result in &mut results {
         let find_player = |id| players.iter().find(|player| player.id == id).cloned();
-        result.players = result.details.list_player_ids().filter_map(find_player).collect();
+        result.players = result.details.iter_player_ids().filter_map(find_player).collect();
     }
     Ok(results)
 }

@@ -19,21 +19,21 @@ const WRONG_INVITE_CODES: RateLimit =
 /// Runs its own transaction, so that a wrong code still counts towards the rate limit.
 pub async fn join_crew(
     connection: &mut PgConnection,
-    typed_code: &str,
+    input_code: &str,
     user_id: Uuid,
     now: Timestamp,
 ) -> Result<Uuid> {
     WRONG_INVITE_CODES.record_attempt(connection, &user_id.to_string(), now).await?;
     let mut transaction = connection.begin().await?;
     users::lock_user(&mut transaction, user_id).await?;
-    let crew = lock_crew_by_code(&mut transaction, typed_code).await?.ok_or_else(|| {
+    let crew = lock_crew_by_code(&mut transaction, input_code).await?.ok_or_else(|| {
         Error::new(ErrorCode::InviteCodeNotFound, "no crew has this inviteCode")
             .with_field("inviteCode")
     })?;
     if !crew.member_ids.contains(&user_id) {
         insert_member(&mut transaction, &crew, user_id, now).await?;
     }
-    WRONG_INVITE_CODES.refund_attempt(&mut transaction, &user_id.to_string()).await?;
+    WRONG_INVITE_CODES.revert_attempt(&mut transaction, &user_id.to_string()).await?;
     transaction.commit().await?;
     Ok(crew.id)
 }

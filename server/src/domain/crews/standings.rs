@@ -1,5 +1,5 @@
 //! The win table, streaks and head-to-head records. They are computed from the results on every
-//! read, so a correction or a deletion needs no bookkeeping.
+//! read, so a correction or a deletion updates no stored total.
 
 use std::cmp::{Ordering, Reverse};
 use std::collections::BTreeMap;
@@ -63,7 +63,7 @@ impl Standing {
 
 /// Returns a row for each member and for each former member who played, best first.
 /// `matches` must be oldest first.
-pub fn compute_standings(member_ids: &[Uuid], matches: &[Match]) -> Vec<Standing> {
+pub fn calculate_standings(member_ids: &[Uuid], matches: &[Match]) -> Vec<Standing> {
     let create_standing = |&user_id: &Uuid| Standing { user_id, ..Standing::default() };
     let mut by_user: BTreeMap<_, _> =
         member_ids.iter().map(|id| (*id, create_standing(id))).collect();
@@ -80,8 +80,8 @@ pub fn compute_standings(member_ids: &[Uuid], matches: &[Match]) -> Vec<Standing
     });
     let keys: Vec<_> = standings.iter().map(Standing::get_ranking_key).collect();
     for standing in &mut standings {
-        let better_count = keys.partition_point(|key| *key > standing.get_ranking_key());
-        standing.rank = standing.win_ratio.map(|_| better_count + 1);
+        let higher_ranked_count = keys.partition_point(|key| *key > standing.get_ranking_key());
+        standing.rank = standing.win_ratio.map(|_| higher_ranked_count + 1);
         standing.head_to_head.sort_by_key(|record| Reverse(record.wins + record.losses));
     }
     standings
@@ -100,7 +100,7 @@ mod tests {
     }
 
     fn list_ranks(member_ids: &[u128], matches: &[Match]) -> Vec<(u128, Option<usize>)> {
-        let standings = compute_standings(&to_ids(member_ids), matches);
+        let standings = calculate_standings(&to_ids(member_ids), matches);
         standings.iter().map(|standing| (standing.user_id.as_u128(), standing.rank)).collect()
     }
 
@@ -135,14 +135,14 @@ mod tests {
         let matches =
             [create_match(&[2], &[1]), create_match(&[1], &[2]), create_match(&[1], &[2])];
         let streaks: Vec<_> =
-            compute_standings(&[], &matches).iter().map(|row| row.streak).collect();
+            calculate_standings(&[], &matches).iter().map(|row| row.streak).collect();
         assert_eq!(streaks, [2, -2]);
     }
 
     #[test]
     fn head_to_head_counts_opponents_but_not_partners() {
         let matches = [create_match(&[1, 2], &[3, 4]), create_match(&[4], &[1])];
-        let standings = compute_standings(&[], &matches);
+        let standings = calculate_standings(&[], &matches);
 
         let first_player = standings.iter().find(|row| row.user_id.as_u128() == 1).unwrap();
         let expected = [

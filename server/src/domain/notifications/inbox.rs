@@ -37,7 +37,10 @@ pub async fn list_notifications(
     Ok(page.create_page(notifications, |item| (item.created_at, item.id)))
 }
 
-pub async fn count_unread(connection: &mut PgConnection, user_id: Uuid) -> Result<i64> {
+pub async fn count_unread_notifications(
+    connection: &mut PgConnection,
+    user_id: Uuid,
+) -> Result<i64> {
     Ok(sqlx::query_scalar!(
         r#"SELECT count(*) AS "count!" FROM notifications WHERE user_id = $1 AND NOT read"#,
         user_id

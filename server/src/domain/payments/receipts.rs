@@ -22,7 +22,8 @@ pub enum ReceiptStatus {
 }
 
 impl From<Settlement> for ReceiptStatus {
-    /// A written-off payment leaves the player nothing to pay; `settlement` tells it from a collected one.
+    /// A written-off payment leaves the player nothing to pay; `settlement` distinguishes it
+    /// from a collected one.
     fn from(settlement: Settlement) -> Self {
         match settlement {
             Settlement::Due => Self::Due,

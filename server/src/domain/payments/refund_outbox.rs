@@ -37,7 +37,7 @@ pub async fn send_refunds(
     clock: &dyn Clock,
 ) -> Result<()> {
     loop {
-        // Read for each batch, or slow earlier batches would use up this one's `RETRY_DELAY`.
+        // Read for each batch, or slow earlier batches would consume this one's `RETRY_DELAY`.
         let now = clock.now();
         let refunds = sqlx::query!(
             "UPDATE refund_outbox SET next_attempt_at = $2

@@ -47,7 +47,7 @@ pub(super) async fn load_stored_queue(
     let phase = match row.status {
         SessionStatus::Scheduled => Phase::NotStarted,
         SessionStatus::Live => Phase::Live,
-        // The session has just been closed, and `reconcile` has yet to release its players.
+        // The session has just been closed, and `apply_session_state` has yet to end its queue.
         _ if row.entries.iter().any(|entry| entry.state != EntryState::Done) => Phase::Live,
         SessionStatus::Ended | SessionStatus::Cancelled => Phase::Ended,
     };

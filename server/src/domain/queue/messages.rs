@@ -20,16 +20,17 @@ enum Status {
 }
 
 #[derive(Clone, Copy)]
-struct Turn {
+struct PlayerState {
     status: Status,
     position: usize,
     game_count: i32,
 }
 
-const NO_TURN: Turn = Turn { status: Status::Absent, position: 0, game_count: 0 };
+const ABSENT_STATE: PlayerState =
+    PlayerState { status: Status::Absent, position: 0, game_count: 0 };
 
-fn list_turns(state: &SessionQueue) -> BTreeMap<Uuid, Turn> {
-    let mut turns = BTreeMap::new();
+fn list_player_states(state: &SessionQueue) -> BTreeMap<Uuid, PlayerState> {
+    let mut player_states = BTreeMap::new();
     for row in to_entry_rows(&state.queue.lineup) {
         let status = match (row.state, row.court_id) {
             (_, Some(court_id)) => Status::OnCourt { court_id },
@@ -39,9 +40,9 @@ fn list_turns(state: &SessionQueue) -> BTreeMap<Uuid, Turn> {
             _ => Status::Waiting { crew_id: row.crew_id },
         };
         for player in &row.players {
-            // Active rows come first, and win over the done row of an entry that the user cancelled.
+            // Active rows come first, and take precedence over the done row of an entry that the user cancelled.
             if let Some(user_id) = player.user_id {
-                turns.entry(user_id).or_insert(Turn {
+                player_states.entry(user_id).or_insert(PlayerState {
                     status,
                     position: row.position,
                     game_count: player.game_count,
@@ -49,10 +50,14 @@ fn list_turns(state: &SessionQueue) -> BTreeMap<Uuid, Turn> {
             }
         }
     }
-    turns
+    player_states
 }
 
-fn describe_change(state: &SessionQueue, before: Turn, after: Turn) -> (String, String) {
+fn describe_change(
+    state: &SessionQueue,
+    before: PlayerState,
+    after: PlayerState,
+) -> (String, String) {
     let position = format!("number {} in the stack", after.position);
     let (title, body) = match (before.status, after.status) {
         (_, Status::OnCourt { court_id }) => {
@@ -93,16 +98,17 @@ pub(super) fn list_notifications(
     if after.status == SessionStatus::Cancelled {
         return Vec::new();
     }
-    let previous_turns = list_turns(before);
-    let mut turns = list_turns(after);
-    for &user_id in previous_turns.keys() {
-        turns.entry(user_id).or_insert(NO_TURN);
+    let previous_states = list_player_states(before);
+    let mut player_states = list_player_states(after);
+    for &user_id in previous_states.keys() {
+        player_states.entry(user_id).or_insert(ABSENT_STATE);
     }
-    let to_notification = |(user_id, turn): (Uuid, Turn)| {
-        let previous = previous_turns.get(&user_id).copied().unwrap_or(NO_TURN);
-        let is_changed = previous.status != turn.status || previous.game_count < turn.game_count;
+    let to_notification = |(user_id, current): (Uuid, PlayerState)| {
+        let previous = previous_states.get(&user_id).copied().unwrap_or(ABSENT_STATE);
+        let is_changed =
+            previous.status != current.status || previous.game_count < current.game_count;
         is_changed.then(|| {
-            let (title, body) = describe_change(after, previous, turn);
+            let (title, body) = describe_change(after, previous, current);
             let subject = Subject::Queue { id: after.session.id };
             NewNotification {
                 user_id,
@@ -114,5 +120,5 @@ pub(super) fn list_notifications(
             }
         })
     };
-    turns.into_iter().filter_map(to_notification).collect()
+    player_states.into_iter().filter_map(to_notification).collect()
 }

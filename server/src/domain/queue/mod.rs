@@ -22,4 +22,4 @@ pub use load::load_queue;
 pub use party::Party;
 pub use session_queue::SessionQueue;
 pub use view::{QueueView, create_view};
-pub use workflow::{end_forgotten_sessions, execute_command, sync_with_session};
+pub use workflow::{end_overdue_sessions, execute_command, sync_with_session};

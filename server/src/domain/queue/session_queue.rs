@@ -9,7 +9,7 @@ use crate::domain::clubs::{Club, Feature};
 use crate::domain::sessions::{Session, SessionStatus};
 use crate::error::{Error, ErrorCode, Result};
 
-/// Twice the largest capacity, which leaves room for walk-ins and for players who have left.
+/// Twice the largest capacity, to allow for walk-ins and for players who have left.
 const MAX_PLAYER_COUNT: usize = 1000;
 
 /// A queue with the facts about its session that commands and views need.

@@ -101,10 +101,10 @@ pub async fn create_view(
     let has_joined = state.get_joined_party(viewer_id).is_ok();
     let is_staff = state.is_staff(viewer_id);
     let viewer = Viewer { user_id: viewer_id, can_see_guest_names: has_joined || is_staff };
-    let turns = estimate_turns(&state.queue, now);
+    let estimated_starts = estimate_turns(&state.queue, now);
     let mut entries: Vec<QueueEntry> = to_entry_rows(&state.queue.lineup)
         .iter()
-        .map(|row| create_entry(state, row, turns.get(&row.id).copied(), viewer))
+        .map(|row| create_entry(state, row, estimated_starts.get(&row.id).copied(), viewer))
         .collect();
     let my_entry = entries.iter().find(|entry| entry.user_ids.contains(&viewer_id)).cloned();
     entries.retain(|entry| entry.state != QueueEntryState::Done);
@@ -137,7 +137,7 @@ pub async fn create_view(
 fn create_entry(
     state: &SessionQueue,
     row: &EntryRow,
-    turn: Option<Timestamp>,
+    estimated_start: Option<Timestamp>,
     viewer: Viewer,
 ) -> QueueEntry {
     let (entry_state, position) = match row.state {
@@ -162,6 +162,6 @@ fn create_entry(
         crew_name: row.crew_id.and_then(|crew_id| state.crew_names.get(&crew_id).cloned()),
         is_on_break: row.is_on_break,
         waiting_since: state.club.timezone.to_club_time(row.waiting_since),
-        estimated_start: turn.map(|turn| state.club.timezone.to_club_time(turn)),
+        estimated_start: estimated_start.map(|time| state.club.timezone.to_club_time(time)),
     }
 }

@@ -16,7 +16,7 @@ use crate::events::{Delivery, Event, publish_events};
 const JOB_BATCH_SIZE: i64 = 200;
 
 /// Applies the command that `create_command` authorises and builds from the locked queue, then stores
-/// the result and tells the players. `connection` must be in a transaction.
+/// the result and notifies the players. `connection` must be in a transaction.
 pub async fn execute_command(
     connection: &mut PgConnection,
     session_id: Uuid,
@@ -27,7 +27,7 @@ pub async fn execute_command(
         .await
 }
 
-/// Brings the queue in line with its session. Call it in the transaction that cancels a session or a
+/// Synchronises the queue with its session. Call it in the transaction that cancels a session or a
 /// session entry, or that changes a session's courts, after that change.
 pub async fn sync_with_session(
     connection: &mut PgConnection,
@@ -45,7 +45,8 @@ pub async fn sync_with_session(
     Ok(())
 }
 
-pub async fn end_forgotten_sessions(pool: &PgPool, now: Timestamp) -> Result<()> {
+/// Ends the sessions that are still scheduled or live `MAX_OVERRUN` after their end time.
+pub async fn end_overdue_sessions(pool: &PgPool, now: Timestamp) -> Result<()> {
     let session_ids = sqlx::query_scalar!(
         "SELECT id FROM sessions WHERE status IN ('scheduled', 'live') AND end_at <= $1
          ORDER BY end_at LIMIT $2",

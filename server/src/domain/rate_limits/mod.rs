@@ -26,7 +26,7 @@ impl RateLimit {
     /// Counts one attempt and returns how many remain, or fails if it is over the limit.
     ///
     /// Counting and checking are one statement, so concurrent attempts cannot exceed the limit.
-    /// To limit only failures, commit this before the attempt and call `refund_attempt` on success.
+    /// To limit only failures, commit this before the attempt and call `revert_attempt` on success.
     pub async fn record_attempt(
         &self,
         connection: &mut PgConnection,
@@ -48,7 +48,7 @@ impl RateLimit {
                  END
              RETURNING attempt_count, expires_at",
             self.name,
-            &compute_digest(key),
+            &calculate_digest(key),
             now.to_sqlx(),
             (now + self.window).to_sqlx(),
             self.max_attempts,
@@ -63,7 +63,7 @@ impl RateLimit {
     }
 
     /// Fails if no attempt remains, without counting one.
-    pub async fn require_attempt_left(
+    pub async fn require_remaining_attempt(
         &self,
         connection: &mut PgConnection,
         key: &str,
@@ -73,7 +73,7 @@ impl RateLimit {
             "SELECT expires_at FROM rate_limits
              WHERE name = $1 AND key_digest = $2 AND attempt_count >= $3 AND expires_at > $4",
             self.name,
-            &compute_digest(key),
+            &calculate_digest(key),
             self.max_attempts,
             now.to_sqlx(),
         )
@@ -82,12 +82,12 @@ impl RateLimit {
         expires_at.map_or(Ok(()), |expires_at| Err(self.create_error(expires_at.to_jiff(), now)))
     }
 
-    pub async fn refund_attempt(&self, connection: &mut PgConnection, key: &str) -> Result<()> {
+    pub async fn revert_attempt(&self, connection: &mut PgConnection, key: &str) -> Result<()> {
         sqlx::query!(
             "UPDATE rate_limits SET attempt_count = attempt_count - 1
              WHERE name = $1 AND key_digest = $2 AND attempt_count > 0",
             self.name,
-            &compute_digest(key),
+            &calculate_digest(key),
         )
         .execute(connection)
         .await?;
@@ -98,7 +98,7 @@ impl RateLimit {
         sqlx::query!(
             "DELETE FROM rate_limits WHERE name = $1 AND key_digest = $2",
             self.name,
-            &compute_digest(key),
+            &calculate_digest(key),
         )
         .execute(connection)
         .await?;
@@ -113,7 +113,7 @@ impl RateLimit {
     }
 }
 
-fn compute_digest(key: &str) -> Vec<u8> {
+fn calculate_digest(key: &str) -> Vec<u8> {
     Sha256::digest(key).to_vec()
 }
 

@@ -34,7 +34,7 @@ pub async fn list_following_booking_ids(
     .await?)
 }
 
-/// Moves an unfinished booking to another court at the same time and price, and tells the player.
+/// Moves an unfinished booking to another court at the same time and price, and notifies the player.
 pub async fn move_booking(
     connection: &mut PgConnection,
     club: &Club,

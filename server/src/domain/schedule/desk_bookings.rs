@@ -161,11 +161,11 @@ async fn create_desk_booking(
 
 /// One notification covers every week.
 fn create_booked_notification(club: &Club, purchases: &[Purchase]) -> Option<NewNotification> {
-    let (first, later) = purchases.split_first()?;
+    let (first, remaining) = purchases.split_first()?;
     let mut title = "Court booked".to_owned();
     let mut body = checkout::describe_purchase(club, first);
     let mut price = club.currency.format_amount(first.calculate_subtotal());
-    if let Some(last) = later.last() {
+    if let Some(last) = remaining.last() {
         title += &format!(" for {} weeks", purchases.len());
         body += &format!(" The last is {}.", club.timezone.format_datetime(last.period.start));
         price += " a week";

@@ -49,8 +49,8 @@ pub async fn join_session(
             return Err(Error::new(ErrorCode::AlreadyEntered, message));
         }
         None => {
-            let spots_left = session.capacity - count_taken_spots(&entries);
-            let entry = create_entry(&club, &session, request, spots_left, now);
+            let remaining_capacity = session.capacity - count_taken_spots(&entries);
+            let entry = create_entry(&club, &session, request, remaining_capacity, now);
             insert_entry(&mut transaction, &entry, now).await?;
             entry.id
         }
@@ -63,21 +63,25 @@ fn create_entry(
     club: &Club,
     session: &Session,
     request: JoinRequest,
-    spots_left: i32,
+    remaining_capacity: i32,
     now: Timestamp,
 ) -> Entry {
-    let fits = request.party_size <= spots_left;
+    let has_capacity = request.party_size <= remaining_capacity;
     Entry {
         id: Uuid::now_v7(),
         session_id: session.id,
         user_id: request.user_id,
         party_size: request.party_size,
         guest_names: request.guest_names,
-        status: if fits { SessionEntryStatus::Held } else { SessionEntryStatus::Waitlisted },
+        status: if has_capacity {
+            SessionEntryStatus::Held
+        } else {
+            SessionEntryStatus::Waitlisted
+        },
         cancel_reason: None,
         offered: false,
         price: session.price * i64::from(request.party_size),
-        expires_at: fits.then(|| now + HOLD_DURATION),
+        expires_at: has_capacity.then(|| now + HOLD_DURATION),
         cancel_deadline: club.get_cancel_deadline(session.period.start),
     }
 }

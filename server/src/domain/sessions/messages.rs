@@ -24,7 +24,7 @@ pub(super) fn create_offer_notification(
 ) -> Option<NewNotification> {
     let expires_at = entry.expires_at.filter(|_| entry.offered)?;
     let is_held = entry.status == SessionEntryStatus::Held;
-    let (title, advice) = if is_held {
+    let (title, instruction) = if is_held {
         let expiry = club.timezone.format_time(expires_at);
         let (title, pronoun) = if entry.party_size == 1 {
             ("A spot opened up", "it")
@@ -39,7 +39,7 @@ pub(super) fn create_offer_notification(
         user_id: entry.user_id,
         kind: NotificationKind::Waitlist,
         title: title.to_owned(),
-        body: format!("{} {advice}", describe_session(club, session)),
+        body: format!("{} {instruction}", describe_session(club, session)),
         subject: Subject::Session { id: session.id },
         send_email: is_held,
     })

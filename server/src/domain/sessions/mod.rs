@@ -23,6 +23,6 @@ pub use purchase::{cancel_entry, confirm_entry, get_purchase, lock_entry, valida
 pub use reservations::{release_courts, truncate_reservations};
 pub use schedule::{NewSessions, create_sessions, update_session};
 pub use search::{SessionFilter, list_entered_sessions, search_sessions};
-pub use store::{get_session, list_following_session_ids, lock_session, mark_cancelled};
+pub use store::{get_session, list_following_session_ids, lock_session, mark_session_cancelled};
 pub use summary::{SessionEntry, SessionState, SessionSummary, load_session_state, summarise_page};
 pub use waitlist::expire_held_entries;

@@ -41,7 +41,7 @@ pub async fn create_sessions(
     for week_index in 0..request.week_count {
         let date = request.settings.date.checked_add(Span::new().weeks(week_index))?;
         let settings = SessionSettings { date, ..request.settings.clone() };
-        let session = Session { series_id, ..build_session(club, settings)? };
+        let session = Session { series_id, ..create_session_from_settings(club, settings)? };
         require_future_end(&session, now)?;
         sessions.push(session);
     }
@@ -72,7 +72,7 @@ pub async fn update_session(
         id: current.id,
         series_id: current.series_id,
         status: current.status,
-        ..build_session(club, settings)?
+        ..create_session_from_settings(club, settings)?
     };
     let taken_spots = count_taken_spots(&refresh_entries(connection, club, current, now).await?);
     if updated.capacity < taken_spots {
@@ -87,12 +87,12 @@ pub async fn update_session(
     }
     if updated.period != current.period {
         require_future_end(&updated, now)?;
-        notify_time_change(connection, club, current, &updated, now).await?;
+        apply_time_change(connection, club, current, &updated, now).await?;
     }
     refresh_entries(connection, club, &updated, now).await.map(drop)
 }
 
-fn build_session(club: &Club, settings: SessionSettings) -> Result<Session> {
+fn create_session_from_settings(club: &Club, settings: SessionSettings) -> Result<Session> {
     for court_id in &settings.court_ids {
         club.get_active_court(*court_id)?;
     }
@@ -143,8 +143,9 @@ async fn replace_courts(
     reserve_courts(connection, updated, now).await
 }
 
-/// Players did not agree to a new start, so they may leave with a refund until it.
-async fn notify_time_change(
+/// Notifies the players. They did not agree to a new start, so they may leave with a refund
+/// until it.
+async fn apply_time_change(
     connection: &mut PgConnection,
     club: &Club,
     current: &Session,

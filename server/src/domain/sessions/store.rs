@@ -103,7 +103,7 @@ pub(super) async fn save_session(
 }
 
 /// Frees the courts. `cancellations::cancel_session` also refunds and notifies the players.
-pub async fn mark_cancelled(connection: &mut PgConnection, session_id: Uuid) -> Result<()> {
+pub async fn mark_session_cancelled(connection: &mut PgConnection, session_id: Uuid) -> Result<()> {
     sqlx::query!("UPDATE sessions SET status = 'cancelled' WHERE id = $1", session_id)
         .execute(&mut *connection)
         .await?;

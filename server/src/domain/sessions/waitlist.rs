@@ -31,10 +31,11 @@ pub(super) fn apply_expiry_and_promotion(
     if !session.is_open(now) || !club.features.open_play {
         return;
     }
-    let mut spots_left = session.capacity - count_taken_spots(entries);
+    let mut remaining_capacity = session.capacity - count_taken_spots(entries);
     for entry in entries {
-        if entry.status == SessionEntryStatus::Waitlisted && entry.party_size <= spots_left {
-            spots_left -= entry.party_size;
+        if entry.status == SessionEntryStatus::Waitlisted && entry.party_size <= remaining_capacity
+        {
+            remaining_capacity -= entry.party_size;
             entry.status = SessionEntryStatus::Held;
             entry.offered = true;
             entry.expires_at = Some(now + OFFER_DURATION);

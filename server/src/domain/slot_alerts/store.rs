@@ -18,7 +18,7 @@ pub struct SlotAlert {
     pub id: Uuid,
     pub club_id: Uuid,
     pub club_name: String,
-    /// Null when any of the club's courts will do.
+    /// Null when the alert covers every court of the club.
     #[schema(required)]
     pub court_id: Option<Uuid>,
     #[schema(required)]

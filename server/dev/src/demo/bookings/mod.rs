@@ -12,7 +12,7 @@ use sqlx::PgConnection;
 use tokio::task::JoinSet;
 use uuid::Uuid;
 
-use self::plan::{Planner, RegularBooking};
+use self::plan::{Planner, PlayerBooking};
 use super::context::Demo;
 
 const PLAYER_BALANCE: i64 = 500;
@@ -29,15 +29,15 @@ pub async fn load_bookings(demo: &Demo) -> anyhow::Result<()> {
         let mut planner = Planner::load(&mut connection, demo, &club, day_offsets).await?;
         planner.add_player_bookings(&player_bookings)?;
         let (plans, pool) = (planner.fill_courts()?, demo.pool.clone());
-        tasks.spawn(record::record_bookings(pool, club, plans, demo.users.staff));
+        tasks.spawn(record::record_bookings(pool, club, plans, demo.users.staff_id));
     }
     tasks.join_all().await.into_iter().collect::<anyhow::Result<()>>()?;
-    top_up_player_balance(&mut connection, demo).await
+    raise_player_balance(&mut connection, demo).await
 }
 
 /// Returns the days to fill, as offsets from today, and the demo player's bookings.
-fn select_scenario(demo: &Demo, club: &Club) -> (RangeInclusive<i32>, Vec<RegularBooking>) {
-    let create_booking = |day_offset, hour, slot_count| RegularBooking {
+fn select_scenario(demo: &Demo, club: &Club) -> (RangeInclusive<i32>, Vec<PlayerBooking>) {
+    let create_booking = |day_offset, hour, slot_count| PlayerBooking {
         day_offset,
         hour,
         slot_count,
@@ -48,15 +48,15 @@ fn select_scenario(demo: &Demo, club: &Club) -> (RangeInclusive<i32>, Vec<Regula
         let evenings = [3, -4, -11, -18].map(|day_offset| create_booking(day_offset, 18, 3));
         (-21..=7, [&mornings[..], &evenings[..]].concat())
     } else if club.id == demo.clubs.eastside.id {
-        let refunded = RegularBooking { refunded: true, ..create_booking(-6, 10, 2) };
+        let refunded = PlayerBooking { refunded: true, ..create_booking(-6, 10, 2) };
         (-14..=7, vec![create_booking(5, 10, 2), refunded, create_booking(-13, 10, 2)])
     } else {
         (0..=1, Vec::new())
     }
 }
 
-async fn top_up_player_balance(connection: &mut PgConnection, demo: &Demo) -> anyhow::Result<()> {
-    let (club_id, user_id) = (demo.clubs.riverside.id, demo.users.player);
+async fn raise_player_balance(connection: &mut PgConnection, demo: &Demo) -> anyhow::Result<()> {
+    let (club_id, user_id) = (demo.clubs.riverside.id, demo.users.player_id);
     let balance = rewards::get_balance(connection, club_id, user_id).await?;
     let entry = NewLedgerEntry {
         id: Uuid::now_v7(),
@@ -66,7 +66,7 @@ async fn top_up_player_balance(connection: &mut PgConnection, demo: &Demo) -> an
         reason: RewardReason::Adjusted,
         payment_id: None,
         note: Some("Carried over from your punch card".to_owned()),
-        actor_id: Some(demo.users.staff),
+        actor_id: Some(demo.users.staff_id),
     };
     let time = demo.now - SignedDuration::from_hours(24 * 30);
     rewards::add_ledger_entry(connection, &entry, time).await?;

@@ -16,7 +16,7 @@ use crate::demo::context::Demo;
 
 /// One of the demo player's bookings.
 #[derive(Clone, Copy)]
-pub struct RegularBooking {
+pub struct PlayerBooking {
     pub day_offset: i32,
     pub hour: i8,
     pub slot_count: usize,
@@ -65,7 +65,7 @@ impl<'a> Planner<'a> {
         Ok(Self { demo, club, day_offsets, occupancy, plans: Vec::new(), rng })
     }
 
-    pub fn add_player_bookings(&mut self, bookings: &[RegularBooking]) -> anyhow::Result<()> {
+    pub fn add_player_bookings(&mut self, bookings: &[PlayerBooking]) -> anyhow::Result<()> {
         for booking in bookings {
             let mut slots = self.list_slots(booking.day_offset)?;
             slots.retain(|slot| self.get_hour(slot) >= booking.hour);
@@ -78,7 +78,7 @@ impl<'a> Planner<'a> {
                 PaymentOutcome::PaidByCard
             };
             if let Some(court_id) = free_court_id {
-                self.add_plan(self.demo.users.player, court_id, range, outcome);
+                self.add_plan(self.demo.users.player_id, court_id, range, outcome);
             }
         }
         Ok(())
@@ -116,14 +116,18 @@ impl<'a> Planner<'a> {
 
     /// Keeps each member one below the club's limit of active bookings.
     fn select_member(&mut self, period: Period) -> Option<Uuid> {
-        let (members, now) = (&self.demo.users.members, self.demo.now);
-        let first_index = self.rng.random_range(0..members.len());
-        members.iter().cycle().skip(first_index).take(members.len()).copied().find(|user_id| {
-            let own_plans = || self.plans.iter().filter(|plan| plan.user_id == *user_id);
-            let active_count = own_plans().filter(|plan| plan.period.end > now).count();
-            !own_plans().any(|plan| plan.period.overlaps(period))
-                && (period.end <= now || active_count + 1 < self.club.max_active_bookings as usize)
-        })
+        let (member_ids, now) = (&self.demo.users.member_ids, self.demo.now);
+        let first_index = self.rng.random_range(0..member_ids.len());
+        member_ids.iter().cycle().skip(first_index).take(member_ids.len()).copied().find(
+            |user_id| {
+                let iter_member_plans =
+                    || self.plans.iter().filter(|plan| plan.user_id == *user_id);
+                let active_count = iter_member_plans().filter(|plan| plan.period.end > now).count();
+                !iter_member_plans().any(|plan| plan.period.overlaps(period))
+                    && (period.end <= now
+                        || active_count + 1 < self.club.max_active_bookings as usize)
+            },
+        )
     }
 
     fn select_outcome(&mut self, period: Period) -> PaymentOutcome {

@@ -37,18 +37,20 @@ pub fn find_alert(lineup: &Lineup) -> Option<Alert> {
         return None;
     }
     let has_free_court = lineup.courts.iter().any(|court| court.game.is_none());
-    let available = || lineup.stack.iter().enumerate().filter(|(_, entry)| !entry.is_on_break);
-    let (index, entry) = available().find(|(_, entry)| {
+    let iter_available_entries =
+        || lineup.stack.iter().enumerate().filter(|(_, entry)| !entry.is_on_break);
+    let (index, entry) = iter_available_entries().find(|(_, entry)| {
         has_free_court || (!entry.is_on_deck && entry.skip_count >= ALERT_SKIP_COUNT)
     })?;
 
     let group_size = count_largest_group(&lineup.stack, index);
-    let split_entry = available().skip_while(|(other, _)| *other < index).find(|(_, candidate)| {
-        let mut trial = lineup.clone();
-        candidate.players.len() > 1
-            && trial.split(candidate.id).is_ok()
-            && count_largest_group(&trial.stack, index) == GROUP_SIZE
-    });
+    let split_entry =
+        iter_available_entries().skip_while(|(other, _)| *other < index).find(|(_, candidate)| {
+            let mut split_lineup = lineup.clone();
+            candidate.players.len() > 1
+                && split_lineup.split_entry(candidate.id).is_ok()
+                && count_largest_group(&split_lineup.stack, index) == GROUP_SIZE
+        });
     Some(Alert {
         reason: if has_free_court { AlertReason::CourtIdle } else { AlertReason::EntrySkipped },
         entry_id: entry.id,

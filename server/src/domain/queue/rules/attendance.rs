@@ -9,7 +9,7 @@ use super::model::{Entry, GROUP_SIZE, Lineup, Player, count_players, extract_pla
 
 impl Lineup {
     /// Adds the absent players of a party at the back, as one entry. Those who were about to leave stay.
-    pub(super) fn check_in(&mut self, party: &[Player], now: Timestamp) {
+    pub(super) fn check_in_party(&mut self, party: &[Player], now: Timestamp) {
         let mut arrivals = party.to_vec();
         for player in self.iter_active_entries_mut().flat_map(|entry| &mut entry.players) {
             if party.iter().any(|member| member.id == player.id) {
@@ -27,7 +27,7 @@ impl Lineup {
     }
 
     /// A party in the stack leaves at once; one on court leaves when its game ends.
-    pub(super) fn leave(&mut self, party_id: Uuid, now: Timestamp) {
+    pub(super) fn check_out_party(&mut self, party_id: Uuid, now: Timestamp) {
         let players = extract_players(&mut self.stack, |player| player.party_id == party_id);
         self.add_departed(players, now);
         for player in self.iter_active_entries_mut().flat_map(|entry| &mut entry.players) {

@@ -69,13 +69,13 @@ impl Queue {
     /// Returns the queue after `command`. A command that changes nothing keeps the version.
     pub fn apply(&self, command: Command, now: Timestamp) -> Result<Self, QueueError> {
         let mut next = self.clone();
-        next.execute(&command, now)?;
+        next.execute_command(&command, now)?;
         if next.lineup == self.lineup && !matches!(command, Command::Undo { .. }) {
             return Ok(next);
         }
         next.version += 1;
         for court in &next.lineup.courts {
-            if identify_game(&next.lineup, court.id) != identify_game(&self.lineup, court.id) {
+            if get_game_key(&next.lineup, court.id) != get_game_key(&self.lineup, court.id) {
                 next.court_versions.insert(court.id, next.version);
             }
         }
@@ -83,11 +83,11 @@ impl Queue {
         Ok(next)
     }
 
-    fn execute(&mut self, command: &Command, now: Timestamp) -> Result<(), QueueError> {
+    fn execute_command(&mut self, command: &Command, now: Timestamp) -> Result<(), QueueError> {
         self.check_preconditions(command)?;
         let lineup = &mut self.lineup;
         match command {
-            Command::Start { parties } => lineup.start(parties, now)?,
+            Command::Start { parties } => lineup.start_session(parties, now)?,
             Command::Advance { court_id, .. } => {
                 let court_index = lineup.find_court_index(*court_id)?;
                 self.finished_games.push(lineup.finish_game(court_index, self.rotation, now)?);
@@ -96,14 +96,16 @@ impl Queue {
                 lineup.assign_court(*court_id, entry_ids, now)?
             }
             Command::CallShortHanded { entry_id } => lineup.call_short_handed(*entry_id)?,
-            Command::Reorder { entry_id, position } => lineup.reorder(*entry_id, *position)?,
-            Command::Substitute { court_id, outgoing_id, incoming_id } => {
-                lineup.substitute(*court_id, *outgoing_id, *incoming_id, now)?;
+            Command::Reorder { entry_id, position } => {
+                lineup.reorder_entry(*entry_id, *position)?
             }
-            Command::Remove { player_ids } => lineup.remove(player_ids, now),
-            Command::Split { entry_id } => lineup.split(*entry_id)?,
-            Command::CheckIn { party } => lineup.check_in(party, now),
-            Command::Leave { party_id } => lineup.leave(*party_id, now),
+            Command::Substitute { court_id, outgoing_id, incoming_id } => {
+                lineup.substitute_player(*court_id, *outgoing_id, *incoming_id, now)?;
+            }
+            Command::Remove { player_ids } => lineup.remove_players(player_ids, now),
+            Command::Split { entry_id } => lineup.split_entry(*entry_id)?,
+            Command::CheckIn { party } => lineup.check_in_party(party, now),
+            Command::Leave { party_id } => lineup.check_out_party(*party_id, now),
             Command::SetBreak { player_id, is_on_break } => {
                 lineup.set_break(*player_id, *is_on_break)?
             }
@@ -112,7 +114,7 @@ impl Queue {
             }
             Command::Separate { player_id } => lineup.separate_entry(*player_id)?,
             Command::SetCourts { court_ids } => lineup.set_courts(court_ids, now),
-            Command::Undo { expected_version } => self.undo(*expected_version)?,
+            Command::Undo { expected_version } => self.undo_command(*expected_version)?,
             Command::End => self.finished_games.extend(lineup.end_session(now)),
         }
         self.lineup.fill_courts(now);
@@ -141,7 +143,7 @@ impl Queue {
         }
     }
 
-    fn undo(&mut self, expected_version: i64) -> Result<(), QueueError> {
+    fn undo_command(&mut self, expected_version: i64) -> Result<(), QueueError> {
         let record = self.undo_record.take().ok_or(QueueError::NothingToUndo)?;
         self.check_version(expected_version, record.version)?;
         self.lineup = record.previous_lineup;
@@ -149,14 +151,14 @@ impl Queue {
         for (command, applied_at) in record.later_commands {
             let lineup = self.lineup.clone();
             // A command may no longer apply, such as combining players who are back on court.
-            if self.execute(&command, applied_at).is_err() {
+            if self.execute_command(&command, applied_at).is_err() {
                 self.lineup = lineup;
             }
         }
         Ok(())
     }
 
-    /// Staff decisions can be undone. Facts, such as an arrival or a closed court, are replayed instead.
+    /// A staff command can be undone. Any other, such as a check-in or a court change, is replayed.
     fn create_undo_record(&self, command: Command, now: Timestamp) -> Option<UndoRecord> {
         match command {
             Command::Undo { .. } | Command::End => None,
@@ -193,7 +195,7 @@ impl Queue {
 }
 
 /// Game counts distinguish two consecutive games of the same players.
-fn identify_game(lineup: &Lineup, court_id: Uuid) -> Vec<(Uuid, i32)> {
+fn get_game_key(lineup: &Lineup, court_id: Uuid) -> Vec<(Uuid, i32)> {
     let courts = lineup.courts.iter().filter(|court| court.id == court_id);
     courts
         .flat_map(|court| court.iter_players())

@@ -11,8 +11,8 @@ use super::rotation::rejoin_stack;
 use super::selection::select_next_group;
 use crate::domain::sessions::Rotation;
 
-/// Finishing the last real game calls four more players. A game younger than this when the session
-/// ends was called but not played, and is not recorded.
+/// Finishing the last game assigns its court to four more players. A game shorter than this when the
+/// session ends was assigned but not played, and is not recorded.
 const MIN_FINAL_GAME_DURATION: SignedDuration = SignedDuration::from_mins(3);
 
 impl Lineup {

@@ -27,7 +27,7 @@ pub fn estimate_turns(queue: &Queue, now: Timestamp) -> HashMap<Uuid, Timestamp>
     let mut lineup = queue.lineup.clone();
     let mut pending_ids: HashSet<Uuid> =
         lineup.stack.iter().filter(|entry| !entry.is_on_break).map(|entry| entry.id).collect();
-    let mut turns = HashMap::new();
+    let mut estimated_starts = HashMap::new();
 
     // Within this many games, every entry has been at the head and every current game has ended.
     for _ in 0..lineup.stack.len() + 2 * lineup.courts.len() {
@@ -41,11 +41,11 @@ pub fn estimate_turns(queue: &Queue, now: Timestamp) -> HashMap<Uuid, Timestamp>
         lineup.fill_courts(ends_at);
         for entry in lineup.courts.iter().flat_map(|court| court.iter_entries()) {
             if pending_ids.remove(&entry.id) {
-                turns.insert(entry.id, ends_at);
+                estimated_starts.insert(entry.id, ends_at);
             }
         }
     }
-    turns
+    estimated_starts
 }
 
 fn find_oldest_game(lineup: &Lineup) -> Option<(Timestamp, usize)> {

@@ -10,7 +10,7 @@ use super::model::{
 use super::selection::select_largest_group;
 
 impl Lineup {
-    pub(super) fn start(
+    pub(super) fn start_session(
         &mut self,
         parties: &[Vec<Player>],
         now: Timestamp,
@@ -30,7 +30,7 @@ impl Lineup {
             .collect();
         for party in parties {
             if party.iter().all(|player| !departed_ids.contains(&player.party_id)) {
-                self.check_in(party, now);
+                self.check_in_party(party, now);
             }
         }
         self.phase = Phase::Live;
@@ -73,7 +73,11 @@ impl Lineup {
     }
 
     /// Moves an entry to the one-based `position`, or to the back if the stack is shorter.
-    pub(super) fn reorder(&mut self, entry_id: Uuid, position: usize) -> Result<(), QueueError> {
+    pub(super) fn reorder_entry(
+        &mut self,
+        entry_id: Uuid,
+        position: usize,
+    ) -> Result<(), QueueError> {
         let index = self.find_waiting_entry(entry_id)?;
         let target_index = position.saturating_sub(1).min(self.stack.len() - 1);
         let last_deck_index = self.stack.iter().rposition(|entry| entry.is_on_deck);
@@ -88,7 +92,7 @@ impl Lineup {
     }
 
     /// Brings a waiting player onto a court. The outgoing player, if any, takes their position.
-    pub(super) fn substitute(
+    pub(super) fn substitute_player(
         &mut self,
         court_id: Uuid,
         outgoing_id: Option<Uuid>,
@@ -113,7 +117,7 @@ impl Lineup {
     }
 
     /// Takes players out of the queue at once, also from a game in progress.
-    pub(super) fn remove(&mut self, player_ids: &[Uuid], now: Timestamp) {
+    pub(super) fn remove_players(&mut self, player_ids: &[Uuid], now: Timestamp) {
         let is_removed = |player: &Player| player_ids.contains(&player.id);
         let mut players = extract_players(&mut self.stack, is_removed);
         for court in &mut self.courts {
@@ -126,7 +130,7 @@ impl Lineup {
     }
 
     /// Turns a waiting entry into single players, who keep its position.
-    pub(super) fn split(&mut self, entry_id: Uuid) -> Result<(), QueueError> {
+    pub(super) fn split_entry(&mut self, entry_id: Uuid) -> Result<(), QueueError> {
         let index = self.find_waiting_entry(entry_id)?;
         let entry = &self.stack[index];
         if entry.players.len() > 1 {

@@ -31,11 +31,11 @@ fn start_queue(rotation: Rotation, court_count: u64, party_sizes: &[u8]) -> Queu
     let court_ids = (1..=court_count).map(get_court_id).collect();
     let parties =
         (1..).zip(party_sizes).map(|(number, &size)| create_party(number, size)).collect();
-    let queue = apply(&Queue::new(rotation), Command::SetCourts { court_ids });
-    apply(&queue, Command::Start { parties })
+    let queue = apply_command(&Queue::new(rotation), Command::SetCourts { court_ids });
+    apply_command(&queue, Command::Start { parties })
 }
 
-fn apply(queue: &Queue, command: Command) -> Queue {
+fn apply_command(queue: &Queue, command: Command) -> Queue {
     queue.apply(command, get_time(0)).unwrap()
 }
 
@@ -43,33 +43,33 @@ fn create_advance(queue: &Queue, court_number: u64) -> Command {
     Command::Advance { court_id: get_court_id(court_number), expected_version: queue.version }
 }
 
-fn advance(queue: &Queue, court_number: u64, minute: i64) -> Queue {
+fn advance_court(queue: &Queue, court_number: u64, minute: i64) -> Queue {
     queue.apply(create_advance(queue, court_number), get_time(minute)).unwrap()
 }
 
-fn check_in(queue: &Queue, party_number: u64, size: u8) -> Queue {
-    apply(queue, Command::CheckIn { party: create_party(party_number, size) })
+fn check_in_party(queue: &Queue, party_number: u64, size: u8) -> Queue {
+    apply_command(queue, Command::CheckIn { party: create_party(party_number, size) })
 }
 
-fn leave(queue: &Queue, party_number: u64) -> Queue {
-    apply(queue, Command::Leave { party_id: get_party_id(party_number) })
+fn check_out_party(queue: &Queue, party_number: u64) -> Queue {
+    apply_command(queue, Command::Leave { party_id: get_party_id(party_number) })
 }
 
 /// The party number of each entry's first player.
-fn list_numbers<'a>(entries: impl IntoIterator<Item = &'a Entry>) -> Vec<u64> {
+fn list_party_numbers<'a>(entries: impl IntoIterator<Item = &'a Entry>) -> Vec<u64> {
     entries.into_iter().map(|entry| entry.players[0].party_id.as_u64_pair().0).collect()
 }
 
 fn list_stack(queue: &Queue) -> Vec<u64> {
-    list_numbers(&queue.lineup.stack)
+    list_party_numbers(&queue.lineup.stack)
 }
 
 fn list_deck(queue: &Queue) -> Vec<u64> {
-    list_numbers(queue.lineup.stack.iter().filter(|entry| entry.is_on_deck))
+    list_party_numbers(queue.lineup.stack.iter().filter(|entry| entry.is_on_deck))
 }
 
 fn list_court(queue: &Queue, court_number: usize) -> Vec<u64> {
-    list_numbers(queue.lineup.courts[court_number - 1].iter_entries())
+    list_party_numbers(queue.lineup.courts[court_number - 1].iter_entries())
 }
 
 fn get_entry_id(queue: &Queue, party_number: u64) -> Uuid {

@@ -29,12 +29,12 @@ fn head_that_cannot_be_completed_keeps_its_position() {
 fn later_arrival_does_not_change_the_deck() {
     let queue = start_queue(Rotation::Fifo, 1, &[4, 3, 2, 2]);
 
-    assert_eq!(list_deck(&check_in(&queue, 5, 1)), [3, 4]);
+    assert_eq!(list_deck(&check_in_party(&queue, 5, 1)), [3, 4]);
 }
 
 #[test]
 fn fifo_returns_finished_entries_to_the_back() {
-    let queue = advance(&start_queue(Rotation::Fifo, 1, &[1; 9]), 1, 15);
+    let queue = advance_court(&start_queue(Rotation::Fifo, 1, &[1; 9]), 1, 15);
 
     assert_eq!(list_court(&queue, 1), [5, 6, 7, 8]);
     assert_eq!(list_stack(&queue), [9, 1, 2, 3, 4]);
@@ -47,12 +47,12 @@ fn interleaved_moves_the_entry_with_fewest_games_ahead_of_the_last() {
         entry.players[0].game_count = 1;
     }
 
-    assert_eq!(list_stack(&advance(&queue, 1, 15)), [2, 9, 1, 3, 4]);
+    assert_eq!(list_stack(&advance_court(&queue, 1, 15)), [2, 9, 1, 3, 4]);
 }
 
 #[test]
 fn interleaved_does_not_pass_an_entry_on_deck() {
-    let queue = advance(&start_queue(Rotation::Interleaved, 1, &[1; 8]), 1, 15);
+    let queue = advance_court(&start_queue(Rotation::Interleaved, 1, &[1; 8]), 1, 15);
 
     assert_eq!(list_court(&queue, 1), [5, 6, 7, 8]);
     assert_eq!(list_stack(&queue), [1, 2, 3, 4]);
@@ -62,16 +62,17 @@ fn interleaved_does_not_pass_an_entry_on_deck() {
 fn estimate_uses_15_minutes_until_three_games_end() {
     let queue = start_queue(Rotation::Fifo, 1, &[4, 4, 4]);
 
-    let turns = estimate_turns(&queue, get_time(5));
+    let estimated_starts = estimate_turns(&queue, get_time(5));
 
-    assert_eq!(turns[&get_entry_id(&queue, 2)], get_time(15));
-    assert_eq!(turns[&get_entry_id(&queue, 3)], get_time(30));
+    assert_eq!(estimated_starts[&get_entry_id(&queue, 2)], get_time(15));
+    assert_eq!(estimated_starts[&get_entry_id(&queue, 3)], get_time(30));
 }
 
 #[test]
 fn estimate_uses_the_median_duration_after_three_games() {
     let queue = start_queue(Rotation::Fifo, 1, &[4, 4]);
-    let queue = [8, 18, 48].into_iter().fold(queue, |queue, minute| advance(&queue, 1, minute));
+    let queue =
+        [8, 18, 48].into_iter().fold(queue, |queue, minute| advance_court(&queue, 1, minute));
 
     assert_eq!(estimate_turns(&queue, get_time(48))[&get_entry_id(&queue, 1)], get_time(58));
 }
@@ -107,7 +108,7 @@ fn alert_reports_a_free_court_without_a_set_of_four() {
 #[test]
 fn alert_reports_an_entry_after_its_second_skip() {
     let skipped_once = start_queue(Rotation::Fifo, 1, &[3, 4, 4]);
-    let skipped_twice = advance(&skipped_once, 1, 15);
+    let skipped_twice = advance_court(&skipped_once, 1, 15);
 
     assert_eq!(find_alert(&skipped_once.lineup), None);
     assert_eq!(find_alert(&skipped_twice.lineup).unwrap().reason, AlertReason::EntrySkipped);
@@ -115,7 +116,7 @@ fn alert_reports_an_entry_after_its_second_skip() {
 
 #[test]
 fn alert_offers_the_split_that_completes_the_skipped_entry() {
-    let queue = advance(&start_queue(Rotation::Fifo, 1, &[3, 4, 4]), 1, 15);
+    let queue = advance_court(&start_queue(Rotation::Fifo, 1, &[3, 4, 4]), 1, 15);
 
     assert_eq!(find_alert(&queue.lineup).unwrap().split_entry_id, Some(get_entry_id(&queue, 2)));
 }

@@ -153,7 +153,7 @@ proptest! {
     fn undo_restores_the_previous_order(transitions in generate_transitions()) {
         for Transition { before, after, .. } in transitions {
             if after.undo_record.as_ref().is_some_and(|record| record.version > before.version) {
-                let undone = apply(&after, Command::Undo { expected_version: after.version });
+                let undone = apply_command(&after, Command::Undo { expected_version: after.version });
                 prop_assert_eq!((undone.lineup, undone.finished_games), (before.lineup, before.finished_games));
             }
         }
@@ -163,9 +163,9 @@ proptest! {
     fn estimates_cover_the_deck_and_are_not_in_the_past(transitions in generate_transitions()) {
         let now = get_time(60);
         for Transition { after, .. } in transitions {
-            let turns = estimate_turns(&after, now);
-            prop_assert!(turns.values().all(|&turn| turn >= now));
-            prop_assert!(after.lineup.stack.iter().all(|entry| !entry.is_on_deck || turns.contains_key(&entry.id)));
+            let estimated_starts = estimate_turns(&after, now);
+            prop_assert!(estimated_starts.values().all(|&start| start >= now));
+            prop_assert!(after.lineup.stack.iter().all(|entry| !entry.is_on_deck || estimated_starts.contains_key(&entry.id)));
         }
     }
 }
