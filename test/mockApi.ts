@@ -26,6 +26,10 @@ function createRouteSetter(method: Method) {
   };
 }
 
+function getRequests(method: Method, path: string): RecordedRequest[] {
+  return requests.get(`${method} ${path}`) ?? [];
+}
+
 /** The server, as the tests define it. A route keeps its reply until the test sets another. */
 export const mockApi = {
   get: createRouteSetter('GET'),
@@ -33,7 +37,9 @@ export const mockApi = {
   put: createRouteSetter('PUT'),
   patch: createRouteSetter('PATCH'),
   delete: createRouteSetter('DELETE'),
-  getRequests: (method: Method, path: string) => requests.get(`${method} ${path}`) ?? [],
+  getRequests,
+  getRequestBodies: (method: Method, path: string) =>
+    getRequests(method, path).map(({ body }) => body),
   reset() {
     handlers.clear();
     requests.clear();

@@ -35,7 +35,11 @@ export async function renderScreen<Props>(
     <AppProviders services={services}>
       <NavigationContainer onUnhandledAction={recordAction}>
         <Stack.Navigator screenOptions={stackOptions}>
-          <Stack.Screen name="Subject" component={Screen as ComponentType} initialParams={params} />
+          <Stack.Screen
+            name="ScreenUnderTest"
+            component={Screen as ComponentType}
+            initialParams={params}
+          />
         </Stack.Navigator>
       </NavigationContainer>
     </AppProviders>,

@@ -6,6 +6,10 @@ export async function pressButton(name: string | RegExp): Promise<void> {
   await userEvent.press(await screen.findByRole('button', { name }));
 }
 
+export async function selectRadio(name: string | RegExp): Promise<void> {
+  await userEvent.press(await screen.findByRole('radio', { name }));
+}
+
 export async function fillField(label: string, text: string): Promise<void> {
   await fireEvent.changeText(await screen.findByLabelText(label), text);
 }
@@ -13,5 +17,5 @@ export async function fillField(label: string, text: string): Promise<void> {
 /** Waits until the route has received a request, and returns the body of each one. */
 export async function waitForRequestBodies(...route: Parameters<typeof mockApi.getRequests>) {
   await waitFor(() => expect(mockApi.getRequests(...route)).not.toEqual([]));
-  return mockApi.getRequests(...route).map((request) => request.body);
+  return mockApi.getRequestBodies(...route);
 }

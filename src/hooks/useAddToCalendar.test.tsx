@@ -1,7 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { Button } from '@/shared/components';
 import { renderScreen } from '@test/renderScreen';
+import { pressButton } from '@test/userActions';
 
 import { useAddToCalendar } from './useAddToCalendar';
 
@@ -20,7 +21,7 @@ function CalendarButton() {
 test('adds the event and confirms it', async () => {
   const { services } = await renderScreen(CalendarButton);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Add' }));
+  await pressButton('Add');
 
   expect(await screen.findByText('Added to your calendar')).toBeOnTheScreen();
   expect(services.calendar.events).toEqual([event]);
@@ -30,7 +31,7 @@ test('says so when the calendar cannot be opened', async () => {
   const { services } = await renderScreen(CalendarButton);
   jest.spyOn(services.calendar, 'addEvent').mockRejectedValue(new Error('no calendar app'));
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Add' }));
+  await pressButton('Add');
 
   expect(await screen.findByText("Couldn't open your calendar")).toBeOnTheScreen();
 });

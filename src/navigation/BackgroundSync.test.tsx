@@ -1,4 +1,4 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { UpcomingItem } from '@/api/generated/api.schemas';
 import { NotificationsButton } from '@/components/notifications/NotificationsButton';
@@ -7,6 +7,7 @@ import { createPage, mockApi, replyWithError } from '@test/mockApi';
 import { mockEventStream } from '@test/mockEventStream';
 import { renderScreen } from '@test/renderScreen';
 import { createTestServices, TEST_USER_ID } from '@test/testServices';
+import { pressButton } from '@test/userActions';
 
 import { BackgroundSync } from './BackgroundSync';
 
@@ -141,7 +142,7 @@ describe('reminders', () => {
     services.pushGateway.permission.status = 'undetermined';
     await renderScreen(BackgroundSync, { services });
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Turn on alerts' }));
+    await pressButton('Turn on alerts');
 
     await waitFor(() =>
       expect(services.reminderScheduler.remindersByGroup.upcoming).toHaveLength(1),

@@ -1,6 +1,7 @@
 import { buildQueue, OWN_NAME, QUEUE_PATH } from '@test/builders/queue';
 import { mockApi } from '@test/mockApi';
 import { renderScreen } from '@test/renderScreen';
+import { pressButton } from '@test/userActions';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { CrewQueueCard } from './CrewQueueCard';
@@ -9,7 +10,7 @@ async function openQueueUpSheet() {
   const memberIds = [OWN_NAME, 'Alex', 'Sam'].map((name) => `user-${name}`);
   mockApi.get('/me/active-queue', { queue: buildQueue() });
   await renderScreen(() => <CrewQueueCard crewId="crew-1" memberIds={memberIds} />);
-  await fireEvent.press(await screen.findByRole('button', { name: 'Queue up' }));
+  await pressButton('Queue up');
 }
 
 test('combines the user with the picked members', async () => {
@@ -17,7 +18,7 @@ test('combines the user with the picked members', async () => {
   await openQueueUpSheet();
 
   await fireEvent.press(screen.getByRole('checkbox', { name: /Alex/ }));
-  await fireEvent.press(screen.getByRole('button', { name: 'Queue together' }));
+  await pressButton('Queue together');
 
   await waitFor(() => expect(screen.queryByText('Queue up together')).toBeNull());
   expect(mockApi.getRequests('POST', `${QUEUE_PATH}/combine`)[0]?.body).toEqual({

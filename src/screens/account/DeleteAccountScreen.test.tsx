@@ -1,8 +1,9 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import type { DeletionBlocker, DeletionItem, DeletionPreview } from '@/api/generated/api.schemas';
 import { mockApi, replyWithError } from '@test/mockApi';
 import { renderScreen } from '@test/renderScreen';
+import { pressButton } from '@test/userActions';
 
 import { DeleteAccountScreen } from './DeleteAccountScreen';
 
@@ -25,8 +26,8 @@ function mockPreview(overrides: Partial<DeletionPreview> = {}) {
 }
 
 async function confirmDeletion() {
-  await userEvent.press(await screen.findByRole('button', { name: 'Delete my account' }));
-  await userEvent.press(screen.getByRole('button', { name: 'Delete for good' }));
+  await pressButton('Delete my account');
+  await pressButton('Delete for good');
 }
 
 test('shows what will be cancelled and refunded', async () => {

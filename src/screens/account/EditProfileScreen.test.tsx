@@ -1,13 +1,11 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildMe } from '@test/builders/account';
 import { mockApi, replyWithError } from '@test/mockApi';
 import { renderScreen } from '@test/renderScreen';
-import { fillField, pressButton } from '@test/userActions';
+import { fillField, pressButton, selectRadio } from '@test/userActions';
 
 import { EditProfileScreen } from './EditProfileScreen';
-
-const pressSave = () => pressButton('Save');
 
 beforeEach(() => {
   mockApi.get('/me', buildMe());
@@ -16,9 +14,9 @@ beforeEach(() => {
 
 test('saves the chosen skill and goes back', async () => {
   const { navigationActions } = await renderScreen(EditProfileScreen);
-  await userEvent.press(await screen.findByRole('radio', { name: '4.0' }));
+  await selectRadio('4.0');
 
-  await pressSave();
+  await pressButton('Save');
 
   await waitFor(() => expect(navigationActions).toEqual([{ type: 'GO_BACK' }]));
   expect(mockApi.getRequests('PATCH', '/me')[0]?.body).toEqual({
@@ -31,7 +29,7 @@ test('rejects a skill outside the range', async () => {
   await renderScreen(EditProfileScreen);
   await fillField('Skill rating', '6');
 
-  await pressSave();
+  await pressButton('Save');
 
   expect(await screen.findByText('Enter a rating from 2.0 to 5.5.')).toBeOnTheScreen();
 });
@@ -41,7 +39,7 @@ test('keeps the typed name after a failed save', async () => {
   await renderScreen(EditProfileScreen);
   await fillField('Your name', 'Maya O.');
 
-  await pressSave();
+  await pressButton('Save');
 
   expect(await screen.findByText(/having trouble right now/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Maya O.');

@@ -1,8 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildMe } from '@test/builders/account';
 import { mockApi } from '@test/mockApi';
 import { renderScreen } from '@test/renderScreen';
+import { pressButton } from '@test/userActions';
 
 import { ProfileScreen } from './ProfileScreen';
 
@@ -20,7 +21,7 @@ test('opens the coach inbox for a coach', async () => {
   mockApi.get('/me', buildMe({ isCoach: true }));
   const { navigationActions } = await renderScreen(ProfileScreen);
 
-  await userEvent.press(await screen.findByRole('button', { name: /Coach inbox/ }));
+  await pressButton(/Coach inbox/);
 
   expect(navigationActions).toEqual([{ type: 'NAVIGATE', name: 'CoachInbox' }]);
 });

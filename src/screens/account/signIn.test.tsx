@@ -51,7 +51,7 @@ test('shows a toast and keeps the email when the server is unreachable', async (
   expect(screen.getByLabelText('Email')).toHaveDisplayValue('maya@example.com');
 });
 
-function limitCodeRequests(retryAfterSeconds: number) {
+function mockCodeRateLimit(retryAfterSeconds: number) {
   mockApi.post(
     '/auth/code',
     replyWithError(429, 'rate_limited', { details: { retryAfterSeconds } }),
@@ -59,7 +59,7 @@ function limitCodeRequests(retryAfterSeconds: number) {
 }
 
 test('asks for the code that the address was sent a moment ago', async () => {
-  limitCodeRequests(20);
+  mockCodeRateLimit(20);
   await renderApp();
 
   await submitEmail();
@@ -68,7 +68,7 @@ test('asks for the code that the address was sent a moment ago', async () => {
 });
 
 test('says how long to wait when the hourly limit of codes is reached', async () => {
-  limitCodeRequests(1200);
+  mockCodeRateLimit(1200);
   await renderApp();
 
   await submitEmail();
@@ -84,7 +84,7 @@ test('submits a pasted code without its space and with its leading zeros', async
   await pasteCode('004 217');
 
   await screen.findByRole('tab', { name: 'Home' });
-  expect(mockApi.getRequests('POST', '/auth/verify').map(({ body }) => body)).toEqual([
+  expect(mockApi.getRequestBodies('POST', '/auth/verify')).toEqual([
     { email: 'maya@example.com', code: '004217' },
   ]);
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import type { Booking } from '@/api/generated/api.schemas';
 import { buildBooking, buildHold, OPEN_HOLD_CHECKOUT } from '@test/builders/bookings';
@@ -22,7 +22,7 @@ test("Book again holds the server's next weekly time and opens Checkout", async 
   mockApi.post('/bookings', buildHold());
   const { navigationActions } = await renderDetail(PAST_BOOKING);
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Book again' }));
+  await pressButton('Book again');
 
   await waitFor(() => expect(navigationActions).toEqual([OPEN_HOLD_CHECKOUT]));
   expect(mockApi.getRequests('POST', '/bookings')[0]?.body).toEqual({
@@ -37,7 +37,7 @@ test('Book again offers an alert when the whole day is taken', async () => {
   mockApi.get('/courts/court-1/alternatives', { items: [] });
   await renderDetail(PAST_BOOKING);
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Book again' }));
+  await pressButton('Book again');
 
   expect(await screen.findByRole('button', { name: 'Alert me if a court opens' })).toBeEnabled();
 });
@@ -56,7 +56,7 @@ test('a booking that the player has already repeated leads to the new one', asyn
 test('a booking that cannot be repeated leads to the grid', async () => {
   const { navigationActions } = await renderDetail({ ...PAST_BOOKING, rebooking: null });
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Book another time' }));
+  await pressButton('Book another time');
 
   expect(navigationActions).toEqual([
     { type: 'NAVIGATE', name: 'CourtAvailability', params: { clubId: 'club-1' } },
@@ -66,7 +66,7 @@ test('a booking that cannot be repeated leads to the grid', async () => {
 test('the receipt row opens the receipt', async () => {
   const { navigationActions } = await renderDetail(buildBooking());
 
-  await fireEvent.press(screen.getByRole('button', { name: /Receipt/ }));
+  await pressButton(/Receipt/);
 
   expect(navigationActions).toEqual([
     { type: 'NAVIGATE', name: 'ReceiptDetail', params: { receiptId: 'receipt-1' } },

@@ -11,6 +11,7 @@ import {
 } from '@test/builders/bookings';
 import { createPage, dropConnection, mockApi, replyWithError } from '@test/mockApi';
 import { renderScreen } from '@test/renderScreen';
+import { pressButton } from '@test/userActions';
 
 import { BookingsScreen } from './BookingsScreen';
 
@@ -21,14 +22,14 @@ const CANCELLED_BOOKING = buildBooking({
   receipt: buildBookingReceipt({ status: 'refunded', settlement: 'returned' }),
 });
 
-function serveBookings(bookings: Booking[]) {
+function mockBookings(bookings: Booking[]) {
   mockApi.get('/me/bookings', ({ query }) =>
     createPage(bookings.filter(({ upcoming }) => upcoming === (query.scope === 'upcoming'))),
   );
 }
 
 function renderBookings(bookings: Booking[]) {
-  serveBookings(bookings);
+  mockBookings(bookings);
   return renderScreen(BookingsScreen);
 }
 
@@ -38,7 +39,7 @@ test('an empty history leads to the court search', async () => {
   const { navigationActions } = await renderBookings([]);
   await screen.findByText('No bookings yet');
 
-  await fireEvent.press(await findButton('Book a court'));
+  await pressButton('Book a court');
 
   expect(navigationActions).toEqual([
     { type: 'NAVIGATE', name: 'Tabs', params: { screen: 'Play', params: { view: 'courts' } } },
@@ -49,7 +50,7 @@ test('Retry loads the bookings after a failure', async () => {
   mockApi.get('/me/bookings', dropConnection);
   await renderScreen(BookingsScreen);
   const retryButton = await findButton('Retry');
-  serveBookings([buildBooking()]);
+  mockBookings([buildBooking()]);
 
   await fireEvent.press(retryButton);
 
@@ -65,7 +66,7 @@ test('a booking shows the amount charged after its discount', async () => {
 test('a hold resumes its checkout', async () => {
   const { navigationActions } = await renderBookings([buildHold()]);
 
-  await fireEvent.press(await findButton('Finish checkout'));
+  await pressButton('Finish checkout');
 
   expect(navigationActions).toEqual([OPEN_HOLD_CHECKOUT]);
 });
@@ -73,7 +74,7 @@ test('a hold resumes its checkout', async () => {
 test('Cancel states the refund before it sends anything', async () => {
   await renderBookings([buildBooking()]);
 
-  await fireEvent.press(await findButton('Cancel'));
+  await pressButton('Cancel');
 
   expect(screen.getByText(/You'll get \$28\.00 back/)).toBeOnTheScreen();
   expect(mockApi.getRequests('POST', CANCEL_PATH)).toEqual([]);
@@ -82,10 +83,10 @@ test('Cancel states the refund before it sends anything', async () => {
 test('a cancelled booking is listed as refunded', async () => {
   mockApi.post(CANCEL_PATH, CANCELLED_BOOKING);
   await renderBookings([buildBooking()]);
-  await fireEvent.press(await findButton('Cancel'));
-  serveBookings([CANCELLED_BOOKING]);
+  await pressButton('Cancel');
+  mockBookings([CANCELLED_BOOKING]);
 
-  await fireEvent.press(await findButton('Yes, cancel it'));
+  await pressButton('Yes, cancel it');
 
   expect(await screen.findByText('Refunded')).toBeOnTheScreen();
 });
@@ -93,9 +94,9 @@ test('a cancelled booking is listed as refunded', async () => {
 test('a refused cancellation shows its cause', async () => {
   mockApi.post(CANCEL_PATH, replyWithError(409, 'cancel_deadline_passed'));
   await renderBookings([buildBooking()]);
-  await fireEvent.press(await findButton('Cancel'));
+  await pressButton('Cancel');
 
-  await fireEvent.press(await findButton('Yes, cancel it'));
+  await pressButton('Yes, cancel it');
 
   expect(await screen.findByText("It's too close to the start to cancel.")).toBeOnTheScreen();
 });
@@ -110,7 +111,7 @@ test('Cancel is disabled after the deadline, with the reason', async () => {
 test('Add to calendar sends the court, time and address', async () => {
   const { services } = await renderBookings([buildBooking()]);
 
-  await fireEvent.press(await findButton('Add to calendar'));
+  await pressButton('Add to calendar');
 
   await screen.findByText('Added to your calendar');
   expect(services.calendar.events).toEqual([
@@ -137,7 +138,7 @@ test('Stop removes a slot alert', async () => {
   mockApi.delete('/slot-alerts/alert-1', () => mockApi.get('/me/slot-alerts', { items: [] }));
   await renderBookings([]);
 
-  await fireEvent.press(await findButton(/^Stop watching/));
+  await pressButton(/^Stop watching/);
 
   await waitFor(() => expect(screen.queryByText('Watching')).toBeNull());
 });

@@ -12,7 +12,7 @@ import {
 } from '@test/builders/bookings';
 import { createPage, dropConnection, mockApi, replyWithError } from '@test/mockApi';
 import { renderScreen } from '@test/renderScreen';
-import { pressButton } from '@test/userActions';
+import { pressButton, selectRadio } from '@test/userActions';
 
 import { CourtAvailabilityScreen } from './CourtAvailabilityScreen';
 
@@ -47,7 +47,7 @@ test('Continue holds the selection and opens Checkout', async () => {
   await pressButton('Continue');
 
   await waitFor(() => expect(navigationActions).toEqual([OPEN_HOLD_CHECKOUT]));
-  expect(mockApi.getRequests('POST', '/bookings').map(({ body }) => body)).toEqual([
+  expect(mockApi.getRequestBodies('POST', '/bookings')).toEqual([
     { courtId: 'court-2', start: toClubTime('09:30'), end: toClubTime('10:00') },
   ]);
 });
@@ -126,7 +126,7 @@ test('the date strip loads another day', async () => {
   await renderGrid();
   mockApi.get(AVAILABILITY_PATH, buildAvailability({ date: '2027-06-06', slots: [] }));
 
-  await fireEvent.press(screen.getByRole('radio', { name: 'Sunday, June 6' }));
+  await selectRadio('Sunday, June 6');
 
   expect(await screen.findByText('Closed on Sundays')).toBeOnTheScreen();
   expect(mockApi.getRequests('GET', AVAILABILITY_PATH).at(-1)?.query).toEqual({
@@ -138,7 +138,7 @@ test('a failed day offers Retry and keeps the date strip', async () => {
   await renderGrid();
   mockApi.get(AVAILABILITY_PATH, dropConnection);
 
-  await fireEvent.press(screen.getByRole('radio', { name: 'Friday, June 4' }));
+  await selectRadio('Friday, June 4');
 
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: 'Friday, June 4' })).toBeChecked();
@@ -153,7 +153,7 @@ test('Continue is disabled offline', async () => {
   expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
 });
 
-test('a lost slot offers alternatives that book in one press', async () => {
+test('a slot conflict offers alternatives that book in one press', async () => {
   mockApi.post('/bookings', replyWithError(409, 'slot_taken'));
   mockApi.get('/courts/court-1/alternatives', { items: [buildOffer()] });
   const { navigationActions } = await renderGrid();

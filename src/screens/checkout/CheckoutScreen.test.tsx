@@ -1,10 +1,10 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { Quote } from '@/api/generated/api.schemas';
 import { buildQuote, buildReceipt } from '@test/builders/payments';
 import { dropConnection, mockApi, replyWithError } from '@test/mockApi';
 import { renderScreen } from '@test/renderScreen';
-import { pressButton } from '@test/userActions';
+import { pressButton, selectRadio } from '@test/userActions';
 
 import { CheckoutScreen } from './CheckoutScreen';
 
@@ -35,7 +35,7 @@ async function pressButtons(...names: (string | RegExp)[]) {
   }
 }
 
-const listCheckoutBodies = () => mockApi.getRequests('POST', '/checkout').map(({ body }) => body);
+const listCheckoutBodies = () => mockApi.getRequestBodies('POST', '/checkout');
 
 test('shows the hold and the cancellation deadline on the summary', async () => {
   await renderCheckout();
@@ -74,7 +74,7 @@ test('pays the full price when the player keeps their points', async () => {
   await renderCheckout(WITH_POINTS);
   await pressButtons('Continue');
 
-  await userEvent.press(screen.getByRole('radio', { name: /Keep my points/ }));
+  await selectRadio(/Keep my points/);
   await pressButtons('Continue', 'Pay $20.00');
 
   await screen.findByText('Court booked');

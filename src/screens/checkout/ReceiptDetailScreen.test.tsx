@@ -1,9 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { Receipt } from '@/api/generated/api.schemas';
 import { buildReceipt } from '@test/builders/payments';
 import { mockApi } from '@test/mockApi';
 import { renderScreen } from '@test/renderScreen';
+import { pressButton } from '@test/userActions';
 
 import { ReceiptDetailScreen } from './ReceiptDetailScreen';
 
@@ -35,7 +36,7 @@ test('promises points only on payment while the amount is due', async () => {
 test('shares the receipt as text', async () => {
   const { services } = await renderReceipt();
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Share receipt' }));
+  await pressButton('Share receipt');
 
   expect(services.shareSheet.texts).toEqual([
     expect.stringContaining('Court, 2 × 30 min: $20.00\nTotal: $20.00 (Paid)'),

@@ -1,9 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { Settlement } from '@/api/generated/api.schemas';
 import { buildReceipt } from '@test/builders/payments';
 import { createPage, mockApi } from '@test/mockApi';
 import { renderScreen } from '@test/renderScreen';
+import { pressButton } from '@test/userActions';
 
 import { ReceiptsScreen } from './ReceiptsScreen';
 
@@ -26,7 +27,7 @@ test('opens a receipt', async () => {
   mockApi.get('/me/receipts', createPage([buildReceipt()]));
   const { navigationActions } = await renderScreen(ReceiptsScreen);
 
-  await userEvent.press(await screen.findByRole('button', { name: /Court 2/ }));
+  await pressButton(/Court 2/);
 
   expect(navigationActions).toEqual([
     { type: 'NAVIGATE', name: 'ReceiptDetail', params: { receiptId: 'receipt-1' } },

@@ -1,11 +1,11 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { CreateClubBody } from '@/api/generated/api.schemas';
 import { buildClub } from '@test/builders/clubs';
 import { createPage, dropConnection, mockApi } from '@test/mockApi';
 import { renderScreen } from '@test/renderScreen';
 import { createTestServices } from '@test/testServices';
-import { pressButton } from '@test/userActions';
+import { fillField, pressButton, selectRadio } from '@test/userActions';
 
 import { CreateClubScreen } from './CreateClubScreen';
 
@@ -19,13 +19,13 @@ const VALID_INPUT = {
 
 async function selectOption(label: string, optionName: string) {
   await pressButton(new RegExp(`^${label}:`));
-  await userEvent.press(await screen.findByRole('radio', { name: new RegExp(`^${optionName}`) }));
+  await selectRadio(new RegExp(`^${optionName}`));
 }
 
 async function renderFilledForm(overrides: Partial<typeof VALID_INPUT> = {}) {
   const result = await renderScreen(CreateClubScreen);
   for (const [label, text] of Object.entries({ ...VALID_INPUT, ...overrides })) {
-    await fireEvent.changeText(await screen.findByLabelText(label), text);
+    await fillField(label, text);
   }
   await selectOption('Time zone', 'Denver');
   return result;

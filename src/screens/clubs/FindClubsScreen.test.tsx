@@ -1,7 +1,8 @@
 import { buildClubSummary } from '@test/builders/clubs';
 import { createPage, mockApi } from '@test/mockApi';
 import { renderScreen } from '@test/renderScreen';
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fillField, pressButton } from '@test/userActions';
+import { screen } from '@testing-library/react-native';
 
 import { FindClubsScreen } from './FindClubsScreen';
 
@@ -12,7 +13,7 @@ async function searchDenver() {
   mockApi.get('/clubs', ({ query }) => createPage([query.city ? denverClub : nearbyClub]));
   await renderScreen(FindClubsScreen);
   await screen.findByText(nearbyClub.name);
-  await fireEvent.changeText(screen.getByLabelText('Search by city'), 'den');
+  await fillField('Search by city', 'den');
 }
 
 test('replaces the nearby clubs with those of the typed city', async () => {
@@ -27,7 +28,7 @@ test('returns to the nearby clubs when the search is cleared', async () => {
   await searchDenver();
   await screen.findByText(denverClub.name);
 
-  await userEvent.press(screen.getByRole('button', { name: 'Clear search' }));
+  await pressButton('Clear search');
 
   expect(await screen.findByText(nearbyClub.name)).toBeOnTheScreen();
 });

@@ -3,9 +3,10 @@ import { buildClubSummary } from '@test/builders/clubs';
 import { createPage, dropConnection, mockApi } from '@test/mockApi';
 import { renderScreen } from '@test/renderScreen';
 import { createTestServices } from '@test/testServices';
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { PermissionStatus } from '@/services/types';
+import { fillField, pressButton } from '@test/userActions';
 
 import { HomeScreen } from './HomeScreen';
 
@@ -67,7 +68,7 @@ test('omits joined clubs from the nearby list', async () => {
 test('opens a club from the nearby list', async () => {
   const { navigationActions } = await renderHome();
 
-  await userEvent.press(await screen.findByRole('button', { name: /Eastside Paddle/ }));
+  await pressButton(/Eastside Paddle/);
 
   expect(navigationActions).toEqual([
     { type: 'NAVIGATE', name: 'ClubDetail', params: { clubId: 'club-2' } },
@@ -77,7 +78,7 @@ test('opens a club from the nearby list', async () => {
 test('lists nearby clubs once the player allows location', async () => {
   await renderHome('undetermined');
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Use my location' }));
+  await pressButton('Use my location');
 
   expect(await screen.findByText('Eastside Paddle')).toBeOnTheScreen();
 });
@@ -85,7 +86,7 @@ test('lists nearby clubs once the player allows location', async () => {
 test('searches by the trimmed city when location is refused', async () => {
   await renderHome('denied');
 
-  await fireEvent.changeText(await screen.findByLabelText('Search by city'), ' Austin ');
+  await fillField('Search by city', ' Austin ');
 
   await screen.findByText('Eastside Paddle');
   expect(mockApi.getRequests('GET', '/clubs').map(({ query }) => query)).toEqual([
@@ -97,7 +98,7 @@ test('names the city when it has no clubs', async () => {
   mockApi.get('/clubs', createPage([]));
   await renderHome('denied');
 
-  await fireEvent.changeText(await screen.findByLabelText('Search by city'), 'Marfa');
+  await fillField('Search by city', 'Marfa');
 
   expect(await screen.findByText('No clubs in “Marfa”')).toBeOnTheScreen();
 });
@@ -105,7 +106,7 @@ test('names the city when it has no clubs', async () => {
 test('opens Settings when location is refused', async () => {
   const { services } = await renderHome('denied');
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Settings' }));
+  await pressButton('Settings');
 
   expect(services.systemApps.settingsOpenCount).toBe(1);
 });
@@ -146,7 +147,7 @@ test('collapses joined clubs beyond the third until asked', async () => {
   mockApi.get('/me/clubs', createPage(clubs));
   await renderHome();
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Show all 4 clubs' }));
+  await pressButton('Show all 4 clubs');
 
   expect(screen.getByText('Club 4')).toBeOnTheScreen();
 });

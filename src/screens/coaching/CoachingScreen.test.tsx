@@ -1,11 +1,11 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { ClubSummary } from '@/api/generated/api.schemas';
 import { buildClubSummary } from '@test/builders/clubs';
 import { buildCoachRequest } from '@test/builders/coaching';
 import { createPage, mockApi } from '@test/mockApi';
 import { renderScreen } from '@test/renderScreen';
-import { pressButton } from '@test/userActions';
+import { pressButton, selectRadio } from '@test/userActions';
 
 import { CoachingScreen } from './CoachingScreen';
 
@@ -42,7 +42,7 @@ test('Find a coach lets a member of several clubs choose one', async () => {
   const { navigationActions } = await renderCoaching(clubs);
   await pressButton('Find a coach');
 
-  await userEvent.press(await screen.findByRole('radio', { name: /Eastside/ }));
+  await selectRadio(/Eastside/);
 
   expect(navigationActions).toMatchObject([{ name: 'CoachList', params: { clubId: 'club-2' } }]);
 });

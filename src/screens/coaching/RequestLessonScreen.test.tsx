@@ -4,7 +4,7 @@ import { buildClub } from '@test/builders/clubs';
 import { buildCoach, buildCoachRequest } from '@test/builders/coaching';
 import { mockApi, replyWithError } from '@test/mockApi';
 import { renderScreen } from '@test/renderScreen';
-import { fillField, pressButton, waitForRequestBodies } from '@test/userActions';
+import { fillField, pressButton, selectRadio, waitForRequestBodies } from '@test/userActions';
 
 import { RequestLessonScreen } from './RequestLessonScreen';
 
@@ -19,13 +19,13 @@ async function renderForm(openingHours = buildClub().openingHours) {
 
 async function pickTime(label: string) {
   await pressButton(/^Time/);
-  await userEvent.press(await screen.findByRole('radio', { name: new RegExp(label) }));
+  await selectRadio(new RegExp(label));
 }
 
 test('shows the price of the chosen length', async () => {
   await renderForm();
 
-  await userEvent.press(await screen.findByRole('radio', { name: '90 min' }));
+  await selectRadio('90 min');
 
   expect(screen.getByText('$90, court included')).toBeOnTheScreen();
 });
@@ -70,7 +70,7 @@ test('asks for another time when a longer lesson would end after closing', async
   await renderForm([{ weekday: 3, opens: '07:00', closes: '09:00' }]);
   await pickTime('8:00 AM');
 
-  await userEvent.press(screen.getByRole('radio', { name: '90 min' }));
+  await selectRadio('90 min');
   await pressButton('Send request');
 
   expect(await screen.findByText('Pick a time.')).toBeOnTheScreen();

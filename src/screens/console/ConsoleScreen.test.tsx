@@ -4,6 +4,7 @@ import { buildMe } from '@test/builders/account';
 import { buildClubToday, mockStaffClub } from '@test/builders/console';
 import { mockApi, replyWithError } from '@test/mockApi';
 import { renderScreen } from '@test/renderScreen';
+import { pressButton, selectRadio } from '@test/userActions';
 
 import { ConsoleScreen } from './ConsoleScreen';
 
@@ -40,7 +41,7 @@ test('opens the queue of the live session', async () => {
   mockApi.get('/clubs/club-1/today', buildClubToday({ liveSessions: [session] }));
   const { navigationActions } = await renderScreen(ConsoleScreen);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Run queue' }));
+  await pressButton('Run queue');
 
   expect(navigationActions).toEqual([
     { type: 'NAVIGATE', name: 'RunQueue', params: { sessionId: 'session-1' } },
@@ -51,7 +52,7 @@ test('opens the refunds to hand back', async () => {
   mockApi.get('/clubs/club-1/today', buildClubToday({ owedAmount: 2000 }));
   const { navigationActions } = await renderScreen(ConsoleScreen);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Review' }));
+  await pressButton('Review');
 
   expect(navigationActions).toEqual([
     { type: 'NAVIGATE', name: 'ConsolePayments', params: { clubId: 'club-1', view: 'owed' } },
@@ -64,7 +65,7 @@ test('switches to another club', async () => {
   await renderScreen(ConsoleScreen);
 
   await userEvent.press(await screen.findByText('Riverside Pickleball'));
-  await userEvent.press(screen.getByRole('radio', { name: 'Eastside Paddle Club' }));
+  await selectRadio('Eastside Paddle Club');
 
   expect(await screen.findByText('12%')).toBeOnTheScreen();
 });

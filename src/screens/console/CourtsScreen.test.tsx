@@ -1,9 +1,9 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { mockStaffClub, requireConfirmation } from '@test/builders/console';
 import { mockApi, replyWithError } from '@test/mockApi';
 import { renderScreen } from '@test/renderScreen';
-import { pressButton, waitForRequestBodies } from '@test/userActions';
+import { fillField, pressButton, selectRadio, waitForRequestBodies } from '@test/userActions';
 
 import { CourtsScreen } from './CourtsScreen';
 
@@ -35,7 +35,7 @@ test('adds a court with the next number as its label', async () => {
   mockApi.post('/clubs/club-1/courts', THIRD_COURT);
   await renderCourts();
   await pressButton('Add a court');
-  await userEvent.press(screen.getByRole('radio', { name: 'Indoor' }));
+  await selectRadio('Indoor');
 
   await pressButton('Add court');
 
@@ -48,7 +48,7 @@ test('keeps the typed label when another court has it', async () => {
   mockApi.patch('/courts/court-2', replyWithError(409, 'court_label_taken'));
   await renderCourts();
   await pressButton(/Court 2/);
-  await fireEvent.changeText(screen.getByLabelText('Name'), 'Court 1');
+  await fillField('Name', 'Court 1');
 
   await pressButton('Save');
 

@@ -1,8 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildMatchResult, CREW_ID, mockCrew } from '@test/builders/crews';
 import { mockApi } from '@test/mockApi';
 import { renderScreen } from '@test/renderScreen';
+import { pressButton } from '@test/userActions';
 
 import { CorrectMatchScreen } from './CorrectMatchScreen';
 
@@ -18,9 +19,9 @@ function renderForm() {
 test('saves a corrected score', async () => {
   mockApi.put(RESULT_PATH, result);
   await renderForm();
-  await userEvent.press(await screen.findByRole('button', { name: 'Decrease Team B score' }));
+  await pressButton('Decrease Team B score');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Save result' }));
+  await pressButton('Save result');
 
   await screen.findByText('Result saved');
   const expectedBody = { teamA: result.teamA, teamB: result.teamB, scoreA: 11, scoreB: 8 };
@@ -30,9 +31,9 @@ test('saves a corrected score', async () => {
 test('deletes the match after confirmation', async () => {
   mockApi.delete(RESULT_PATH);
   await renderForm();
-  await userEvent.press(await screen.findByRole('button', { name: 'Delete match' }));
+  await pressButton('Delete match');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Delete' }));
+  await pressButton('Delete');
 
   await screen.findByText('Match deleted');
   expect(mockApi.getRequests('DELETE', RESULT_PATH)).toHaveLength(1);

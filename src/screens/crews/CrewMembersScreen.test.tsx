@@ -15,8 +15,8 @@ test('lets the owner remove a member', async () => {
   mockApi.delete(path);
   await renderMembers();
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Remove Dana Cho' }));
-  await userEvent.press(screen.getByRole('button', { name: 'Remove from crew' }));
+  await pressButton('Remove Dana Cho');
+  await pressButton('Remove from crew');
 
   await waitFor(() => expect(mockApi.getRequests('DELETE', path)).toHaveLength(1));
 });
@@ -27,7 +27,7 @@ test('lets the owner replace the invite code', async () => {
   await renderMembers();
 
   await userEvent.press(await screen.findByText('Get a new invite code'));
-  await userEvent.press(screen.getByRole('button', { name: 'Replace the code' }));
+  await pressButton('Replace the code');
 
   expect(await screen.findByText('Your new code is W9XA4D')).toBeOnTheScreen();
 });

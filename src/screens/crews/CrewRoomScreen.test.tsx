@@ -11,6 +11,7 @@ import {
 import { mockApi, replyWithError } from '@test/mockApi';
 import { renderScreen } from '@test/renderScreen';
 import { TEST_USER_ID } from '@test/testServices';
+import { pressButton } from '@test/userActions';
 
 import { CrewRoomScreen } from './CrewRoomScreen';
 
@@ -56,7 +57,7 @@ test("opens a member's head-to-head records", async () => {
   mockCrew({ standings: [alexLeading] });
   await renderRoom();
 
-  await userEvent.press(await screen.findByRole('button', { name: /^Alex, 1st/ }));
+  await pressButton(/^Alex, 1st/);
 
   expect(screen.getByText('vs Dana')).toBeOnTheScreen();
   expect(screen.getByText('2–1')).toBeOnTheScreen();
@@ -79,7 +80,7 @@ test('switches the win table to this month', async () => {
   );
   await renderRoom();
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Period: All time' }));
+  await pressButton('Period: All time');
   await userEvent.press(screen.getByText('This month'));
 
   expect(await screen.findByRole('button', { name: 'Alex, no games' })).toBeOnTheScreen();
@@ -89,7 +90,7 @@ test('shares the invite code with a link', async () => {
   mockCrew();
   const { services } = await renderRoom();
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Share invite code K7M2QX' }));
+  await pressButton('Share invite code K7M2QX');
 
   expect(services.shareSheet.texts).toEqual([
     expect.stringMatching(/^Join Net Gains.* K7M2QX\. \S+join-crew\?inviteCode=K7M2QX$/),
@@ -109,9 +110,7 @@ test('opens an editable match', async () => {
   mockCrew({}, [buildMatchResult()]);
   const { navigationActions } = await renderRoom();
 
-  await userEvent.press(
-    await screen.findByRole('button', { name: /You and Alex 11, Dana and Sam 9/ }),
-  );
+  await pressButton(/You and Alex 11, Dana and Sam 9/);
 
   const params = { crewId: CREW_ID, resultId: 'result-1' };
   expect(navigationActions).toEqual([{ type: 'NAVIGATE', name: 'CorrectMatch', params }]);

@@ -3,18 +3,16 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { buildCrew, CREW_ID } from '@test/builders/crews';
 import { mockApi, replyWithError } from '@test/mockApi';
 import { renderScreen } from '@test/renderScreen';
+import { pressButton } from '@test/userActions';
 
 import { JoinCrewScreen } from './JoinCrewScreen';
-
-const pressJoin = async () =>
-  userEvent.press(await screen.findByRole('button', { name: 'Join crew' }));
 
 test('ignores case and spaces in a typed code', async () => {
   mockApi.post('/crews/join', buildCrew());
   await renderScreen(JoinCrewScreen);
   await userEvent.paste(await screen.findByLabelText('Invite code'), ' k7m 2qx ');
 
-  await pressJoin();
+  await pressButton('Join crew');
 
   await screen.findByText("You're in Net Gains");
   expect(mockApi.getRequests('POST', '/crews/join')[0]?.body).toEqual({ inviteCode: 'K7M2QX' });
@@ -26,7 +24,7 @@ test('opens the crew room after joining from a link', async () => {
     params: { inviteCode: 'K7M2QX' },
   });
 
-  await pressJoin();
+  await pressButton('Join crew');
 
   await screen.findByText("You're in Net Gains");
   expect(navigationActions).toEqual([
@@ -38,7 +36,7 @@ test('keeps an unknown code and says why it failed', async () => {
   mockApi.post('/crews/join', replyWithError(404, 'invite_code_not_found'));
   await renderScreen(JoinCrewScreen, { params: { inviteCode: 'AAAAAA' } });
 
-  await pressJoin();
+  await pressButton('Join crew');
 
   expect(await screen.findByText(/No crew has that code/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue('AAAAAA')).toBeOnTheScreen();

@@ -4,7 +4,7 @@ import { buildMatchResult, CREW_ID, mockCrew } from '@test/builders/crews';
 import { mockApi, replyWithError } from '@test/mockApi';
 import { renderScreen } from '@test/renderScreen';
 import { TEST_USER_ID } from '@test/testServices';
-import { pressButton } from '@test/userActions';
+import { pressButton, selectRadio } from '@test/userActions';
 
 import { RecordMatchScreen } from './RecordMatchScreen';
 
@@ -55,7 +55,7 @@ test('asks for the missing players instead of sending', async () => {
 test('keeps one player a side for singles', async () => {
   await renderForm(FOURSOME);
 
-  await userEvent.press(await screen.findByRole('radio', { name: 'Singles' }));
+  await selectRadio('Singles');
 
   expect(screen.getByText('You')).toBeOnTheScreen();
   expect(screen.getByText('Dana')).toBeOnTheScreen();

@@ -4,7 +4,7 @@ import type { DeskBalance, DeskEvent } from '@/api/generated/api.schemas';
 import { buildClub } from '@test/builders/clubs';
 import { createPage, dropConnection, mockApi, replyWithError } from '@test/mockApi';
 import { renderScreen } from '@test/renderScreen';
-import { pressButton } from '@test/userActions';
+import { pressButton, selectRadio } from '@test/userActions';
 
 import { ConsolePaymentsScreen } from './ConsolePaymentsScreen';
 
@@ -41,7 +41,7 @@ async function renderPayments() {
   await screen.findByText('Leo Barros');
 }
 
-const listSettlements = () => mockApi.getRequests('POST', SETTLEMENTS_PATH).map(({ body }) => body);
+const listSettlements = () => mockApi.getRequestBodies('POST', SETTLEMENTS_PATH);
 
 test('collects what is due up to today by default', async () => {
   await renderPayments();
@@ -76,7 +76,7 @@ test('writes off only after a confirmation', async () => {
 
 test('returns everything that is owed by default', async () => {
   await renderPayments();
-  await userEvent.press(screen.getByRole('radio', { name: 'To return' }));
+  await selectRadio('To return');
   await pressButton(/Leo Barros/);
 
   await pressButton('Mark $28.00 returned');
@@ -128,7 +128,7 @@ test('the activity names the staff member', async () => {
   mockApi.get('/clubs/club-1/desk/activity', createPage([event]));
   await renderPayments();
 
-  await userEvent.press(screen.getByRole('radio', { name: 'Activity' }));
+  await selectRadio('Activity');
 
   expect(await screen.findByText(/^Written off by Owen H\. · 7:00 AM/)).toBeOnTheScreen();
 });

@@ -1,9 +1,10 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildNotification } from '@test/builders/notifications';
 import { createPage, mockApi } from '@test/mockApi';
 import { renderScreen } from '@test/renderScreen';
 import { createTestServices } from '@test/testServices';
+import { pressButton } from '@test/userActions';
 
 import { NotificationsScreen } from './NotificationsScreen';
 
@@ -25,7 +26,7 @@ test('marks a notification read when it is opened', async () => {
   mockApi.post('/notifications/notification-1/read', () => mockNotification({ read: true }));
   await renderScreen(NotificationsScreen);
 
-  await userEvent.press(await screen.findByRole('button', { name: /^New: Booking confirmed/ }));
+  await pressButton(/^New: Booking confirmed/);
 
   expect(await screen.findByRole('button', { name: /^Booking confirmed/ })).toBeOnTheScreen();
 });
@@ -35,7 +36,7 @@ test('marks every notification read', async () => {
   mockApi.post('/me/notifications/read', () => mockNotification({ read: true }));
   await renderScreen(NotificationsScreen);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Mark all read' }));
+  await pressButton('Mark all read');
 
   await waitFor(() => expect(screen.queryByText('1 unread')).not.toBeOnTheScreen());
   expect(await screen.findByRole('button', { name: /^Booking confirmed/ })).toBeOnTheScreen();
@@ -47,7 +48,7 @@ test('offers Settings after the permission was refused', async () => {
   services.pushGateway.permission.status = 'denied';
   await renderScreen(NotificationsScreen, { services });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Settings' }));
+  await pressButton('Settings');
 
   expect(services.systemApps.settingsOpenCount).toBe(1);
 });

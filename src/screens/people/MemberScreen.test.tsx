@@ -1,9 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildMember, mockStaffClub, requireConfirmation } from '@test/builders/console';
 import { createPage, mockApi, replyWithError } from '@test/mockApi';
 import { renderScreen } from '@test/renderScreen';
-import { fillField, pressButton, waitForRequestBodies } from '@test/userActions';
+import { fillField, pressButton, selectRadio, waitForRequestBodies } from '@test/userActions';
 
 import { MemberHistoryScreen } from './MemberHistoryScreen';
 import { MemberScreen } from './MemberScreen';
@@ -35,7 +35,7 @@ test('removes points as a negative adjustment', async () => {
   mockApi.post(`${MEMBER_PATH}/rewards`);
   await renderMember();
   await pressButton('Adjust');
-  await userEvent.press(screen.getByRole('radio', { name: 'Remove' }));
+  await selectRadio('Remove');
   await fillField('Points', '20');
   await fillField('Reason', 'Added twice');
 

@@ -1,9 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildMember, mockStaffClub } from '@test/builders/console';
 import { createPage, mockApi, type RecordedRequest } from '@test/mockApi';
 import { renderScreen } from '@test/renderScreen';
-import { fillField, pressButton } from '@test/userActions';
+import { fillField, pressButton, selectRadio } from '@test/userActions';
 
 import { PeopleScreen } from './PeopleScreen';
 
@@ -38,7 +38,7 @@ test('searches for the trimmed text', async () => {
 test('says how to appoint the first coach', async () => {
   await renderPeople();
 
-  await userEvent.press(await screen.findByRole('radio', { name: 'Coaches' }));
+  await selectRadio('Coaches');
 
   expect(await screen.findByText('No coaches yet')).toBeOnTheScreen();
 });

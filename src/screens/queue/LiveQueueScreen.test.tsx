@@ -8,9 +8,10 @@ import {
 } from '@test/builders/queue';
 import { mockApi } from '@test/mockApi';
 import { renderScreen } from '@test/renderScreen';
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 
 import type { Queue } from '@/api/generated/api.schemas';
+import { pressButton } from '@test/userActions';
 
 import { LiveQueueScreen } from './LiveQueueScreen';
 
@@ -45,7 +46,7 @@ test('checks in a joined player', async () => {
   mockApi.post(`${QUEUE_PATH}/check-in`, buildQueue());
   mockApi.get(QUEUE_PATH, buildQueue());
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Check in' }));
+  await pressButton('Check in');
 
   expect(await screen.findByText('2nd')).toBeOnTheScreen();
   expect(mockApi.getRequests('POST', `${QUEUE_PATH}/check-in`)).toHaveLength(1);
@@ -63,7 +64,7 @@ test('starts a break', async () => {
   mockApi.post(`${QUEUE_PATH}/break`, onBreak);
   mockApi.get(QUEUE_PATH, onBreak);
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Take a break' }));
+  await pressButton('Take a break');
 
   await screen.findByRole('button', { name: "I'm back" });
   expect(mockApi.getRequests('POST', `${QUEUE_PATH}/break`)[0]?.body).toEqual({ isOnBreak: true });
@@ -72,7 +73,7 @@ test('starts a break', async () => {
 test('asks before leaving', async () => {
   await renderQueue(buildQueue());
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Leave queue' }));
+  await pressButton('Leave queue');
 
   expect(screen.getByText('Leave the queue?')).toBeOnTheScreen();
   expect(mockApi.getRequests('POST', `${QUEUE_PATH}/leave`)).toEqual([]);
@@ -92,7 +93,7 @@ test("opens the match form with the crew's players filled in", async () => {
   const matchOffer = { crewId: 'crew-1', crewName: 'Net Gains', userIds: ['user-1', 'user-2'] };
   const { navigationActions } = await renderQueue(buildQueue({ matchOffer }));
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Record it' }));
+  await pressButton('Record it');
 
   expect(navigationActions).toEqual([
     {

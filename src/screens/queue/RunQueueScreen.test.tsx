@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import type { Queue, QueueConsole } from '@/api/generated/api.schemas';
 import {
@@ -10,7 +10,7 @@ import {
 } from '@test/builders/queue';
 import { mockApi, replyWithError } from '@test/mockApi';
 import { renderScreen } from '@test/renderScreen';
-import { pressButton } from '@test/userActions';
+import { fillField, pressButton, selectRadio } from '@test/userActions';
 
 import { RunQueueScreen } from './RunQueueScreen';
 
@@ -28,7 +28,7 @@ async function renderConsole(queue = buildStaffQueue()) {
   return result;
 }
 
-function stubCommand(command: string, result = buildStaffQueue()) {
+function mockCommand(command: string, result = buildStaffQueue()) {
   mockApi.post(`${QUEUE_PATH}/${command}`, () => {
     mockApi.get(QUEUE_PATH, result);
     return result;
@@ -36,15 +36,14 @@ function stubCommand(command: string, result = buildStaffQueue()) {
 }
 
 async function expectCommand(command: string, expectedBody: object) {
-  const listBodies = () =>
-    mockApi.getRequests('POST', `${QUEUE_PATH}/${command}`).map(({ body }) => body);
+  const listBodies = () => mockApi.getRequestBodies('POST', `${QUEUE_PATH}/${command}`);
   await waitFor(() => expect(listBodies()).toEqual([expectedBody]));
 }
 
 test('starts with everyone checked in when nobody has arrived yet', async () => {
   const absentParties = [{ sessionEntryId: 'e1', name: 'Sam', partySize: 2, hasLeft: false }];
   await renderConsole(buildStaffQueue({ absentParties }, { status: 'scheduled', entries: [] }));
-  stubCommand('start');
+  mockCommand('start');
 
   await pressButton('Start the queue');
 
@@ -64,7 +63,7 @@ test('opens the editor when the session has no courts', async () => {
 
 test('Game over sends the court and the version on screen', async () => {
   await renderConsole();
-  stubCommand('advance');
+  mockCommand('advance');
 
   await pressButton('Game over on Court 1');
 
@@ -73,7 +72,7 @@ test('Game over sends the court and the version on screen', async () => {
 
 test('a second tap cannot end the game that has just started', async () => {
   await renderConsole();
-  stubCommand(
+  mockCommand(
     'advance',
     buildStaffQueue({}, { version: 8, entries: [buildCourtEntry(['Raj', 'Sue'])] }),
   );
@@ -98,7 +97,7 @@ test('names the last command and undoes it', async () => {
   await renderConsole(
     buildStaffQueue({ lastCommand: { kind: 'advance', courtId: 'court-1', players } }),
   );
-  stubCommand('undo');
+  mockCommand('undo');
   expect(screen.getByText('Ana and Dev to Court 1')).toBeOnTheScreen();
 
   await pressButton('Undo');
@@ -108,10 +107,10 @@ test('names the last command and undoes it', async () => {
 
 test('adds a walk-in by name', async () => {
   await renderConsole();
-  stubCommand('walk-ins');
+  mockCommand('walk-ins');
 
   await pressButton('Add walk-in');
-  await fireEvent.changeText(screen.getByLabelText('Name'), ' Frankie ');
+  await fillField('Name', ' Frankie ');
   await pressButton('Add to the stack');
 
   await expectCommand('walk-ins', expect.objectContaining({ name: 'Frankie' }));
@@ -119,7 +118,7 @@ test('adds a walk-in by name', async () => {
 
 test('moves an entry to the front', async () => {
   await renderConsole();
-  stubCommand('reorder');
+  mockCommand('reorder');
 
   await pressButton('Options for Alex');
   await pressButton(/Move to the front/);
@@ -129,12 +128,12 @@ test('moves an entry to the front', async () => {
 
 test('swaps a player on court with one in the stack', async () => {
   await renderConsole();
-  stubCommand('substitute');
+  mockCommand('substitute');
 
   await pressButton(/^Court 1/);
   await pressButton(/Swap a player/);
-  await fireEvent.press(screen.getByRole('radio', { name: 'Dev' }));
-  await fireEvent.press(screen.getByRole('radio', { name: 'Leo' }));
+  await selectRadio('Dev');
+  await selectRadio('Leo');
 
   await expectCommand('substitute', {
     courtId: 'court-1',
@@ -151,7 +150,7 @@ test('offers a short-handed game for a skipped entry', async () => {
     splitEntryId: null,
   } as const;
   await renderConsole(buildStaffQueue({ alert }));
-  stubCommand('short-handed');
+  mockCommand('short-handed');
 
   await pressButton('Play with 2');
 

@@ -1,9 +1,10 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Report, RevenueTotals } from '@/api/generated/api.schemas';
 import { buildClub } from '@test/builders/clubs';
 import { mockApi } from '@test/mockApi';
 import { renderScreen } from '@test/renderScreen';
+import { pressButton, selectRadio } from '@test/userActions';
 
 import { ConsoleReportsScreen } from './ConsoleReportsScreen';
 
@@ -60,8 +61,8 @@ test("requests the 30 days up to the club's today", async () => {
 test('steps back to the previous calendar month', async () => {
   await renderReports();
 
-  await userEvent.press(screen.getByRole('radio', { name: 'Month' }));
-  await userEvent.press(screen.getByRole('button', { name: 'Earlier period' }));
+  await selectRadio('Month');
+  await pressButton('Earlier period');
 
   await waitFor(() =>
     expect(getRequestedRange()).toEqual({ from: '2027-05-01', to: '2027-05-31' }),
@@ -89,7 +90,7 @@ test('a tap selects the bar under it', async () => {
 
 test('a year is charted by month', async () => {
   await renderReports();
-  await userEvent.press(screen.getByRole('radio', { name: 'Year' }));
+  await selectRadio('Year');
   await screen.findByText('June');
 
   await selectPreviousBar();
@@ -127,7 +128,7 @@ test('shares the export with exactly one byte order mark', async () => {
   mockApi.get(`${REPORT_PATH}/export`, () => new Response(content));
   const { services } = await renderReports();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Export payments as CSV' }));
+  await pressButton('Export payments as CSV');
 
   await waitFor(() =>
     expect(services.shareSheet.files).toEqual([

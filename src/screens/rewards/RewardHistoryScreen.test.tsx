@@ -1,9 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { Club, RewardEntry } from '@/api/generated/api.schemas';
 import { buildClub } from '@test/builders/clubs';
 import { createPage, mockApi } from '@test/mockApi';
 import { renderScreen } from '@test/renderScreen';
+import { pressButton } from '@test/userActions';
 
 import { RewardHistoryScreen } from './RewardHistoryScreen';
 
@@ -48,7 +49,7 @@ test('shows the history without a balance when rewards are off', async () => {
 test("opens an entry's receipt", async () => {
   const { navigationActions } = await renderRewards();
 
-  await userEvent.press(await screen.findByRole('button', { name: /Used at checkout/ }));
+  await pressButton(/Used at checkout/);
 
   expect(navigationActions).toEqual([
     { type: 'NAVIGATE', name: 'ReceiptDetail', params: { receiptId: 'receipt-1' } },

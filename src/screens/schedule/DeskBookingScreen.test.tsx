@@ -1,10 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildMember } from '@test/builders/console';
 import { buildReservation, buildSchedule, SCHEDULE_DATE } from '@test/builders/schedule';
 import { createPage, mockApi } from '@test/mockApi';
 import { renderScreen } from '@test/renderScreen';
-import { fillField, pressButton, waitForRequestBodies } from '@test/userActions';
+import { fillField, pressButton, selectRadio, waitForRequestBodies } from '@test/userActions';
 
 import { DeskBookingScreen } from './DeskBookingScreen';
 
@@ -30,8 +30,8 @@ test('asks for a member before booking', async () => {
 
 test('books for a caller by name alone', async () => {
   await renderForm();
-  await userEvent.press(await screen.findByRole('radio', { name: /Dana Cho/ }));
-  await userEvent.press(screen.getByRole('radio', { name: 'A caller' }));
+  await selectRadio(/Dana Cho/);
+  await selectRadio('A caller');
   await fillField("Caller's name", 'Pat Lee');
 
   await pressButton('Book court');
@@ -43,7 +43,7 @@ test('books for a caller by name alone', async () => {
 
 test('lists the weeks that could not be booked', async () => {
   await renderForm(['2099-06-10T10:00:00-05:00']);
-  await userEvent.press(await screen.findByRole('radio', { name: /Dana Cho/ }));
+  await selectRadio(/Dana Cho/);
 
   await pressButton('Book court');
 

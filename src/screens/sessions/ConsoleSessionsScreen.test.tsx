@@ -4,7 +4,7 @@ import { ALL_FEATURES, buildClub } from '@test/builders/clubs';
 import { buildSession } from '@test/builders/sessions';
 import { createPage, mockApi } from '@test/mockApi';
 import { renderScreen } from '@test/renderScreen';
-import { pressButton } from '@test/userActions';
+import { pressButton, selectRadio } from '@test/userActions';
 
 import { ConsoleSessionsScreen } from './ConsoleSessionsScreen';
 
@@ -38,7 +38,7 @@ test('cancels all following weeks with a reason', async () => {
   mockApi.post('/sessions/session-1/cancel', buildSession({ status: 'cancelled' }));
   await openSessionActions();
   await pressButton(/Cancel session/);
-  await userEvent.press(screen.getByRole('radio', { name: 'This and all following' }));
+  await selectRadio('This and all following');
   await userEvent.paste(screen.getByLabelText('Reason (optional)'), 'Resurfacing');
 
   await pressButton('Cancel these sessions');

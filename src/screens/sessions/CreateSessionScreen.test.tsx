@@ -4,7 +4,7 @@ import { buildClub } from '@test/builders/clubs';
 import { buildSession } from '@test/builders/sessions';
 import { dropConnection, mockApi, replyWithError } from '@test/mockApi';
 import { renderScreen } from '@test/renderScreen';
-import { pressButton } from '@test/userActions';
+import { pressButton, selectRadio } from '@test/userActions';
 
 import { CreateSessionScreen } from './CreateSessionScreen';
 
@@ -41,7 +41,7 @@ test('keeps the duration when the start moves', async () => {
   await renderFilledForm();
 
   await pressButton('Starts: 9:00 AM');
-  await userEvent.press(screen.getByRole('radio', { name: '9:30 AM' }));
+  await selectRadio('9:30 AM');
 
   expect(await screen.findByRole('button', { name: 'Ends: 11:30 AM' })).toBeOnTheScreen();
 });

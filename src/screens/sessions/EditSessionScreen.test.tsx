@@ -4,6 +4,7 @@ import { buildClub } from '@test/builders/clubs';
 import { buildSession } from '@test/builders/sessions';
 import { mockApi, replyWithError } from '@test/mockApi';
 import { renderScreen } from '@test/renderScreen';
+import { pressButton } from '@test/userActions';
 
 import { EditSessionScreen } from './EditSessionScreen';
 
@@ -14,7 +15,7 @@ async function saveCapacity(capacity: string) {
   mockApi.get(SESSION_PATH, buildSession());
   await renderScreen(EditSessionScreen, { params: { sessionId: 'session-1' } });
   await userEvent.paste(await screen.findByLabelText('Spots'), capacity);
-  await userEvent.press(screen.getByRole('button', { name: 'Save changes' }));
+  await pressButton('Save changes');
 }
 
 test('saves a change with the club-local times intact', async () => {

@@ -1,10 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import type { CourtSearchResult } from '@/api/generated/api.schemas';
 import { buildHold, buildOffer, OPEN_HOLD_CHECKOUT } from '@test/builders/bookings';
 import { createPage, mockApi } from '@test/mockApi';
 import { renderScreen } from '@test/renderScreen';
-import { pressButton } from '@test/userActions';
+import { fillField, pressButton, selectRadio } from '@test/userActions';
 
 import { PlayScreen } from './PlayScreen';
 
@@ -20,7 +20,7 @@ const RESULT: CourtSearchResult = {
 async function searchCity(results: CourtSearchResult[]) {
   mockApi.get('/availability', createPage(results));
   const result = await renderScreen(PlayScreen, { params: { view: 'courts' } });
-  await fireEvent.changeText(await screen.findByLabelText('Search by city'), 'Austin');
+  await fillField('Search by city', 'Austin');
   await waitFor(() => expect(getLastQuery()).toMatchObject({ city: 'Austin' }));
   return result;
 }
@@ -31,7 +31,7 @@ test('a search result books in one press', async () => {
   mockApi.post('/bookings', buildHold());
   const { navigationActions } = await searchCity([RESULT]);
 
-  await fireEvent.press(await screen.findByRole('button', { name: /^Book Riverside/ }));
+  await pressButton(/^Book Riverside/);
 
   await waitFor(() => expect(navigationActions).toEqual([OPEN_HOLD_CHECKOUT]));
 });
@@ -39,7 +39,7 @@ test('a search result books in one press', async () => {
 test('another duration repeats the search', async () => {
   await searchCity([RESULT]);
 
-  await fireEvent.press(await screen.findByRole('radio', { name: '90 min' }));
+  await selectRadio('90 min');
 
   await waitFor(() => expect(getLastQuery()).toMatchObject({ city: 'Austin', minutes: '90' }));
 });

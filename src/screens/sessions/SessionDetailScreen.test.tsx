@@ -7,7 +7,7 @@ import { buildReceipt } from '@test/builders/payments';
 import { buildSession, buildSessionEntry, buildSessionParty } from '@test/builders/sessions';
 import { mockApi, replyWithError } from '@test/mockApi';
 import { renderScreen } from '@test/renderScreen';
-import { pressButton } from '@test/userActions';
+import { pressButton, selectRadio } from '@test/userActions';
 
 import { SessionDetailScreen } from './SessionDetailScreen';
 
@@ -20,8 +20,6 @@ async function renderSession(overrides: Partial<SessionDetail> = {}) {
   await screen.findByText('Saturday Social');
   return result;
 }
-
-const selectParty = (name: string) => userEvent.press(screen.getByRole('radio', { name }));
 
 test('opens Checkout for a party that is held', async () => {
   mockApi.post(ENTRIES_PATH, buildSessionEntry({ status: 'held' }));
@@ -38,11 +36,11 @@ test('opens Checkout for a party that is held', async () => {
 test('sends only the guest names of the chosen party size', async () => {
   mockApi.post(ENTRIES_PATH, buildSessionEntry({ status: 'held' }));
   const { navigationActions } = await renderSession();
-  await selectParty('Party of 3');
+  await selectRadio('Party of 3');
   await userEvent.paste(screen.getByLabelText('Guest 1'), ' Ana ');
   await userEvent.paste(screen.getByLabelText('Guest 2'), 'Leo');
 
-  await selectParty('Party of 2');
+  await selectRadio('Party of 2');
   await pressButton('Join');
 
   await waitFor(() => expect(navigationActions).toHaveLength(1));
@@ -55,7 +53,7 @@ test('sends only the guest names of the chosen party size', async () => {
 test('offers the waitlist when the party does not fit', async () => {
   await renderSession({ spotsLeft: 2 });
 
-  await selectParty('Party of 3');
+  await selectRadio('Party of 3');
 
   expect(screen.getByRole('button', { name: 'Join waitlist' })).toBeEnabled();
   expect(screen.getByText('Nothing to pay now')).toBeOnTheScreen();

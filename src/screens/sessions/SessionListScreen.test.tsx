@@ -1,10 +1,11 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildMe } from '@test/builders/account';
 import { buildClub } from '@test/builders/clubs';
 import { buildSession, buildSessionEntry } from '@test/builders/sessions';
 import { createPage, mockApi } from '@test/mockApi';
 import { renderScreen } from '@test/renderScreen';
+import { pressButton, selectRadio } from '@test/userActions';
 
 import { SessionListScreen } from './SessionListScreen';
 
@@ -46,9 +47,9 @@ test("filters by the club's day and the user's level", async () => {
   mockApi.get(SESSIONS_PATH, ({ query }) => createPage(query.skill ? [] : [buildSession()]));
   await renderList();
 
-  await userEvent.press(await screen.findByRole('radio', { name: 'Tomorrow' }));
-  await userEvent.press(screen.getByRole('button', { name: 'Any level' }));
-  await userEvent.press(await screen.findByRole('radio', { name: 'My level (3.5)' }));
+  await selectRadio('Tomorrow');
+  await pressButton('Any level');
+  await selectRadio('My level (3.5)');
 
   await screen.findByRole('button', { name: 'Show all sessions' });
   expect(mockApi.getRequests('GET', SESSIONS_PATH).at(-1)?.query).toEqual({

@@ -3,13 +3,13 @@ import {
   createNativeStackNavigator,
   type NativeStackNavigationProp,
 } from '@react-navigation/native-stack';
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { z } from 'zod';
 
 import { createMoneySchema, timeSchema } from '@/shared/helpers/schemas';
 import { useZodForm } from '@/shared/hooks/useZodForm';
 import { renderScreen } from '@test/renderScreen';
-import { pressButton } from '@test/userActions';
+import { fillField, pressButton, selectRadio } from '@test/userActions';
 
 import { ActionBar, Button, FormScreen, MoneyField, TimeField } from '..';
 
@@ -24,12 +24,12 @@ function StartScreen() {
 
 function PriceForm() {
   const { control, formState, handleSubmit } = useZodForm(schema, { price: '', time: '00:00' });
-  const submit = handleSubmit((values) => onSubmit(values));
+  const submitForm = handleSubmit((values) => onSubmit(values));
   return (
     <FormScreen
       title="Price rule"
       isDirty={formState.isDirty}
-      footer={<ActionBar action={{ label: 'Save', onPress: submit }} />}
+      footer={<ActionBar action={{ label: 'Save', onPress: submitForm }} />}
     >
       <MoneyField control={control} name="price" label="Price" currency="USD" />
       <TimeField control={control} name="time" label="Starts" />
@@ -49,13 +49,13 @@ function FormNavigator() {
 async function openForm(price: string) {
   await renderScreen(FormNavigator);
   await pressButton('Open form');
-  await fireEvent.changeText(screen.getByLabelText('Price'), price);
+  await fillField('Price', price);
 }
 
 test('submits the parsed values of its fields', async () => {
   await openForm('12,50');
   await pressButton('Starts: 12:00 AM');
-  await userEvent.press(screen.getByRole('radio', { name: '1:30 AM' }));
+  await selectRadio('1:30 AM');
 
   await pressButton('Save');
 
