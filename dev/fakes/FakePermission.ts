@@ -2,8 +2,6 @@ import type { Permission, PermissionStatus } from '@/services/types';
 
 export class FakePermission implements Permission {
   status: PermissionStatus = 'granted';
-  /** What the user answers when the status is undetermined. */
-  promptAnswer: PermissionStatus = 'granted';
 
   async getStatus() {
     return this.status;
@@ -11,7 +9,7 @@ export class FakePermission implements Permission {
 
   async request() {
     if (this.status === 'undetermined') {
-      this.status = this.promptAnswer;
+      this.status = 'granted';
     }
     return this.status;
   }

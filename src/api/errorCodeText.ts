@@ -34,7 +34,7 @@ function describeInvalidCode({ details }: ErrorBody): string {
 /** The user's text for each error code. A code without text is a type error. */
 export const ERROR_CODE_TEXT: Record<ErrorCode, string | ((error: ErrorBody) => string)> = {
   // Any request
-  // A malformed `id` comes from a link that was cut short, not from anything the user typed.
+  // A malformed `id` comes from a truncated link, not from anything the user typed.
   malformed_request: (error) =>
     error.field === 'id' ? NOT_FOUND_TEXT : getInvalidValueText(error),
   unauthenticated: "You've been signed out. Please sign in again.",

@@ -41,7 +41,7 @@ export class EventStream {
 
   private async connect(): Promise<void> {
     this.controller = new AbortController();
-    // Every way in which a connection ends has the same remedy.
+    // A closed, aborted or failed connection is handled alike, by reconnecting.
     await this.readEvents().catch(() => undefined);
     if (!this.isClosed) {
       this.restartTimer(() => void this.connect(), getReconnectDelayMs(this.failureCount));

@@ -15,7 +15,7 @@ function getStorageKey(userId: string): string {
   return `query-cache:${userId}`;
 }
 
-/** A query whose last refetch failed still has data worth keeping. */
+/** A query whose last refetch failed is persisted with its previous data. */
 function shouldPersistQuery({ meta, state }: Query): boolean {
   const isRecent = Date.now() - state.dataUpdatedAt < MAX_AGE_MS;
   return meta?.persist === true && state.data !== undefined && isRecent;

@@ -17,7 +17,7 @@ export function usePermission(serviceName: 'location' | 'pushGateway') {
     meta: { deviceData: true },
   });
 
-  async function request() {
+  async function requestPermission() {
     const newStatus = await permission.request();
     await queryClient.cancelQueries({ queryKey });
     queryClient.setQueryData(queryKey, newStatus);
@@ -25,7 +25,8 @@ export function usePermission(serviceName: 'location' | 'pushGateway') {
   }
 
   /** The system prompts only once; after that, only Settings can change the permission. */
-  const change = () => (status === 'undetermined' ? request() : services.systemApps.openSettings());
+  const changePermission = () =>
+    status === 'undetermined' ? requestPermission() : services.systemApps.openSettings();
 
-  return { status, request, change };
+  return { status, request: requestPermission, change: changePermission };
 }

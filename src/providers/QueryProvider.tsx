@@ -30,14 +30,14 @@ function SignedOutQueryProvider({ children }: { children: ReactNode }) {
 function AccountQueryProvider({ userId, children }: { userId: string; children: ReactNode }) {
   const store = useAppStore();
   const [queryClient] = useState(createQueryClient);
-  const [lifetime] = useState(() => new AbortController());
+  const [unmountController] = useState(() => new AbortController());
   const [persistOptions] = useState(() =>
     createPersistOptions(
       userId,
-      () => !lifetime.signal.aborted && store.getState().auth.userId === userId,
+      () => !unmountController.signal.aborted && store.getState().auth.userId === userId,
     ),
   );
-  useEffect(() => () => lifetime.abort(), [lifetime]);
+  useEffect(() => () => unmountController.abort(), [unmountController]);
 
   return (
     <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export interface AuthState {
+interface AuthState {
   /** False until the stored credentials have been read at launch. */
   isRestored: boolean;
   userId: string | null;

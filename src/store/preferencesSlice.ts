@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { signedOut } from './authSlice';
 
-/** Choices that last between launches, until sign-out. */
+/** Settings that persist between launches, until sign-out. */
 export interface Preferences {
   /** The city to search in instead of the phone's position. */
   city: string | null;

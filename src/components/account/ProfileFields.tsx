@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { ChipGroup, DecimalField, Notice, Stack, TextField } from '@/shared/components';
 import { createRequiredTextSchema, skillSchema } from '@/shared/helpers/schemas';
-import { formatSkill, SKILL_LEVELS } from '@/shared/helpers/skill';
+import { formatSkill, SKILL_OPTIONS } from '@/shared/helpers/skill';
 
 import { getSkillLevel } from './skillLevels';
 
@@ -18,8 +18,7 @@ type ProfileControl = Control<
   z.output<typeof profileSchema>
 >;
 
-const skillOptions = SKILL_LEVELS.map((skill) => ({ value: skill, label: formatSkill(skill) }));
-const skillOptionRows = [skillOptions.slice(0, 4), skillOptions.slice(4)];
+const SKILL_OPTION_ROWS = [SKILL_OPTIONS.slice(0, 4), SKILL_OPTIONS.slice(4)];
 
 export function ProfileFields({ control }: { control: ProfileControl }) {
   const { field } = useController({ control, name: 'skill' });
@@ -44,7 +43,7 @@ export function ProfileFields({ control }: { control: ProfileControl }) {
           label="Skill rating"
           placeholder="Pick one below, or type your own"
         />
-        {skillOptionRows.map((options, index) => (
+        {SKILL_OPTION_ROWS.map((options, index) => (
           <ChipGroup
             key={index}
             label={index === 0 ? 'Lower ratings' : 'Higher ratings'}

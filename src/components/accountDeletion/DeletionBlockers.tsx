@@ -46,7 +46,7 @@ export function DeletionBlockers({ blockers }: { blockers: DeletionBlocker[] }) 
   const navigation = useNavigation();
   if (blockers.length === 0) return null;
 
-  function openRemedy({ reason, clubId }: DeletionBlocker) {
+  function openResolutionScreen({ reason, clubId }: DeletionBlocker) {
     if (reason === 'lastStaffMember') {
       navigation.navigate('ConsolePeople', { clubId });
     } else {
@@ -64,7 +64,7 @@ export function DeletionBlockers({ blockers }: { blockers: DeletionBlocker[] }) 
             key={`${blocker.clubId}-${blocker.reason}`}
             {...describeBlocker(blocker)}
             iconTone="warning"
-            onPress={() => openRemedy(blocker)}
+            onPress={() => openResolutionScreen(blocker)}
           />
         ))}
       </ListCard>

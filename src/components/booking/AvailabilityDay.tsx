@@ -3,7 +3,7 @@ import { useCallback, useMemo, useState } from 'react';
 
 import type { ClubAvailability } from '@/api/generated/api.schemas';
 import { useUpcomingBookings } from '@/hooks/apis/booking/useUpcomingBookings';
-import { LostTimeSheet } from '@/shared/booking/AlternativesSheet';
+import { SlotConflictSheet } from '@/shared/booking/AlternativesSheet';
 import { useHoldCourt } from '@/shared/booking/useHoldCourt';
 import { CourtGrid } from '@/shared/courtGrid/CourtGrid';
 import { getTimePart } from '@/shared/helpers/clubTime';
@@ -31,16 +31,21 @@ export function AvailabilityDay(props: AvailabilityDayProps) {
     () => createAvailabilityGrid(availability, ownBookings ?? []),
     [availability, ownBookings],
   );
-  const { pressCell, ...choice } = useSlotSelection(grid, availability.maxSlotsPerBooking);
-  const { selection, lostRange } = stale ? { selection: null, lostRange: null } : choice;
+  const { handleCellPress, ...currentSelection } = useSlotSelection(
+    grid,
+    availability.maxSlotsPerBooking,
+  );
+  const { selection, conflictingRange } = stale
+    ? { selection: null, conflictingRange: null }
+    : currentSelection;
   const hold = useHoldCourt();
-  const [openBlock, setOpenBlock] = useState<TakenBlock | null>(null);
-  const openCourt = availability.courts.find(({ id }) => id === openBlock?.courtId);
+  const [pressedBlock, setPressedBlock] = useState<TakenBlock | null>(null);
+  const pressedCourt = availability.courts.find(({ id }) => id === pressedBlock?.courtId);
 
-  const pressBlock = useCallback(
+  const handleBlockPress = useCallback(
     (block: TakenBlock) => {
       if (block.bookingId) navigation.navigate('BookingDetail', { bookingId: block.bookingId });
-      else setOpenBlock(block);
+      else setPressedBlock(block);
     },
     [navigation],
   );
@@ -54,22 +59,22 @@ export function AvailabilityDay(props: AvailabilityDayProps) {
         selection={selection}
         initialTime={grid.slots.find(({ start }) => getTimePart(start) === initialTime)?.start}
         stale={stale}
-        onCellPress={pressCell}
-        onBlockPress={pressBlock}
+        onCellPress={handleCellPress}
+        onBlockPress={handleBlockPress}
         onRefresh={onRefresh}
       />
-      <SelectionBar {...{ clubId, availability, selection, lostRange, hold }} />
-      {openBlock && openCourt && (
+      <SelectionBar {...{ clubId, availability, selection, conflictingRange, hold }} />
+      {pressedBlock && pressedCourt && (
         <TakenBlockSheet
           clubId={clubId}
-          courtLabel={openCourt.label}
-          block={openBlock}
+          courtLabel={pressedCourt.label}
+          block={pressedBlock}
           slots={grid.slots}
           hold={hold}
-          onClose={() => setOpenBlock(null)}
+          onClose={() => setPressedBlock(null)}
         />
       )}
-      <LostTimeSheet hold={hold} />
+      <SlotConflictSheet hold={hold} />
     </>
   );
 }

@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 
 import type { Booking, Rebooking } from '@/api/generated/api.schemas';
 import { useUpcomingBookings } from '@/hooks/apis/booking/useUpcomingBookings';
-import { LostTimeSheet } from '@/shared/booking/AlternativesSheet';
+import { SlotConflictSheet } from '@/shared/booking/AlternativesSheet';
 import { useHoldCourt } from '@/shared/booking/useHoldCourt';
 import { ActionBar } from '@/shared/components';
 import { overlapsCourtRange } from '@/shared/courtGrid/model';
@@ -65,7 +65,7 @@ function RebookingBar({ booking, rebooking }: { booking: Booking; rebooking: Reb
           onPress: () => hold.holdCourt(time),
         }}
       />
-      <LostTimeSheet hold={hold} />
+      <SlotConflictSheet hold={hold} />
     </>
   );
 }

@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
 import type { Booking } from '@/api/generated/api.schemas';
-import { useAddToCalendar } from '@/hooks/useAddToCalendar';
-import { useOpenDirections } from '@/hooks/useOpenDirections';
 import { ListCard, ListRow } from '@/shared/components';
 import { describeCourtSetting } from '@/shared/courtGrid/model';
 import { formatClubTimeRange } from '@/shared/helpers/clubTime';
@@ -10,13 +8,13 @@ import { formatLongDate } from '@/shared/helpers/dates';
 import { countMinutesBetween, formatDuration } from '@/shared/helpers/duration';
 import { joinDetails } from '@/shared/helpers/text';
 import { getSettlementTag } from '@/shared/payments/SettlementTag';
+import { AddToCalendarRow } from '@/shared/systemActions/AddToCalendarRow';
+import { DirectionsRow } from '@/shared/systemActions/DirectionsRow';
 
 import { createCalendarEvent, formatBookingAmount } from './bookingText';
 
 export function BookingDetails({ booking }: { booking: Booking }) {
   const navigation = useNavigation();
-  const addToCalendar = useAddToCalendar();
-  const openDirections = useOpenDirections();
   const { start, end, receipt, clubId, clubName } = booking;
 
   return (
@@ -35,20 +33,14 @@ export function BookingDetails({ booking }: { booking: Booking }) {
         subtitle={`${describeCourtSetting(booking)} court`}
         onPress={() => navigation.navigate('ClubDetail', { clubId })}
       />
-      <ListRow
-        icon="directions"
-        title="Directions"
-        subtitle={booking.clubAddress}
-        onPress={() =>
-          void openDirections({ name: clubName, lat: booking.clubLat, lng: booking.clubLng })
-        }
+      <DirectionsRow
+        name={clubName}
+        address={booking.clubAddress}
+        lat={booking.clubLat}
+        lng={booking.clubLng}
       />
       {booking.upcoming && booking.status === 'confirmed' && (
-        <ListRow
-          icon="calendar-plus"
-          title="Add to calendar"
-          onPress={() => void addToCalendar(createCalendarEvent(booking))}
-        />
+        <AddToCalendarRow event={createCalendarEvent(booking)} />
       )}
       {receipt && (
         <ListRow

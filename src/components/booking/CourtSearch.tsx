@@ -5,10 +5,11 @@ import type { CourtSearchResult } from '@/api/generated/api.schemas';
 import { spacing } from '@/constants/layout';
 import { useCourtSearch } from '@/hooks/apis/booking/useCourtSearch';
 import { useSearchArea } from '@/hooks/useSearchArea';
-import { LostTimeSheet } from '@/shared/booking/AlternativesSheet';
+import { SlotConflictSheet } from '@/shared/booking/AlternativesSheet';
 import { useHoldCourt } from '@/shared/booking/useHoldCourt';
 import { Button, EmptyState, PagedList, ScrollContent } from '@/shared/components';
 import { formatTime } from '@/shared/helpers/clubTime';
+import { MAX_LOCAL_DISTANCE_METERS } from '@/shared/helpers/distance';
 import { CitySearchField } from '@/shared/searchArea/CitySearchField';
 import { LocationNotice } from '@/shared/searchArea/LocationNotice';
 
@@ -16,11 +17,9 @@ import { CourtSearchFilters, CourtSearchPickers, type SearchPicker } from './Cou
 import { CourtSearchResultRow } from './CourtSearchResultRow';
 import { useSearchCriteria } from './useSearchCriteria';
 
-const NEARBY_METERS = 50_000;
-
 function getSectionLabel({ city, distanceMeters }: CourtSearchResult): string {
   if (distanceMeters === null) return `Free in ${city}`;
-  return distanceMeters <= NEARBY_METERS ? 'Free near you' : 'Farther away';
+  return distanceMeters <= MAX_LOCAL_DISTANCE_METERS ? 'Free near you' : 'Farther away';
 }
 
 /** Find a court: one free court at each club of the search area. */
@@ -75,7 +74,7 @@ export function CourtSearch() {
         />
       )}
       <CourtSearchPickers {...filterProps} picker={picker} />
-      <LostTimeSheet hold={hold} />
+      <SlotConflictSheet hold={hold} />
     </>
   );
 }

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useWindowDimensions } from 'react-native';
 
 import type { CourtSearchResult } from '@/api/generated/api.schemas';
 import { BookOfferButton } from '@/shared/booking/BookOfferButton';
@@ -8,16 +7,13 @@ import { Caption, ClubImage, ListRow } from '@/shared/components';
 import { formatClubTimeRange, getTimePart } from '@/shared/helpers/clubTime';
 import { formatDistance } from '@/shared/helpers/distance';
 import { formatCount, joinDetails } from '@/shared/helpers/text';
-
-/** Below this, the text needs the thumbnail's space. */
-const THUMBNAIL_MIN_WIDTH = 360;
+import { useIsNarrowLayout } from '@/shared/hooks/useIsNarrowLayout';
 
 type CourtSearchResultRowProps = { result: CourtSearchResult; hold: CourtHold };
 
 export function CourtSearchResultRow({ result, hold }: CourtSearchResultRowProps) {
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
-  const hasThumbnail = width / fontScale >= THUMBNAIL_MIN_WIDTH;
+  const hasThumbnail = !useIsNarrowLayout();
   const { clubId, clubName, distanceMeters, start, end } = result;
   const gridParams = { clubId, date: result.openingDate, time: getTimePart(start) };
 

@@ -1,19 +1,19 @@
 import type { ClubAvailability } from '@/api/generated/api.schemas';
 import type { CourtHold } from '@/shared/booking/useHoldCourt';
 import { ActionBar } from '@/shared/components';
-import { type CourtRange, overlapsRange } from '@/shared/courtGrid/model';
-import { countSlots, SLOT_MINUTES } from '@/shared/courtGrid/selection';
+import { type CourtRange, SLOT_MINUTES, sumSlotPrices } from '@/shared/courtGrid/model';
+import { countSlots } from '@/shared/courtGrid/selection';
 import { formatClubTimeRange, getZoneLabel } from '@/shared/helpers/clubTime';
 import { formatDate } from '@/shared/helpers/dates';
 import { formatDuration } from '@/shared/helpers/duration';
-import { formatMoney } from '@/shared/helpers/money';
+import { formatTotal } from '@/shared/helpers/money';
 import { joinDetails } from '@/shared/helpers/text';
 
 type SelectionBarProps = {
   clubId: string;
   availability: ClubAvailability;
   selection: CourtRange | null;
-  lostRange: CourtRange | null;
+  conflictingRange: CourtRange | null;
   hold: CourtHold;
 };
 
@@ -23,13 +23,12 @@ function describeRange({ start, end }: CourtRange): string {
 
 function describeSelection(selection: CourtRange, availability: ClubAvailability) {
   const { courts, slots, currency, maxSlotsPerBooking } = availability;
-  const selectedSlots = slots.filter((slot) => overlapsRange(slot, selection));
-  const price = selectedSlots.reduce((sum, slot) => sum + slot.price, 0);
+
   const isLongest = countSlots(selection) === maxSlotsPerBooking;
   return {
     title: joinDetails(
       courts.find(({ id }) => id === selection.courtId)?.label,
-      price === 0 ? 'Free' : formatMoney(price, currency),
+      formatTotal(sumSlotPrices(slots, selection), currency),
     ),
     subtitle: joinDetails(
       describeRange(selection),
@@ -50,18 +49,18 @@ function createPrompt({ slots, maxSlotsPerBooking }: ClubAvailability) {
 }
 
 export function SelectionBar(props: SelectionBarProps) {
-  const { clubId, availability, selection, lostRange, hold } = props;
+  const { clubId, availability, selection, conflictingRange, hold } = props;
 
   // A poll can report the user's own new hold before its request has returned.
-  if (lostRange && !hold.isPending) {
+  if (conflictingRange && !hold.isPending) {
     return (
       <ActionBar
         title="Just taken"
-        subtitle={describeRange(lostRange)}
+        subtitle={describeRange(conflictingRange)}
         action={{
           label: 'See other times',
           variant: 'tonal',
-          onPress: () => hold.setLostTime({ ...lostRange, clubId }),
+          onPress: () => hold.setConflictingTime({ ...conflictingRange, clubId }),
         }}
       />
     );

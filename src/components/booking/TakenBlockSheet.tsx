@@ -3,8 +3,12 @@ import { useState } from 'react';
 import { AlternativesSheet } from '@/shared/booking/AlternativesSheet';
 import type { CourtHold } from '@/shared/booking/useHoldCourt';
 import { ChipGroup } from '@/shared/components';
-import { type CourtRange, overlapsRange, type TimeRange } from '@/shared/courtGrid/model';
-import { SLOT_MINUTES } from '@/shared/courtGrid/selection';
+import {
+  type CourtRange,
+  overlapsRange,
+  SLOT_MINUTES,
+  type TimeRange,
+} from '@/shared/courtGrid/model';
 import { formatTime } from '@/shared/helpers/clubTime';
 
 import { DurationChips } from './DurationChips';
@@ -20,7 +24,7 @@ type TakenBlockSheetProps = {
   onClose: () => void;
 };
 
-/** Lets the player say which part of a taken block they want, then offers alternatives. */
+/** Selects a start and a duration within a taken block, and lists alternatives for them. */
 export function TakenBlockSheet(props: TakenBlockSheetProps) {
   const { clubId, courtLabel, block, slots, hold, onClose } = props;
   const [start, setStart] = useState(block.start);

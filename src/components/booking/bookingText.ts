@@ -1,11 +1,10 @@
 import type { Booking } from '@/api/generated/api.schemas';
 import type { CalendarEvent } from '@/services/types';
-import { formatMoney } from '@/shared/helpers/money';
+import { formatTotal } from '@/shared/helpers/money';
 
 /** The amount charged, or the price until checkout. */
 export function formatBookingAmount({ receipt, price, currency }: Booking): string {
-  const amount = receipt?.total ?? price;
-  return amount === 0 ? 'Free' : formatMoney(amount, currency);
+  return formatTotal(receipt?.total ?? price, currency);
 }
 
 export function createCalendarEvent(booking: Booking): CalendarEvent {

@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns';
 
 import type { CourtSearchCriteria } from '@/hooks/apis/booking/useCourtSearch';
-import { SLOT_MINUTES } from '@/shared/courtGrid/selection';
+import { SLOT_MINUTES } from '@/shared/courtGrid/model';
 import { fromMinuteOfDay } from '@/shared/helpers/clubTime';
 import { fromCalendarDate } from '@/shared/helpers/dates';
 

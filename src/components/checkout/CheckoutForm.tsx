@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { PriceOption, Quote } from '@/api/generated/api.schemas';
 import { ActionBar, Screen } from '@/shared/components';
-import { formatMoney } from '@/shared/helpers/money';
+import { formatMoney, formatTotal } from '@/shared/helpers/money';
 import { formatCount } from '@/shared/helpers/text';
 import { HoldCountdown } from '@/shared/payments/HoldCountdown';
 
@@ -61,7 +61,7 @@ export function CheckoutForm({ quote, isSubmitting, error, onSubmit }: CheckoutF
       pinned={<StepIndicator steps={steps} step={step} />}
       footer={
         <ActionBar
-          title={price.total === 0 ? 'Free' : formatMoney(price.total, quote.currency)}
+          title={formatTotal(price.total, quote.currency)}
           subtitle={describePrice(quote, price)}
           action={{ ...action, loading: isSubmitting, requiresNetwork: true }}
         >

@@ -2,8 +2,6 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 
 import type { Quote } from '@/api/generated/api.schemas';
 import { useReceipt } from '@/hooks/apis/receipts/useReceipt';
-import { useAddToCalendar } from '@/hooks/useAddToCalendar';
-import { useOpenDirections } from '@/hooks/useOpenDirections';
 import {
   ActionBar,
   Caption,
@@ -13,6 +11,8 @@ import {
   Screen,
   ScreenLoader,
 } from '@/shared/components';
+import { AddToCalendarRow } from '@/shared/systemActions/AddToCalendarRow';
+import { DirectionsRow } from '@/shared/systemActions/DirectionsRow';
 
 import { describeCancellation } from './cancellationText';
 import { ConfirmationBanner } from './ConfirmationBanner';
@@ -23,8 +23,8 @@ type ConfirmationProps = { quote: Quote; receiptId: string };
 export function Confirmation({ quote, receiptId }: ConfirmationProps) {
   const navigation = useNavigation();
   const receiptQuery = useReceipt(receiptId);
-  // A session or a lesson returns to its own screen. A booking has no more use for the grid.
-  const close = () =>
+  // A session or a lesson returns to its own screen. A booking also pops the court grid.
+  const closeCheckout = () =>
     receiptQuery.data?.targetType === 'booking'
       ? navigation.dispatch(StackActions.popToTop())
       : navigation.goBack();
@@ -32,7 +32,10 @@ export function Confirmation({ quote, receiptId }: ConfirmationProps) {
   return (
     <ScreenLoader query={receiptQuery} title="Checkout">
       {(receipt) => (
-        <Screen header="none" footer={<ActionBar action={{ label: 'Done', onPress: close }} />}>
+        <Screen
+          header="none"
+          footer={<ActionBar action={{ label: 'Done', onPress: closeCheckout }} />}
+        >
           <ConfirmationBanner receipt={receipt} />
           <Card>
             <PurchaseRow purchase={receipt} />
@@ -47,25 +50,17 @@ export function Confirmation({ quote, receiptId }: ConfirmationProps) {
 
 function ConfirmationActions({ quote, receiptId }: ConfirmationProps) {
   const navigation = useNavigation();
-  const addToCalendar = useAddToCalendar();
-  const openDirections = useOpenDirections();
   const { clubName, clubAddress, start, end } = quote;
   const event = { title: `${quote.title} at ${clubName}`, start, end, location: clubAddress };
 
   return (
     <ListCard>
-      <ListRow
-        icon="calendar-plus"
-        title="Add to calendar"
-        onPress={() => void addToCalendar(event)}
-      />
-      <ListRow
-        icon="directions"
-        title="Directions"
-        subtitle={clubAddress}
-        onPress={() =>
-          void openDirections({ name: clubName, lat: quote.clubLat, lng: quote.clubLng })
-        }
+      <AddToCalendarRow event={event} />
+      <DirectionsRow
+        name={clubName}
+        address={clubAddress}
+        lat={quote.clubLat}
+        lng={quote.clubLng}
       />
       <ListRow
         icon="receipt-text-outline"

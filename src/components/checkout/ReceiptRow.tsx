@@ -12,7 +12,7 @@ export function ReceiptRow({ receipt }: { receipt: Receipt }) {
   const navigation = useNavigation();
   const isRefunded = receipt.status === 'refunded';
   const tag = <SettlementTag settlement={receipt.settlement} total={receipt.total} />;
-  // These two tags are too wide to stand beside the title on a small phone.
+  // These two tags are too wide to fit beside the title on a small phone.
   const isOpen = receipt.settlement === 'due' || receipt.settlement === 'owed';
   return (
     <ListRow

@@ -28,7 +28,7 @@ export function describeSettlement(receipt: Receipt): string {
   }
 }
 
-/** Returns null when the receipt has no effect on points that is worth a sentence. */
+/** Returns null when the receipt earned and restored no points. */
 export function describePoints({
   settlement,
   earnedPoints,
@@ -56,10 +56,14 @@ export function describePoints({
 }
 
 export function listReceiptDates({ issuedAt, refundedAt, settlement }: Receipt): string[] {
-  const format = (time: string) => `${formatDate(time, 'MMM d, yyyy')} at ${formatClubTime(time)}`;
-  const issued = `Issued ${format(issuedAt)}`;
+  const formatDateAndTime = (time: string) =>
+    `${formatDate(time, 'MMM d, yyyy')} at ${formatClubTime(time)}`;
+  const issued = `Issued ${formatDateAndTime(issuedAt)}`;
   if (refundedAt === null) return [issued];
-  return [issued, `${settlement === 'returned' ? 'Refunded' : 'Cancelled'} ${format(refundedAt)}`];
+  return [
+    issued,
+    `${settlement === 'returned' ? 'Refunded' : 'Cancelled'} ${formatDateAndTime(refundedAt)}`,
+  ];
 }
 
 /** The receipt as plain text, for the share sheet. */

@@ -1,12 +1,11 @@
 import type { Club } from '@/api/generated/api.schemas';
-import { useOpenDirections } from '@/hooks/useOpenDirections';
 import { Caption, ListCard, ListRow, SectionHeader } from '@/shared/components';
 import { formatWeekdays } from '@/shared/helpers/dates';
 import { formatHours, groupOpeningHours, listClosedWeekdays } from '@/shared/helpers/openingHours';
 import { joinDetails } from '@/shared/helpers/text';
+import { DirectionsRow } from '@/shared/systemActions/DirectionsRow';
 
 export function ClubInformation({ club }: { club: Club }) {
-  const openDirections = useOpenDirections();
   const hoursGroups = groupOpeningHours(club.openingHours);
   const closedWeekdays = listClosedWeekdays(hoursGroups);
   const courtGroups = [
@@ -22,11 +21,11 @@ export function ClubInformation({ club }: { club: Club }) {
     <>
       <SectionHeader title="About the club" />
       <ListCard>
-        <ListRow
-          icon="directions"
-          title="Directions"
-          subtitle={`${club.address}, ${club.city}`}
-          onPress={() => void openDirections(club)}
+        <DirectionsRow
+          name={club.name}
+          address={`${club.address}, ${club.city}`}
+          lat={club.lat}
+          lng={club.lng}
         />
         <ListRow icon="clock-outline" title="Opening hours">
           {hoursGroups.map((group) => (

@@ -2,12 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { ClubSummary } from '@/api/generated/api.schemas';
 import { ClubImage, ListRow } from '@/shared/components';
+import { MAX_LOCAL_DISTANCE_METERS } from '@/shared/helpers/distance';
 import { formatCount, joinDetails } from '@/shared/helpers/text';
 
 import { formatClubDistance, formatLowestRate } from './clubText';
-
-/** Beyond this distance, the row also names the club's city. */
-const MAX_LOCAL_DISTANCE_METERS = 50_000;
 
 type ClubRowProps = {
   club: ClubSummary;

@@ -4,8 +4,6 @@ import { clubDetailsSchema, clubRegionSchema, openingHoursSchema } from '@/share
 import { parseMoney } from '@/shared/helpers/money';
 import { getMoneyFormatMessage } from '@/shared/helpers/schemas';
 
-export const MAX_COURT_COUNT = 64;
-
 /** The price's decimals depend on the currency, so the two are parsed together. */
 const priceSchema = clubRegionSchema
   .extend({ slotPrice: z.string() })

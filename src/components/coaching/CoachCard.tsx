@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { Coach } from '@/api/generated/api.schemas';
 import { useUserId } from '@/hooks/useUserId';
 import { Button, Card, Text } from '@/shared/components';
-import { formatSkill } from '@/shared/helpers/skill';
 import { getPlayerName } from '@/shared/helpers/playerName';
+import { formatSkillLabel } from '@/shared/helpers/skill';
 import { getFirstName } from '@/shared/helpers/text';
 
 import { CoachSummary } from './CoachSummary';
@@ -16,10 +16,7 @@ export function CoachCard({ coach }: { coach: Coach }) {
 
   return (
     <Card>
-      <CoachSummary
-        coach={coach}
-        subtitle={user.skill ? `Skill ${formatSkill(user.skill)}` : null}
-      />
+      <CoachSummary coach={coach} subtitle={user.skill ? formatSkillLabel(user.skill) : null} />
       {bio !== '' && <Text color="textSecondary">{bio}</Text>}
       <Button
         requiresNetwork

@@ -30,7 +30,7 @@ export function RequestActions({ request, size }: RequestActionsProps) {
     return <Button requiresNetwork size={size} label={label} onPress={openCheckout} />;
   }
 
-  const announceCourt = ({ courtLabel }: CoachRequest) =>
+  const showAcceptedToast = ({ courtLabel }: CoachRequest) =>
     showSuccessToast(`Accepted. ${courtLabel} is held.`);
   return (
     <>
@@ -44,7 +44,7 @@ export function RequestActions({ request, size }: RequestActionsProps) {
           disabled={request.overlap === 'lesson'}
           loading={accept.isPending}
           onPress={() =>
-            accept.mutate(undefined, { onSuccess: isCoach ? announceCourt : openCheckout })
+            accept.mutate(undefined, { onSuccess: isCoach ? showAcceptedToast : openCheckout })
           }
         />
       </Row>

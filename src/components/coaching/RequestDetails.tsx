@@ -1,19 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 
 import type { CoachRequest } from '@/api/generated/api.schemas';
-import { useAddToCalendar } from '@/hooks/useAddToCalendar';
 import { ListCard, ListRow } from '@/shared/components';
 import { formatClubTimeRange } from '@/shared/helpers/clubTime';
 import { formatLongDate } from '@/shared/helpers/dates';
 import { formatDuration } from '@/shared/helpers/duration';
 import { formatPrice } from '@/shared/helpers/money';
 import { joinDetails } from '@/shared/helpers/text';
+import { AddToCalendarRow } from '@/shared/systemActions/AddToCalendarRow';
 
 import { getOtherFirstName } from './requestText';
 
 export function RequestDetails({ request }: { request: CoachRequest }) {
   const navigation = useNavigation();
-  const addToCalendar = useAddToCalendar();
   const { start, end, clubId, clubAddress, receiptId } = request;
   const calendarEvent = {
     title: `Lesson with ${getOtherFirstName(request)} at ${request.clubName}`,
@@ -51,13 +50,7 @@ export function RequestDetails({ request }: { request: CoachRequest }) {
       {request.note !== '' && (
         <ListRow icon="message-text-outline" title="Note" subtitle={request.note} />
       )}
-      {request.status === 'paid' && (
-        <ListRow
-          icon="calendar-plus"
-          title="Add to calendar"
-          onPress={() => void addToCalendar(calendarEvent)}
-        />
-      )}
+      {request.status === 'paid' && <AddToCalendarRow event={calendarEvent} />}
     </ListCard>
   );
 }

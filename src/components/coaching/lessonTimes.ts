@@ -1,8 +1,7 @@
 import type { OpeningHours } from '@/api/generated/api.schemas';
+import { SLOT_MINUTES } from '@/shared/courtGrid/model';
 import { fromMinuteOfDay, MINUTES_PER_DAY, toMinuteOfDay } from '@/shared/helpers/clubTime';
 import { addDaysToDate, getWeekday } from '@/shared/helpers/dates';
-
-const STEP_MINUTES = 30;
 
 /** The half hours of `date` at which a lesson can start and still end by closing time. */
 export function listLessonStartTimes(
@@ -26,6 +25,6 @@ export function listLessonStartTimes(
 function listStartMinutes(hours: OpeningHours, lessonMinutes: number): number[] {
   const [opens, closes] = [toMinuteOfDay(hours.opens), toMinuteOfDay(hours.closes)];
   const latestStart = (closes > opens ? closes : closes + MINUTES_PER_DAY) - lessonMinutes;
-  const startCount = Math.floor((latestStart - opens) / STEP_MINUTES) + 1;
-  return Array.from({ length: startCount }, (_, index) => opens + index * STEP_MINUTES);
+  const startCount = Math.floor((latestStart - opens) / SLOT_MINUTES) + 1;
+  return Array.from({ length: startCount }, (_, index) => opens + index * SLOT_MINUTES);
 }

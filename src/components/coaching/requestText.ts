@@ -31,7 +31,7 @@ export function isOpenRequest({ status }: CoachRequest): boolean {
   return !['declined', 'completed', 'cancelled'].includes(status);
 }
 
-/** Says whose turn it is. Returns null when nobody has anything to do. */
+/** Describes the pending step and its party. Returns null when no step is pending. */
 export function describeNextStep(request: CoachRequest): string | null {
   const name = getOtherFirstName(request);
   const isPlayer = request.myParty === 'player';

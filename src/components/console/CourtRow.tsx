@@ -4,6 +4,7 @@ import type { Court } from '@/api/generated/api.schemas';
 import { useActivateCourt } from '@/hooks/apis/courts/useActivateCourt';
 import { useDeactivateCourt } from '@/hooks/apis/courts/useDeactivateCourt';
 import { Button, ListRow } from '@/shared/components';
+import { describeCourtSetting } from '@/shared/courtGrid/model';
 import { showSuccessToast } from '@/shared/helpers/toast';
 import { useDisclosure } from '@/shared/hooks/useDisclosure';
 import { ScheduleImpactSheet } from '@/shared/scheduleImpact/ScheduleImpactSheet';
@@ -18,7 +19,7 @@ function CourtRow({
     <ListRow
       icon={court.indoor ? 'home-outline' : 'weather-sunny'}
       title={court.label}
-      subtitle={court.indoor ? 'Indoor' : 'Outdoor'}
+      subtitle={describeCourtSetting(court)}
       {...rowProps}
     />
   );

@@ -13,13 +13,9 @@ import {
   Text,
 } from '@/shared/components';
 import { formatMoneyCompact } from '@/shared/helpers/money';
+import { EARNING_AMOUNT, getRedemptionAmount } from '@/shared/rewards/rewardAmounts';
 
-import {
-  calculateReturnPercent,
-  EARNING_AMOUNT,
-  getRedemptionAmount,
-  rewardRuleSchema,
-} from './rewardRule';
+import { calculateReturnPercent, rewardRuleSchema } from './rewardRule';
 
 const HIGH_RETURN_PERCENT = 25;
 

@@ -12,11 +12,12 @@ import {
   TimeField,
   WeekdaysField,
 } from '@/shared/components';
+import { SLOT_MINUTES } from '@/shared/courtGrid/model';
 import { formatMoneyCompact, parseMoney } from '@/shared/helpers/money';
 import { createMoneySchema, timeSchema } from '@/shared/helpers/schemas';
 
 const MAX_RULE_COUNT = 20;
-const SLOTS_PER_HOUR = 2;
+const SLOTS_PER_HOUR = 60 / SLOT_MINUTES;
 const NEW_RULE = { weekdays: [1, 2, 3, 4, 5], startTime: '17:00', endTime: '20:00', price: '' };
 
 export function createPriceSchema(currency: string) {

@@ -20,7 +20,9 @@ type CrewNameFormProps = {
 
 export function CrewNameForm({ initialName = '', mutation, ...props }: CrewNameFormProps) {
   const { control, formState, handleSubmit } = useZodForm(schema, { name: initialName });
-  const submit = handleSubmit(({ name }) => mutation.mutate(name, { onSuccess: props.onSaved }));
+  const submitForm = handleSubmit(({ name }) =>
+    mutation.mutate(name, { onSuccess: props.onSaved }),
+  );
 
   return (
     <FormScreen
@@ -33,7 +35,7 @@ export function CrewNameForm({ initialName = '', mutation, ...props }: CrewNameF
             label: props.submitLabel,
             requiresNetwork: true,
             loading: mutation.isPending,
-            onPress: submit,
+            onPress: submitForm,
           }}
         />
       }
@@ -48,7 +50,7 @@ export function CrewNameForm({ initialName = '', mutation, ...props }: CrewNameF
         autoFocus
         autoCapitalize="words"
         returnKeyType="done"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => submitForm()}
       />
     </FormScreen>
   );

@@ -8,12 +8,13 @@ import { showSuccessToast } from '@/shared/helpers/toast';
 import { useConfirmation } from '@/shared/hooks/useConfirmation';
 
 function describeConsequences({ members, ownerId }: Crew, userId: string | null): string {
-  const successor = members.find(({ id }) => id !== userId);
-  if (!successor) return "You're the last member, so the crew closes for good.";
-  const results = 'Your results stay in the win table, and you can rejoin with the invite code.';
+  const nextOwner = members.find(({ id }) => id !== userId);
+  if (!nextOwner) return "You're the last member, so the crew closes for good.";
+  const resultsText =
+    'Your results stay in the win table, and you can rejoin with the invite code.';
   return ownerId === userId
-    ? `${successor.displayName ?? 'The longest-standing member'} becomes the owner. ${results}`
-    : results;
+    ? `${nextOwner.displayName ?? 'The longest-standing member'} becomes the owner. ${resultsText}`
+    : resultsText;
 }
 
 export function LeaveCrewRow({ crew }: { crew: Crew }) {

@@ -44,7 +44,7 @@ export function MatchForm({ crew, initialValues, mutation, ...props }: MatchForm
     navigation.goBack();
   }
 
-  const submit = form.handleSubmit(({ teamA, teamB, scoreA, scoreB }) =>
+  const submitForm = form.handleSubmit(({ teamA, teamB, scoreA, scoreB }) =>
     mutation.mutate({ teamA, teamB, scoreA, scoreB }, { onSuccess: handleSaved }),
   );
   const loading = mutation.isPending;
@@ -57,7 +57,7 @@ export function MatchForm({ crew, initialValues, mutation, ...props }: MatchForm
       mutation={mutation}
       footer={
         <ActionBar
-          action={{ label: 'Save result', requiresNetwork: true, loading, onPress: submit }}
+          action={{ label: 'Save result', requiresNetwork: true, loading, onPress: submitForm }}
         >
           <ErrorNotice error={mutation.error} />
         </ActionBar>

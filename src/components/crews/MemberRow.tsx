@@ -2,7 +2,7 @@ import type { Crew, Player } from '@/api/generated/api.schemas';
 import { useRemoveCrewMember } from '@/hooks/apis/crews/useRemoveCrewMember';
 import { useUserId } from '@/hooks/useUserId';
 import { Avatar, Button, ConfirmSheet, ListRow, Tag } from '@/shared/components';
-import { formatSkill } from '@/shared/helpers/skill';
+import { formatSkillLabel } from '@/shared/helpers/skill';
 import { joinDetails } from '@/shared/helpers/text';
 import { useConfirmation } from '@/shared/hooks/useConfirmation';
 
@@ -13,7 +13,7 @@ export function MemberRow({ crew, member }: { crew: Crew; member: Player }) {
   const name = usePlayerNames(crew).getFullName(member.id);
   const isOwner = member.id === crew.ownerId;
   const canRemove = userId === crew.ownerId && !isOwner;
-  const skill = member.skill !== null && `Skill ${formatSkill(member.skill)}`;
+  const skill = member.skill !== null && formatSkillLabel(member.skill);
 
   return (
     <ListRow

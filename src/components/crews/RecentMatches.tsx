@@ -19,7 +19,7 @@ export function RecentMatches({ crew }: { crew: Crew }) {
   const names = usePlayerNames(crew);
   const resultsQuery = useCrewResults(crew.id);
   const results = resultsQuery.data?.pages[0]?.items ?? [];
-  const seeAll = {
+  const seeAllAction = {
     label: 'See all',
     onPress: () => navigation.navigate('CrewMatches', { crewId: crew.id }),
   };
@@ -28,7 +28,7 @@ export function RecentMatches({ crew }: { crew: Crew }) {
     <>
       <SectionHeader
         title="Recent matches"
-        action={results.length > RECENT_MATCH_COUNT ? seeAll : undefined}
+        action={results.length > RECENT_MATCH_COUNT ? seeAllAction : undefined}
       />
       <QueryView compact skeleton="row" query={resultsQuery}>
         {() =>

@@ -10,7 +10,7 @@ type TeamSize = 1 | 2;
 export const TEAM_LABELS = { teamA: 'Team A', teamB: 'Team B' } as const;
 export const OPPOSING_TEAM = { teamA: 'teamB', teamB: 'teamA' } as const;
 
-/** Checks only that both teams are complete. The server judges the players and the score. */
+/** Checks only that both teams are complete. The server validates the players and the score. */
 export const matchSchema = z
   .object({
     teamSize: z.literal([1, 2]),

@@ -21,8 +21,8 @@ export function createPlayerNames(players: Player[], viewerId: string | null): P
     if (userId === viewerId) return 'You';
     if (!name) return getFullName(userId);
     const otherNames = [...namesById].flatMap(([id, other]) => (id !== userId && other) || []);
-    const uniqueFormat = [getFirstName, formatShortName].find((format) =>
-      otherNames.every((other) => format(other) !== format(name)),
+    const uniqueFormat = [getFirstName, formatShortName].find((formatName) =>
+      otherNames.every((other) => formatName(other) !== formatName(name)),
     );
     return uniqueFormat?.(name) ?? name;
   }

@@ -31,7 +31,7 @@ export function BalanceList({ club, settlement }: BalanceListProps) {
   const balancesQuery = useDeskBalances(club.id, settlement, search);
   const totalsQuery = useDeskTotals(club.id);
   const [selectedBalance, setSelectedBalance] = useState<DeskBalance | null>(null);
-  const formatTotal = (amount?: number) =>
+  const formatLoadedAmount = (amount?: number) =>
     amount === undefined ? '–' : formatMoney(amount, club.currency);
   const emptyState = search
     ? {
@@ -57,8 +57,14 @@ export function BalanceList({ club, settlement }: BalanceListProps) {
         header={
           <>
             <Row>
-              <StatTile value={formatTotal(totalsQuery.data?.dueAmount)} label="Due from players" />
-              <StatTile value={formatTotal(totalsQuery.data?.owedAmount)} label="Owed to players" />
+              <StatTile
+                value={formatLoadedAmount(totalsQuery.data?.dueAmount)}
+                label="Due from players"
+              />
+              <StatTile
+                value={formatLoadedAmount(totalsQuery.data?.owedAmount)}
+                label="Owed to players"
+              />
             </Row>
             <SearchField label="Search by name" value={searchText} onChangeText={setSearchText} />
           </>

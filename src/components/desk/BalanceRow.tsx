@@ -3,7 +3,7 @@ import { Avatar, Icon, ListRow, Row, Text } from '@/shared/components';
 import { formatMoney } from '@/shared/helpers/money';
 import { joinDetails } from '@/shared/helpers/text';
 
-import { formatPaymentStart, getPlayerName } from './deskText';
+import { formatPaymentStart, getPayerName } from './deskText';
 
 type BalanceRowProps = { balance: DeskBalance; currency: string; onPress: () => void };
 
@@ -16,7 +16,7 @@ function describePayments({ payments: [first, ...others] }: DeskBalance): string
 }
 
 export function BalanceRow({ balance, currency, onPress }: BalanceRowProps) {
-  const name = getPlayerName(balance);
+  const name = getPayerName(balance);
   return (
     <ListRow
       leading={<Avatar name={name} />}

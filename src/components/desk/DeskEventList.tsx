@@ -13,7 +13,7 @@ import { formatClubDay, formatClubTime } from '@/shared/helpers/clubTime';
 import { formatMoney } from '@/shared/helpers/money';
 import { formatShortName, joinDetails } from '@/shared/helpers/text';
 
-import { getPlayerName } from './deskText';
+import { getPayerName } from './deskText';
 
 function getEventStyle({ kind }: DeskEvent): { label: string; icon: IconName; tone: Tone } {
   if (kind === 'collected') return { label: 'Collected', icon: 'cash-check', tone: 'success' };
@@ -28,7 +28,7 @@ function DeskEventRow({ event, currency }: { event: DeskEvent; currency: string 
     <ListRow
       icon={icon}
       iconTone={tone}
-      title={joinDetails(getPlayerName(event), event.title)}
+      title={joinDetails(getPayerName(event), event.title)}
       trailing={
         <Text variant="heading" color={event.kind === 'writtenOff' ? 'textSecondary' : 'text'}>
           {formatMoney(event.kind === 'returned' ? -event.amount : event.amount, currency)}

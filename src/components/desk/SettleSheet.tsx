@@ -12,7 +12,7 @@ import { joinDetails } from '@/shared/helpers/text';
 import { useDisclosure } from '@/shared/hooks/useDisclosure';
 import { TARGET_TYPES } from '@/shared/payments/targetTypes';
 
-import { formatPaymentStart, getPlayerName } from './deskText';
+import { formatPaymentStart, getPayerName } from './deskText';
 import { listPaymentsDueBy, useSettlement } from './useSettlement';
 
 type SettleSheetProps = {
@@ -27,14 +27,14 @@ export function SettleSheet({ club, balance, settlement, onClose }: SettleSheetP
   const initialPayments = isDue
     ? listPaymentsDueBy(balance.payments, club.today)
     : balance.payments;
-  const { selectedIds, amountText, togglePayment, settle, mutation } = useSettlement({
+  const { selectedIds, amountText, togglePayment, settlePayments, mutation } = useSettlement({
     club,
     balance,
     initialPayments,
     onClose,
   });
   const writeOff = useDisclosure();
-  const name = getPlayerName(balance);
+  const name = getPayerName(balance);
   const buttonProps = { disabled: selectedIds.length === 0, requiresNetwork: true };
 
   const footer = (
@@ -48,7 +48,7 @@ export function SettleSheet({ club, balance, settlement, onClose }: SettleSheetP
             : `Mark ${amountText} ${isDue ? 'collected' : 'returned'}`
         }
         loading={mutation.isPending}
-        onPress={() => settle(isDue ? 'collect' : 'return')}
+        onPress={() => settlePayments(isDue ? 'collect' : 'return')}
       />
       {isDue && (
         <Button
@@ -93,7 +93,7 @@ export function SettleSheet({ club, balance, settlement, onClose }: SettleSheetP
         destructive
         loading={mutation.isPending}
         error={mutation.error}
-        onConfirm={() => settle('writeOff')}
+        onConfirm={() => settlePayments('writeOff')}
         onClose={writeOff.close}
       />
     </>

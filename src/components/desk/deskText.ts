@@ -2,7 +2,7 @@ import type { DeskPayment } from '@/api/generated/api.schemas';
 import { formatClubDay, formatClubTime } from '@/shared/helpers/clubTime';
 
 /** A player has no name before finishing their profile, or after deleting their account. */
-export function getPlayerName({ playerName }: { playerName: string | null }): string {
+export function getPayerName({ playerName }: { playerName: string | null }): string {
   return playerName ?? 'Unnamed player';
 }
 

@@ -6,6 +6,7 @@ import { useSettlePayments } from '@/hooks/apis/desk/useSettlePayments';
 import { getDatePart } from '@/shared/helpers/dates';
 import { formatMoney } from '@/shared/helpers/money';
 import { showErrorToast, showSuccessToast } from '@/shared/helpers/toast';
+import { toggleItem } from '@/shared/helpers/toggleItem';
 
 const RESULT_TEXT: Record<DeskAction, string> = {
   collect: 'collected',
@@ -35,12 +36,9 @@ export function useSettlement({ club, balance, initialPayments, onClose }: Settl
     .reduce((sum, { amount }) => sum + amount, 0);
   const amountText = formatMoney(total, club.currency);
 
-  const togglePayment = (id: string) =>
-    setSelectedIds((ids) =>
-      ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id],
-    );
+  const togglePayment = (id: string) => setSelectedIds((ids) => toggleItem(ids, id));
 
-  const settle = (action: DeskAction) =>
+  const settlePayments = (action: DeskAction) =>
     mutation.mutate(
       { paymentIds: selectedIds, action },
       {
@@ -57,5 +55,5 @@ export function useSettlement({ club, balance, initialPayments, onClose }: Settl
       },
     );
 
-  return { selectedIds, amountText, togglePayment, settle, mutation };
+  return { selectedIds, amountText, togglePayment, settlePayments, mutation };
 }

@@ -11,7 +11,7 @@ export function AlertsPrompt() {
   const permission = usePermission('pushGateway');
   const { data: items = [] } = useUpcoming();
 
-  const close = () => dispatch(preferencesChanged({ hasAnsweredAlertsPrompt: true }));
+  const closePrompt = () => dispatch(preferencesChanged({ hasAnsweredAlertsPrompt: true }));
 
   return (
     <ConfirmSheet
@@ -21,9 +21,9 @@ export function AlertsPrompt() {
       message="Get a reminder an hour before you play, and an alert when you're up in the queue."
       confirmLabel="Turn on alerts"
       requiresNetwork={false}
-      onClose={close}
+      onClose={closePrompt}
       onConfirm={() => {
-        close();
+        closePrompt();
         void permission.request();
       }}
     />

@@ -1,7 +1,6 @@
 import type { MemberPurchase } from '@/api/generated/api.schemas';
 import { DateTile, ListRow, Stack, Tag } from '@/shared/components';
 import { formatClubTimeRange } from '@/shared/helpers/clubTime';
-import { getDatePart } from '@/shared/helpers/dates';
 import { formatMoney } from '@/shared/helpers/money';
 import { joinDetails } from '@/shared/helpers/text';
 import { SettlementTag } from '@/shared/payments/SettlementTag';
@@ -16,7 +15,7 @@ export function MemberPurchaseRow({
   const { title, start, end, total, settlement } = purchase;
   return (
     <ListRow
-      leading={<DateTile date={getDatePart(start)} caption="month" />}
+      leading={<DateTile date={start} caption="month" />}
       title={title}
       subtitle={joinDetails(
         formatClubTimeRange(start, end),

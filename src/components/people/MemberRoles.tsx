@@ -3,12 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useUpdateMember } from '@/hooks/apis/members/useUpdateMember';
 import { useUserId } from '@/hooks/useUserId';
 import { ConfirmSheet, ListCard, ListRow } from '@/shared/components';
+import { getMemberName } from '@/shared/helpers/playerName';
 import { showSuccessToast } from '@/shared/helpers/toast';
 import { useConfirmation } from '@/shared/hooks/useConfirmation';
 
 import { CoachRateRow, RemoveCoachRow } from './CoachRows';
 import { ADD_STAFF, type MemberChange, REINSTATE, REMOVE_STAFF, SUSPEND } from './memberChanges';
-import { getMemberName } from './MemberRow';
 import type { MemberProps } from './MemberSummary';
 
 export function MemberRoles(props: MemberProps) {

@@ -1,10 +1,6 @@
 import type { Member } from '@/api/generated/api.schemas';
 import { Avatar, ListRow, Row, Tag } from '@/shared/components';
-
-/** A user has no display name until they finish signing up. */
-export function getMemberName({ displayName, email }: Member): string {
-  return displayName ?? email;
-}
+import { getMemberName } from '@/shared/helpers/playerName';
 
 export function MemberTags({ member }: { member: Member }) {
   const isStaff = member.role === 'staff';

@@ -2,13 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { Club, MemberDetail } from '@/api/generated/api.schemas';
 import { Avatar, Caption, Card, ListRow, Notice, Row, StatTile } from '@/shared/components';
-import { formatDate, getDatePart } from '@/shared/helpers/dates';
+import { formatDate } from '@/shared/helpers/dates';
 import { formatMoney, formatMoneyCompact } from '@/shared/helpers/money';
 import { formatNumber } from '@/shared/helpers/numbers';
-import { formatSkill } from '@/shared/helpers/skill';
+import { getMemberName } from '@/shared/helpers/playerName';
+import { formatSkillLabel } from '@/shared/helpers/skill';
 import { joinDetails } from '@/shared/helpers/text';
 
-import { getMemberName, MemberTags } from './MemberRow';
+import { MemberTags } from './MemberRow';
 
 export type MemberProps = { club: Club; member: MemberDetail };
 
@@ -26,8 +27,8 @@ export function MemberSummary({ club, member }: MemberProps) {
         <ListRow flush leading={<Avatar name={name} size={56} />} title={member.email}>
           <Caption>
             {joinDetails(
-              member.skill !== null && `Skill ${formatSkill(member.skill)}`,
-              `Joined ${formatDate(getDatePart(member.joinedAt), 'MMM yyyy')}`,
+              member.skill !== null && formatSkillLabel(member.skill),
+              `Joined ${formatDate(member.joinedAt, 'MMM yyyy')}`,
             )}
           </Caption>
           <MemberTags member={member} />

@@ -87,7 +87,7 @@ export function CourtCard({ queue, court, now, onPress, children }: CourtCardPro
 }
 
 /** Lays `CourtCard`s out two to a row. */
-export function CourtGrid({ children }: { children: ReactNode }) {
+export function CourtCardGrid({ children }: { children: ReactNode }) {
   return (
     <Row wrap align="stretch">
       {children}

@@ -5,6 +5,7 @@ import type { Queue, QueueEntry } from '@/api/generated/api.schemas';
 import { BottomSheet, Button, Caption, ErrorNotice, OptionRow } from '@/shared/components';
 import { formatOrdinal } from '@/shared/helpers/numbers';
 import { formatCount, joinDetails } from '@/shared/helpers/text';
+import { toggleItem } from '@/shared/helpers/toggleItem';
 
 import { EntryAvatars } from './EntryAvatars';
 import { getEntryName } from './playerNames';
@@ -38,11 +39,6 @@ export function EntryPickerSheet(props: EntryPickerSheetProps) {
   const [pickedIds, setPickedIds] = useState<string[]>([]);
   const selection = entries.filter(({ id }) => id === requiredEntryId || pickedIds.includes(id));
   const playerCount = listPlayers(selection).length;
-
-  const toggleEntry = (id: string) =>
-    setPickedIds(
-      pickedIds.includes(id) ? pickedIds.filter((other) => other !== id) : [...pickedIds, id],
-    );
 
   const footer = (
     <>
@@ -79,7 +75,7 @@ export function EntryPickerSheet(props: EntryPickerSheetProps) {
               subtitle={describeEntry(entry)}
               selected={isSelected}
               disabled={!isSelected && !isAvailable}
-              onPress={() => toggleEntry(entry.id)}
+              onPress={() => setPickedIds(toggleItem(pickedIds, entry.id))}
             />
           );
         })}

@@ -6,11 +6,11 @@ import { Caption, EmptyState, ListRow, Row, Stack, Tag, Text } from '@/shared/co
 
 import { EntryAvatars } from './EntryAvatars';
 import { formatCallNames, getEntryName } from './playerNames';
-import { GROUP_SIZE, listDeck, listPlayers, listWaiting } from './queueSelectors';
+import { GROUP_SIZE, listOnDeckEntries, listPlayers, listWaitingEntries } from './queueSelectors';
 import { EntryTag, StackList } from './StackList';
 
-function DeckRow({ queue }: { queue: Queue }) {
-  const players = listPlayers(listDeck(queue));
+function OnDeckRow({ queue }: { queue: Queue }) {
+  const players = listPlayers(listOnDeckEntries(queue));
   return (
     <Stack gap="xs" style={styles.deck}>
       <ListRow
@@ -46,9 +46,9 @@ function WaitingRow({ queue, entry, now }: { queue: Queue; entry: QueueEntry; no
 }
 
 export function PlayerStack({ queue, now }: { queue: Queue; now: number }) {
-  const hasDeck = listDeck(queue).length > 0;
-  const waiting = listWaiting(queue);
-  if (!hasDeck && waiting.length === 0) {
+  const hasOnDeckEntries = listOnDeckEntries(queue).length > 0;
+  const waiting = listWaitingEntries(queue);
+  if (!hasOnDeckEntries && waiting.length === 0) {
     return (
       <EmptyState
         compact
@@ -59,7 +59,7 @@ export function PlayerStack({ queue, now }: { queue: Queue; now: number }) {
   }
   return (
     <StackList
-      header={hasDeck && <DeckRow queue={queue} />}
+      header={hasOnDeckEntries && <OnDeckRow queue={queue} />}
       entries={waiting}
       renderEntry={(entry) => <WaitingRow queue={queue} entry={entry} now={now} />}
     />

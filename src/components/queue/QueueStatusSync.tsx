@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
 
 import type { Queue, QueueEntry } from '@/api/generated/api.schemas';
-import { getServerNow } from '@/api/serverClock';
+import { toPhoneTime } from '@/api/serverClock';
+import { getSubjectPath } from '@/api/subjectPaths';
 import { useActiveQueue } from '@/hooks/apis/queue/useActiveQueue';
 import { useServices } from '@/services/ServicesContext';
 import type { LiveStatusContent, Reminder } from '@/services/types';
@@ -19,7 +20,7 @@ const STALE_WITHOUT_TURN_MS = 15 * 60_000;
 /** The system compares times with the phone's clock, which can differ from the server's. */
 function getTurnOnPhoneClock(entry: QueueEntry): number | null {
   if (entry.estimatedStart === null) return null;
-  return Date.parse(entry.estimatedStart) - getServerNow() + Date.now();
+  return toPhoneTime(Date.parse(entry.estimatedStart)).getTime();
 }
 
 function createContent(queue: Queue, entry: QueueEntry, updatedAt: number): LiveStatusContent {
@@ -28,7 +29,7 @@ function createContent(queue: Queue, entry: QueueEntry, updatedAt: number): Live
     label: getStatusLabel(entry),
     headline: getStatusHeadline(queue, entry),
     detail: getStatusNote(queue, entry) || queue.title,
-    path: `queue/${queue.sessionId}`,
+    path: getSubjectPath({ type: 'queue', id: queue.sessionId }),
     turnAt,
     staleAt: turnAt === null ? updatedAt + STALE_WITHOUT_TURN_MS : turnAt + STALE_AFTER_TURN_MS,
   };

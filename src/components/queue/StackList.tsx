@@ -21,7 +21,7 @@ export function StackList({ entries, renderEntry, header }: StackListProps) {
   const expansion = useDisclosure();
   const visibleEntries = expansion.isOpen ? entries : entries.slice(0, COLLAPSED_ROW_COUNT);
   return (
-    <ListCard testID="stack">
+    <ListCard>
       {header}
       {visibleEntries.map((entry) => (
         <Animated.View key={getEntryKey(entry)} layout={LinearTransition}>

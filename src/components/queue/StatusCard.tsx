@@ -15,7 +15,7 @@ function getPositionText(queue: Queue, entry: QueueEntry): string {
   return entry.state === 'onDeck' ? 'Up next' : formatOrdinal(entry.position);
 }
 
-function Turn({ queue, entry, now }: { queue: Queue; entry: QueueEntry; now: number }) {
+function ActiveStatus({ queue, entry, now }: { queue: Queue; entry: QueueEntry; now: number }) {
   const wait = formatWait(entry, now);
   const note = getStatusNote(queue, entry);
   return (
@@ -41,7 +41,7 @@ function Turn({ queue, entry, now }: { queue: Queue; entry: QueueEntry; now: num
   );
 }
 
-function describeAbsence(queue: Queue): [title: string, message: string] {
+function describeInactiveStatus(queue: Queue): [title: string, message: string] {
   if (queue.status === 'cancelled') return ['Session cancelled', 'The club called this one off.'];
   if (queue.status === 'ended') {
     return ["That's a wrap", queue.myEntry ? 'Thanks for playing.' : 'This session has ended.'];
@@ -55,8 +55,8 @@ function describeAbsence(queue: Queue): [title: string, message: string] {
     : ['At the club?', 'Check in to join the stack.'];
 }
 
-function Absence({ queue }: { queue: Queue }) {
-  const [title, message] = describeAbsence(queue);
+function InactiveStatus({ queue }: { queue: Queue }) {
+  const [title, message] = describeInactiveStatus(queue);
   return (
     <Stack gap="xxs">
       <Text variant="headline" color="onInverse">
@@ -71,14 +71,14 @@ function Absence({ queue }: { queue: Queue }) {
 export function StatusCard({ queue, now }: { queue: Queue; now: number }) {
   const entry = getActiveEntry(queue);
   const gameCount = getOwnPlayer(queue)?.gameCount;
-  const absentLabel = isQueueClosed(queue) ? 'Closed' : 'Not checked in';
+  const inactiveLabel = isQueueClosed(queue) ? 'Closed' : 'Not checked in';
   return (
     <HighlightCard testID="queue-status">
       <Row justify="space-between">
         <Tag
           uppercase
           tone="accent"
-          label={queue.myEntry ? getStatusLabel(queue.myEntry) : absentLabel}
+          label={queue.myEntry ? getStatusLabel(queue.myEntry) : inactiveLabel}
         />
         {gameCount !== undefined && (
           <Caption color="onInverseSecondary">{formatCount(gameCount, 'game')} played</Caption>
@@ -86,7 +86,11 @@ export function StatusCard({ queue, now }: { queue: Queue; now: number }) {
       </Row>
       <LayoutAnimationConfig skipEntering>
         <Animated.View key={entry?.state} entering={FadeInDown}>
-          {entry ? <Turn queue={queue} entry={entry} now={now} /> : <Absence queue={queue} />}
+          {entry ? (
+            <ActiveStatus queue={queue} entry={entry} now={now} />
+          ) : (
+            <InactiveStatus queue={queue} />
+          )}
         </Animated.View>
       </LayoutAnimationConfig>
     </HighlightCard>

@@ -27,10 +27,10 @@ function getUniqueName(queue: Queue, player: QueuePlayer): string {
 /** The name of one player shown beside the rest of `group`, such as a court's players. */
 export function getCallName(queue: Queue, player: QueuePlayer, group: QueuePlayer[]): string {
   if (!isUnnamedGuest(player)) return getUniqueName(queue, player);
-  return group.some((other) => isHostOf(other, player)) ? 'Guest' : getPlayerName(player);
+  return group.some((other) => isHostOf(other, player)) ? 'Guest' : getQueuePlayerName(player);
 }
 
-export function getPlayerName(player: QueuePlayer): string {
+export function getQueuePlayerName(player: QueuePlayer): string {
   return isUnnamedGuest(player) ? `${getFirstName(player.name)}'s guest` : player.name;
 }
 
@@ -48,7 +48,7 @@ export function formatPlayerNames(
     if (guests[0] !== player || players.some((other) => isHostOf(other, player))) return [];
     return guests.length > 1
       ? `${getFirstName(player.name)}'s ${guests.length} guests`
-      : getPlayerName(player);
+      : getQueuePlayerName(player);
   });
   return formatNameList(names);
 }
@@ -63,5 +63,5 @@ export function getEntryName(queue: Queue, { crewName, players }: QueueEntry): s
   const namedCount = players.filter((player) => !isUnnamedGuest(player)).length;
   return namedCount > 1
     ? formatCallNames(queue, players)
-    : formatPlayerNames(players, getPlayerName);
+    : formatPlayerNames(players, getQueuePlayerName);
 }

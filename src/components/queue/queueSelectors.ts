@@ -13,15 +13,15 @@ export function listCourtPlayers(queue: Queue, courtId: string | null): QueuePla
 }
 
 /** The waiting and on-deck entries, in position order. */
-export function listStack(queue: Queue): QueueEntry[] {
+export function listStackEntries(queue: Queue): QueueEntry[] {
   return queue.entries.filter((entry) => entry.state !== 'onCourt');
 }
 
-export function listDeck(queue: Queue): QueueEntry[] {
+export function listOnDeckEntries(queue: Queue): QueueEntry[] {
   return queue.entries.filter((entry) => entry.state === 'onDeck');
 }
 
-export function listWaiting(queue: Queue): QueueEntry[] {
+export function listWaitingEntries(queue: Queue): QueueEntry[] {
   return queue.entries.filter((entry) => entry.state === 'waiting');
 }
 

@@ -1,5 +1,5 @@
 import type { Queue, QueueEntry } from '@/api/generated/api.schemas';
-import { formatClubTime } from '@/shared/helpers/clubTime';
+import { formatClubTime, MS_PER_MINUTE } from '@/shared/helpers/clubTime';
 import { countMinutesBetween, formatDuration } from '@/shared/helpers/duration';
 import { formatOrdinal } from '@/shared/helpers/numbers';
 import { joinDetails } from '@/shared/helpers/text';
@@ -9,11 +9,9 @@ import {
   getCourtLabel,
   getOwnPlayer,
   listCourtPlayers,
-  listDeck,
+  listOnDeckEntries,
   listPlayers,
 } from './queueSelectors';
-
-const MS_PER_MINUTE = 60_000;
 
 /** Exact up to 10 minutes and to the nearest 5 beyond, because later turns are less certain. */
 export function getWaitMinutes(entry: QueueEntry, now: number): number | null {
@@ -38,7 +36,7 @@ function formatCoPlayers(queue: Queue, entry: QueueEntry): string | null {
   const players =
     entry.state === 'onCourt'
       ? listCourtPlayers(queue, entry.courtId)
-      : listPlayers(listDeck(queue));
+      : listPlayers(listOnDeckEntries(queue));
   const others = players.filter((player) => !player.isMe);
   return others.length > 0 ? `with ${formatCallNames(queue, others)}` : null;
 }
@@ -54,7 +52,7 @@ export function getStatusHeadline(queue: Queue, entry: QueueEntry): string {
   return `${formatOrdinal(entry.position)} in the stack`;
 }
 
-/** What the user should know beyond their position, without the wait. */
+/** The status details other than the position and the wait. */
 export function getStatusNote(queue: Queue, entry: QueueEntry): string | null {
   if (entry.state === 'onCourt') {
     return joinDetails(

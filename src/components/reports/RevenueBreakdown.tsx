@@ -33,18 +33,18 @@ export function RevenueByKind({ report: { revenue, currency } }: { report: Repor
 
 export function RevenueStatement({ report: { revenue, currency } }: { report: Report }) {
   const { totals } = revenue;
-  const format = (amount: number) => formatMoney(amount, currency);
+  const formatAmount = (amount: number) => formatMoney(amount, currency);
   return (
     <>
       <SectionHeader title="How it adds up" />
       <Card>
         <Stack gap="sm">
-          <ValueRow label="Sales" value={format(totals.sales)} />
-          <ValueRow label="Points discounts" value={format(-totals.discounts)} />
-          <ValueRow label="Refunds and cancellations" value={format(-totals.refunds)} />
-          <ValueRow label="Written off" value={format(-totals.writeOffs)} />
+          <ValueRow label="Sales" value={formatAmount(totals.sales)} />
+          <ValueRow label="Points discounts" value={formatAmount(-totals.discounts)} />
+          <ValueRow label="Refunds and cancellations" value={formatAmount(-totals.refunds)} />
+          <ValueRow label="Written off" value={formatAmount(-totals.writeOffs)} />
           <Divider />
-          <ValueRow emphasized label="Revenue" value={format(totals.net)} />
+          <ValueRow emphasized label="Revenue" value={formatAmount(totals.net)} />
         </Stack>
         <Caption>
           A sale counts on the day it was booked, even if it is still due. A refund counts on the
@@ -53,10 +53,14 @@ export function RevenueStatement({ report: { revenue, currency } }: { report: Re
       </Card>
       <Card>
         <Stack gap="sm">
-          <ValueRow label="Money collected" value={format(totals.collected)} />
-          <ValueRow label="Money given back" value={format(-totals.returned)} />
+          <ValueRow label="Money collected" value={formatAmount(totals.collected)} />
+          <ValueRow label="Money given back" value={formatAmount(-totals.returned)} />
           <Divider />
-          <ValueRow emphasized label="Takings" value={format(totals.collected - totals.returned)} />
+          <ValueRow
+            emphasized
+            label="Takings"
+            value={formatAmount(totals.collected - totals.returned)}
+          />
         </Stack>
       </Card>
     </>

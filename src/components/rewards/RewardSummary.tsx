@@ -10,12 +10,10 @@ import {
   Tag,
   Text,
 } from '@/shared/components';
-import { formatMoney, formatMoneyCompact, getCurrencyExponent } from '@/shared/helpers/money';
+import { formatMoney, formatMoneyCompact } from '@/shared/helpers/money';
 import { formatNumber } from '@/shared/helpers/numbers';
 import { formatCount } from '@/shared/helpers/text';
-
-/** `pointsPerUnit` is earned for each 100 minor units, whatever the currency's exponent is. */
-const EARNING_AMOUNT = 100;
+import { EARNING_AMOUNT, getRedemptionAmount } from '@/shared/rewards/rewardAmounts';
 
 /** The player's balance at a club, and the club's rules. */
 export function RewardSummary({ club }: { club: Club }) {
@@ -23,7 +21,7 @@ export function RewardSummary({ club }: { club: Club }) {
   if (rewardBalance === null) {
     return <Notice message="This club has switched rewards off. Your history is kept." />;
   }
-  const currencyUnit = formatMoneyCompact(10 ** getCurrencyExponent(currency), currency);
+  const currencyUnit = formatMoneyCompact(getRedemptionAmount(currency), currency);
 
   return (
     <>

@@ -12,7 +12,7 @@ import {
   SelectField,
   TextField,
 } from '@/shared/components';
-import { type CourtRange, overlapsRange } from '@/shared/courtGrid/model';
+import { type CourtRange, sumSlotPrices } from '@/shared/courtGrid/model';
 import { formatClubDateTimeRange } from '@/shared/helpers/clubTime';
 import { formatMoney } from '@/shared/helpers/money';
 import { createOptionalTextSchema, MAX_NAME_LENGTH } from '@/shared/helpers/schemas';
@@ -61,9 +61,7 @@ export function DeskBookingForm({ clubId, schedule, range }: DeskBookingFormProp
   });
   const [customer, weekCount] = useWatch({ control, name: ['customer', 'weekCount'] });
   const member = useController({ control, name: 'userId' });
-  const price = schedule.slots
-    .filter((slot) => overlapsRange(slot, range))
-    .reduce((sum, slot) => sum + slot.price, 0);
+  const price = sumSlotPrices(schedule.slots, range);
 
   function handleBooked({ bookingIds, conflicts }: DeskBookingResult) {
     if (conflicts.length > 0) return;

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { useMembers } from '@/hooks/apis/members/useMembers';
 import { Avatar, Caption, OptionRow, QueryView, SearchField, Stack } from '@/shared/components';
+import { getMemberName } from '@/shared/helpers/playerName';
 import { useDebouncedValue } from '@/shared/hooks/useDebouncedValue';
 
 const MAX_RESULT_COUNT = 5;
@@ -13,7 +14,7 @@ export function MemberPicker({ clubId, value, onChange }: MemberPickerProps) {
   const [search, setSearch] = useState('');
   const query = useMembers(clubId, { search: useDebouncedValue(search) });
 
-  // A new search may hide the chosen member, and nobody should be booked unseen.
+  // A new search can hide the selected member, so it clears the selection.
   function changeSearch(text: string) {
     setSearch(text);
     if (value !== '') onChange('');
@@ -29,15 +30,15 @@ export function MemberPicker({ clubId, value, onChange }: MemberPickerProps) {
             return <Caption>No member matches. Book them as a caller instead.</Caption>;
           return (
             <View role="radiogroup" aria-label="Members">
-              {members.map(({ userId, displayName, email, suspended }) => (
+              {members.map((member) => (
                 <OptionRow
-                  key={userId}
-                  leading={<Avatar name={displayName ?? email} size={36} />}
-                  title={displayName ?? email}
-                  subtitle={suspended ? 'Suspended' : email}
-                  disabled={suspended}
-                  selected={userId === value}
-                  onPress={() => onChange(userId)}
+                  key={member.userId}
+                  leading={<Avatar name={getMemberName(member)} />}
+                  title={getMemberName(member)}
+                  subtitle={member.suspended ? 'Suspended' : member.email}
+                  disabled={member.suspended}
+                  selected={member.userId === value}
+                  onPress={() => onChange(member.userId)}
                 />
               ))}
             </View>

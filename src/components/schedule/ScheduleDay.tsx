@@ -19,32 +19,32 @@ export function ScheduleDay({ clubId, schedule, onRefresh }: ScheduleDayProps) {
   const navigation = useNavigation();
   const { slots, blocks } = useMemo(() => createScheduleGrid(schedule), [schedule]);
   const [selection, setSelection] = useState<CourtRange | null>(null);
-  const [opened, setOpened] = useState<Reservation | null>(null);
+  const [selectedReservation, setSelectedReservation] = useState<Reservation | null>(null);
   const { courts, date, maxSlotsPerBooking: maxSlotCount } = schedule;
   if (selection && blocks.some((block) => overlapsCourtRange(block, selection))) setSelection(null);
 
-  const pressCell = useCallback(
+  const handleCellPress = useCallback(
     (cell: CourtRange) =>
       setSelection((current) => updateSelection(current, cell, { blocks, maxSlotCount })),
     [blocks, maxSlotCount],
   );
-  const pressBlock = useCallback(
+  const handleBlockPress = useCallback(
     ({ reservation }: ScheduleBlock) => {
       if (reservation.kind === 'session')
         navigation.navigate('SessionDetail', { sessionId: reservation.id });
-      else setOpened(reservation);
+      else setSelectedReservation(reservation);
     },
     [navigation],
   );
-  const closeSheet = () => setOpened(null);
+  const closeSheet = () => setSelectedReservation(null);
 
   return (
     <>
       <CourtGrid
         {...{ courts, slots, blocks, selection, onRefresh }}
         initialTime={slots.find(({ disabled }) => !disabled)?.start}
-        onCellPress={pressCell}
-        onBlockPress={pressBlock}
+        onCellPress={handleCellPress}
+        onBlockPress={handleBlockPress}
       />
       {selection ? (
         <ActionBar
@@ -68,15 +68,19 @@ export function ScheduleDay({ clubId, schedule, onRefresh }: ScheduleDayProps) {
           }}
         />
       )}
-      {opened?.kind === 'closure' && (
+      {selectedReservation?.kind === 'closure' && (
         <ReopenCourtsSheet
-          closureId={opened.id}
-          reason={getReservationTitle(opened)}
+          closureId={selectedReservation.id}
+          reason={getReservationTitle(selectedReservation)}
           onClose={closeSheet}
         />
       )}
-      {opened && opened.kind !== 'closure' && (
-        <ReservationSheet {...{ clubId, schedule }} reservation={opened} onClose={closeSheet} />
+      {selectedReservation && selectedReservation.kind !== 'closure' && (
+        <ReservationSheet
+          {...{ clubId, schedule }}
+          reservation={selectedReservation}
+          onClose={closeSheet}
+        />
       )}
     </>
   );

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
 import type { Club } from '@/api/generated/api.schemas';
+import { SLOT_MINUTES } from '@/shared/courtGrid/model';
 import { fromMinuteOfDay, getClubNow, toMinuteOfDay } from '@/shared/helpers/clubTime';
 import { getWeekday } from '@/shared/helpers/dates';
 import { createRequiredTextSchema, dateSchema, timeSchema } from '@/shared/helpers/schemas';
-import { SLOT_MINUTES } from '@/shared/courtGrid/selection';
 
 export const closureSchema = z.object({
   courtIds: z.array(z.string()).min(1, 'Pick at least one court.'),

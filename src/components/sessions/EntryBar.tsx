@@ -12,7 +12,7 @@ import { getLeaveLabel, LeaveSessionSheet } from './LeaveSessionSheet';
 
 type EntryBarProps = { session: SessionDetail; entry: SessionEntry };
 
-/** The next step for the user's entry, beside the way to give it up. */
+/** The next action for the user's entry, beside the action that cancels or releases it. */
 export function EntryBar({ session, entry }: EntryBarProps) {
   const nextStep = useNextStep(session, entry);
   const leaveSheet = useDisclosure();

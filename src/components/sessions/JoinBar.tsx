@@ -4,10 +4,11 @@ import { type UseFormReturn, useWatch } from 'react-hook-form';
 import type { SessionDetail, SessionEntry } from '@/api/generated/api.schemas';
 import { useJoinSession } from '@/hooks/apis/sessions/useJoinSession';
 import { ActionBar } from '@/shared/components';
+import { formatTotal } from '@/shared/helpers/money';
 import { showSuccessToast } from '@/shared/helpers/toast';
 
 import type { Party } from './PartyFields';
-import { formatParty, formatTotal } from './sessionText';
+import { formatParty } from './sessionText';
 
 const RESTRICTION_TEXT = {
   sessionClosed: 'This session is over.',
@@ -21,27 +22,27 @@ export function JoinBar({ session, form }: JoinBarProps) {
   const navigation = useNavigation();
   const joinSession = useJoinSession(session.id);
   const partySize = useWatch({ control: form.control, name: 'partySize' });
-  const fits = partySize <= session.spotsLeft;
+  const hasCapacity = partySize <= session.spotsLeft;
   const price = formatTotal(session.price * partySize, session.currency);
 
-  // The last spots can go between showing the button and pressing it, so the entry decides.
+  // `spotsLeft` can be outdated at the press, so the entry's status selects the next step.
   function handleJoined(entry: SessionEntry) {
     if (entry.status === 'held') {
       navigation.navigate('Checkout', { targetType: 'session', targetId: entry.id });
     } else if (entry.status === 'waitlisted') {
       showSuccessToast(
-        fits ? "Those spots just went. You're on the waitlist" : "You're on the waitlist",
+        hasCapacity ? "Those spots just went. You're on the waitlist" : "You're on the waitlist",
       );
     }
   }
 
   return (
     <ActionBar
-      title={fits ? price : formatParty(partySize)}
-      subtitle={fits ? formatParty(partySize) : 'Nothing to pay now'}
+      title={hasCapacity ? price : formatParty(partySize)}
+      subtitle={hasCapacity ? formatParty(partySize) : 'Nothing to pay now'}
       disabledReason={session.joinRestriction && RESTRICTION_TEXT[session.joinRestriction]}
       action={{
-        label: fits ? 'Join' : 'Join waitlist',
+        label: hasCapacity ? 'Join' : 'Join waitlist',
         requiresNetwork: true,
         loading: joinSession.isPending,
         onPress: form.handleSubmit((party) =>

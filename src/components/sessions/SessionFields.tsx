@@ -12,13 +12,12 @@ import {
   TextField,
   TimeField,
 } from '@/shared/components';
-import { formatSkill, SKILL_LEVELS } from '@/shared/helpers/skill';
+import { SKILL_OPTIONS } from '@/shared/helpers/skill';
 import { listRepeatOptions } from '@/shared/helpers/weeklyRepeat';
 
 import type { SessionFormValues } from './sessionFormSchema';
 
 const MINUTE_STEP = 15;
-const SKILL_OPTIONS = SKILL_LEVELS.map((skill) => ({ value: skill, label: formatSkill(skill) }));
 
 type SessionFieldsProps = {
   control: Control<SessionFormValues, unknown, CreateSessionBody>;

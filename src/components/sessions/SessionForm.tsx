@@ -34,7 +34,7 @@ export function SessionForm({ title, club, session, date }: SessionFormProps) {
   useLinkedEndTime(form);
   const conflictReport = getConflictReport(saveSession.error);
 
-  const save = (body: CreateSessionBody) =>
+  const submitSession = (body: CreateSessionBody) =>
     saveSession.mutate(body, {
       onSuccess: ({ repeatsWeekly }) => {
         const createdText = repeatsWeekly ? 'Weekly sessions created' : 'Session created';
@@ -55,7 +55,7 @@ export function SessionForm({ title, club, session, date }: SessionFormProps) {
             label: session ? 'Save changes' : 'Create session',
             requiresNetwork: true,
             loading: saveSession.isPending,
-            onPress: handleSubmit(save),
+            onPress: handleSubmit(submitSession),
           }}
         >
           {!conflictReport && <ErrorNotice error={saveSession.error} />}
@@ -67,7 +67,7 @@ export function SessionForm({ title, club, session, date }: SessionFormProps) {
       {conflictReport && (
         <ConflictSheet
           report={conflictReport}
-          onSkipConflicts={handleSubmit((body) => save({ ...body, skipConflicts: true }))}
+          onSkipConflicts={handleSubmit((body) => submitSession({ ...body, skipConflicts: true }))}
           onClose={saveSession.reset}
         />
       )}

@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { SessionDetail } from '@/api/generated/api.schemas';
 import { ListCard, ListRow } from '@/shared/components';
+import { formatTotal } from '@/shared/helpers/money';
 import { joinDetails } from '@/shared/helpers/text';
-
-import { formatTotal } from './sessionText';
 
 /** The live queue and the user's receipt, when they exist. */
 export function SessionLinks({ session }: { session: SessionDetail }) {

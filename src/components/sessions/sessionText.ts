@@ -1,5 +1,4 @@
 import type { Court, SessionSummary } from '@/api/generated/api.schemas';
-import { formatMoney } from '@/shared/helpers/money';
 import { formatCount, formatNameList } from '@/shared/helpers/text';
 
 const MAX_NAMED_COURT_COUNT = 3;
@@ -31,11 +30,6 @@ export function formatGuests(party: { partySize: number; guestNames: string[] })
   const unnamedCount = party.partySize - 1 - party.guestNames.length;
   const unnamedGuests = unnamedCount > 0 ? [formatCount(unnamedCount, 'guest')] : [];
   return `With ${formatNameList([...party.guestNames, ...unnamedGuests])}`;
-}
-
-/** "$16.00" or "Free". */
-export function formatTotal(amount: number, currency: string): string {
-  return amount === 0 ? 'Free' : formatMoney(amount, currency);
 }
 
 /** "22 of 24 playing" */

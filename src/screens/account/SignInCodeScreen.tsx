@@ -30,7 +30,7 @@ export function SignInCodeScreen({
     }
   }
 
-  function submit(submittedCode: string) {
+  function submitCode(submittedCode: string) {
     if (submittedCode.length < CODE_LENGTH) {
       setErrorText(`Enter all ${CODE_LENGTH} digits of the code.`);
     } else if (!verifyCode.isPending) {
@@ -42,7 +42,7 @@ export function SignInCodeScreen({
     setCode(newCode);
     setErrorText(null);
     if (newCode.length === CODE_LENGTH && newCode !== code) {
-      submit(newCode);
+      submitCode(newCode);
     }
   }
 
@@ -53,7 +53,7 @@ export function SignInCodeScreen({
     >
       <CodeInput value={code} invalid={errorText !== null} onChange={handleChange} />
       {errorText !== null && <Notice tone="error" message={errorText} />}
-      <Button label="Sign in" loading={verifyCode.isPending} onPress={() => submit(code)} />
+      <Button label="Sign in" loading={verifyCode.isPending} onPress={() => submitCode(code)} />
       <Row justify="space-between" wrap>
         <Button variant="text" size="small" label="Use another email" onPress={navigation.goBack} />
         <ResendCodeButton email={email} />

@@ -16,7 +16,7 @@ export function SignInEmailScreen({
   const { control, handleSubmit } = useZodForm(formSchema, { email: '' });
   const requestCode = useRequestCode();
 
-  const submit = handleSubmit(({ email }) =>
+  const submitForm = handleSubmit(({ email }) =>
     requestCode.mutate(email, { onSuccess: () => navigation.navigate('SignInCode', { email }) }),
   );
 
@@ -36,9 +36,9 @@ export function SignInEmailScreen({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="send"
-        onSubmitEditing={() => void submit()}
+        onSubmitEditing={() => void submitForm()}
       />
-      <Button label="Send me a code" loading={requestCode.isPending} onPress={submit} />
+      <Button label="Send me a code" loading={requestCode.isPending} onPress={submitForm} />
       <Caption align="center">New here? The same code creates your account.</Caption>
     </SignInLayout>
   );

@@ -17,7 +17,7 @@ export function BookingDetailScreen({ route }: ScreenProps<'BookingDetail'>) {
     <ScreenLoader query={query} title="Booking">
       {(booking) => (
         <Screen title="Booking" query={query} footer={<BookingActionBar booking={booking} />}>
-          <ClubBanner clubId={booking.clubId} />
+          <BookingBanner clubId={booking.clubId} />
           <Row>
             <Stack fill>
               <Text role="heading" variant="headline">
@@ -44,7 +44,7 @@ export function BookingDetailScreen({ route }: ScreenProps<'BookingDetail'>) {
   );
 }
 
-function ClubBanner({ clubId }: { clubId: string }) {
+function BookingBanner({ clubId }: { clubId: string }) {
   const photoUrl = useClub(clubId).data?.photoUrl;
   return (
     <ClubImage

@@ -16,7 +16,7 @@ export function BookingsScreen() {
   const past = usePastBookings();
   const alerts = useSlotAlerts();
   const sessions = useMySessions();
-  const refresh = () =>
+  const refetchQueries = () =>
     Promise.all([upcoming, past, alerts, sessions].map((query) => query.refetch()));
 
   const bookAction = {
@@ -31,7 +31,7 @@ export function BookingsScreen() {
       past={past}
       renderUpcoming={(booking) => <UpcomingBookingCard booking={booking} />}
       renderPast={(booking) => <BookingRow booking={booking} />}
-      onRefresh={refresh}
+      onRefresh={refetchQueries}
       hasOtherItems={Boolean(alerts.data?.length || sessions.data?.length)}
       empty={
         <EmptyState

@@ -4,12 +4,13 @@ import { useState } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 
 import type { Club } from '@/api/generated/api.schemas';
-import { createClubSchema, MAX_COURT_COUNT } from '@/components/clubs/createClubSchema';
+import { createClubSchema } from '@/components/clubs/createClubSchema';
 import { useCreateClub } from '@/hooks/apis/clubs/useCreateClub';
 import type { ScreenProps } from '@/navigation/types';
 import { ClubDetailsFields } from '@/shared/clubForm/ClubDetailsFields';
 import { ClubRegionFields } from '@/shared/clubForm/ClubRegionFields';
 import { DEFAULT_HOURS, OpeningHoursFields } from '@/shared/clubForm/OpeningHoursFields';
+import { MAX_COURT_COUNT } from '@/shared/clubForm/schemas';
 import { ActionBar, Divider, FormScreen, MoneyField, StepperField } from '@/shared/components';
 import { WEEKDAYS } from '@/shared/helpers/dates';
 import { showSuccessToast } from '@/shared/helpers/toast';
@@ -44,7 +45,7 @@ export function CreateClubScreen({ navigation }: ScreenProps<'CreateClub'>) {
     showSuccessToast('Your club is open for bookings', 'Manage it from the Console tab.');
     navigation.replace('ClubDetail', { clubId: club.id });
   };
-  const submit = form.handleSubmit(({ coordinates, ...values }) =>
+  const submitForm = form.handleSubmit(({ coordinates, ...values }) =>
     createClub.mutate({ id, ...coordinates, ...values }, { onSuccess: openClub }),
   );
 
@@ -58,7 +59,7 @@ export function CreateClubScreen({ navigation }: ScreenProps<'CreateClub'>) {
         <ActionBar
           action={{
             label: 'Create club',
-            onPress: submit,
+            onPress: submitForm,
             loading: createClub.isPending,
             requiresNetwork: true,
           }}

@@ -24,7 +24,7 @@ export function HomeScreen() {
   const now = useNow(GREETING_INTERVAL_MS);
 
   // The club search reads the position, so the position is refreshed first.
-  const refresh = async () => {
+  const refetchQueries = async () => {
     await queryClient.refetchQueries({ queryKey: ['position'] });
     await invalidateServerQueries(queryClient);
   };
@@ -35,7 +35,7 @@ export function HomeScreen() {
       subtitle={getGreeting(new Date(now).getHours())}
       title={getFirstName(me?.displayName ?? 'Welcome')}
       query={myClubs}
-      onRefresh={refresh}
+      onRefresh={refetchQueries}
       trailing={
         <>
           <NotificationsButton />

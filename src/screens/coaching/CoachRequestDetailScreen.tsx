@@ -19,8 +19,8 @@ import {
   Tag,
   Text,
 } from '@/shared/components';
-import { formatSkill } from '@/shared/helpers/skill';
 import { getPlayerName } from '@/shared/helpers/playerName';
+import { formatSkillLabel } from '@/shared/helpers/skill';
 import { joinDetails } from '@/shared/helpers/text';
 import { describeCancelDeadline } from '@/shared/payments/refundText';
 
@@ -52,17 +52,17 @@ export function CoachRequestDetailScreen({ route }: ScreenProps<'CoachRequestDet
 }
 
 function OtherParty({ request }: { request: CoachRequest }) {
-  const other = getOtherParty(request);
+  const otherParty = getOtherParty(request);
   const role = request.myParty === 'player' ? 'Your coach' : 'Your student';
   return (
     <Row gap="md">
-      <Avatar name={getPlayerName(other)} size={AVATAR_SIZE} />
+      <Avatar name={getPlayerName(otherParty)} size={AVATAR_SIZE} />
       <Stack fill gap="xxs">
         <Text role="heading" variant="headline">
-          {getPlayerName(other)}
+          {getPlayerName(otherParty)}
         </Text>
         <Caption>
-          {joinDetails(role, other.skill !== null && `Skill ${formatSkill(other.skill)}`)}
+          {joinDetails(role, otherParty.skill !== null && formatSkillLabel(otherParty.skill))}
         </Caption>
       </Stack>
     </Row>

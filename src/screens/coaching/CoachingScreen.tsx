@@ -38,7 +38,7 @@ export function CoachingScreen() {
 function PlayerRequestList({ onFindCoach }: { onFindCoach: () => void }) {
   const upcoming = useUpcomingCoachRequests();
   const past = usePastCoachRequests();
-  const refresh = () => Promise.all([upcoming.refetch(), past.refetch()]);
+  const refetchQueries = () => Promise.all([upcoming.refetch(), past.refetch()]);
   const findAction = { label: 'Find a coach', onPress: onFindCoach };
 
   return (
@@ -47,7 +47,7 @@ function PlayerRequestList({ onFindCoach }: { onFindCoach: () => void }) {
       past={past}
       renderUpcoming={(request) => <RequestCard request={request} />}
       renderPast={(request) => <RequestRow request={request} />}
-      onRefresh={refresh}
+      onRefresh={refetchQueries}
       empty={
         <EmptyState
           title="No lessons yet"

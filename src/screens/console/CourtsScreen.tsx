@@ -3,11 +3,10 @@ import { CourtOrderSheet } from '@/components/console/CourtOrderSheet';
 import { ActiveCourtRow, InactiveCourtRow } from '@/components/console/CourtRow';
 import { AddCourtSheet } from '@/components/console/CourtSheets';
 import type { ScreenProps } from '@/navigation/types';
+import { MAX_COURT_COUNT } from '@/shared/clubForm/schemas';
 import { ActionBar, IconButton, Screen, VirtualList } from '@/shared/components';
 import { StaffClubLoader } from '@/shared/console/StaffClubLoader';
 import { useDisclosure } from '@/shared/hooks/useDisclosure';
-
-const MAX_COURT_COUNT = 64;
 
 const TITLE = 'Courts';
 

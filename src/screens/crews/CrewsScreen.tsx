@@ -8,8 +8,8 @@ export function CrewsScreen() {
   const navigation = useNavigation();
   const crewsQuery = useMyCrews();
   const hasCrews = Boolean(crewsQuery.data?.pages[0]?.items.length);
-  const create = { label: 'Create a crew', onPress: () => navigation.navigate('CreateCrew') };
-  const join = { label: 'Join with a code', onPress: () => navigation.navigate('JoinCrew') };
+  const createAction = { label: 'Create a crew', onPress: () => navigation.navigate('CreateCrew') };
+  const joinAction = { label: 'Join with a code', onPress: () => navigation.navigate('JoinCrew') };
 
   return (
     <Screen header="large" title="Crews" scroll={false}>
@@ -22,8 +22,8 @@ export function CrewsScreen() {
           <EmptyState
             title="No crews yet"
             message="Queue up with your regulars, track who wins and keep the rivalry going."
-            action={create}
-            secondaryAction={join}
+            action={createAction}
+            secondaryAction={joinAction}
           />
         }
         footer={
@@ -31,15 +31,15 @@ export function CrewsScreen() {
             <ListCard>
               <ListRow
                 icon="account-multiple-plus-outline"
-                title={create.label}
+                title={createAction.label}
                 subtitle="Start a win table with your regulars"
-                onPress={create.onPress}
+                onPress={createAction.onPress}
               />
               <ListRow
                 icon="ticket-confirmation-outline"
-                title={join.label}
+                title={joinAction.label}
                 subtitle="Enter the code a friend sent you"
-                onPress={join.onPress}
+                onPress={joinAction.onPress}
               />
             </ListCard>
           )

@@ -32,7 +32,7 @@ function JoinCrewForm({ linkedCode }: { linkedCode?: string }) {
     navigation.replace('CrewRoom', { crewId: crew.id });
   }
 
-  const submit = handleSubmit(({ inviteCode }) =>
+  const submitForm = handleSubmit(({ inviteCode }) =>
     joinCrew.mutate(inviteCode, {
       onSuccess: handleJoined,
       onError: (error) => setError('inviteCode', { message: getErrorText(error) }),
@@ -45,7 +45,7 @@ function JoinCrewForm({ linkedCode }: { linkedCode?: string }) {
       title="Join a crew"
       footer={
         <ActionBar
-          action={{ label: 'Join crew', requiresNetwork: true, loading, onPress: submit }}
+          action={{ label: 'Join crew', requiresNetwork: true, loading, onPress: submitForm }}
         />
       }
     >
@@ -61,7 +61,7 @@ function JoinCrewForm({ linkedCode }: { linkedCode?: string }) {
         autoComplete="off"
         autoCorrect={false}
         returnKeyType="join"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => submitForm()}
       />
     </FormScreen>
   );

@@ -1,11 +1,11 @@
 import { MemberPurchaseRow } from '@/components/people/MemberPurchaseRow';
-import { getMemberName } from '@/components/people/MemberRow';
 import { useMember } from '@/hooks/apis/members/useMember';
 import { useMemberPurchases } from '@/hooks/apis/members/useMemberPurchases';
 import type { ScreenProps } from '@/navigation/types';
 import { EmptyState, PagedList, Screen } from '@/shared/components';
 import { StaffClubLoader } from '@/shared/console/StaffClubLoader';
-import { formatDate, getDatePart } from '@/shared/helpers/dates';
+import { formatDate } from '@/shared/helpers/dates';
+import { getMemberName } from '@/shared/helpers/playerName';
 
 const TITLE = 'History';
 
@@ -21,7 +21,7 @@ export function MemberHistoryScreen({ route }: ScreenProps<'ConsoleMemberHistory
           <PagedList
             query={purchases}
             getKey={(purchase) => purchase.receiptId}
-            getSectionLabel={(purchase) => formatDate(getDatePart(purchase.start), 'MMMM yyyy')}
+            getSectionLabel={(purchase) => formatDate(purchase.start, 'MMMM yyyy')}
             renderItem={(purchase) => <MemberPurchaseRow purchase={purchase} currency={currency} />}
             empty={
               <EmptyState

@@ -1,8 +1,8 @@
-import { getMemberName } from '@/components/people/MemberRow';
 import { useMember } from '@/hooks/apis/members/useMember';
 import { useMemberRewardEntries } from '@/hooks/apis/members/useMemberRewardEntries';
 import type { ScreenProps } from '@/navigation/types';
 import { EmptyState, PagedList, Screen } from '@/shared/components';
+import { getMemberName } from '@/shared/helpers/playerName';
 import { RewardEntryRow } from '@/shared/rewards/RewardEntryRow';
 
 export function MemberPointsScreen({ route }: ScreenProps<'ConsoleMemberPoints'>) {

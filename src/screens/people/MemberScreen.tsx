@@ -3,12 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { Club } from '@/api/generated/api.schemas';
 import { MemberPointsCard } from '@/components/people/MemberPointsCard';
 import { MemberRoles } from '@/components/people/MemberRoles';
-import { getMemberName } from '@/components/people/MemberRow';
 import { MemberSummary } from '@/components/people/MemberSummary';
 import { useMember } from '@/hooks/apis/members/useMember';
 import type { ScreenProps } from '@/navigation/types';
 import { ListCard, ListRow, Screen, ScreenLoader, SectionHeader } from '@/shared/components';
 import { StaffClubLoader } from '@/shared/console/StaffClubLoader';
+import { getMemberName } from '@/shared/helpers/playerName';
 
 const TITLE = 'Member';
 

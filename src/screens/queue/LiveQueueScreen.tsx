@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { ConnectionTag } from '@/components/queue/ConnectionTag';
-import { CourtCard, CourtGrid } from '@/components/queue/CourtCard';
+import { CourtCard, CourtCardGrid } from '@/components/queue/CourtCard';
 import { MatchOfferNotice } from '@/components/queue/MatchOfferNotice';
 import { PlayerActions } from '@/components/queue/PlayerActions';
 import { PlayerStack } from '@/components/queue/PlayerStack';
@@ -43,11 +43,11 @@ export function LiveQueueScreen({ route }: ScreenProps<'LiveQueue'>) {
           {queue.status === 'live' && (
             <>
               <SectionHeader title="On court" />
-              <CourtGrid>
+              <CourtCardGrid>
                 {queue.courts.map((court) => (
                   <CourtCard key={court.id} queue={queue} court={court} now={now} />
                 ))}
-              </CourtGrid>
+              </CourtCardGrid>
             </>
           )}
           {isQueueClosed(queue) ? (

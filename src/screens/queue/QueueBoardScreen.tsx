@@ -21,29 +21,32 @@ function Board({ queue, isCurrent }: { queue: Queue; isCurrent: boolean }) {
   const { width, height } = useWindowDimensions();
   const now = useNow(2_000);
   // Every size is a multiple of 1% of the height of a 4:3 or wider screen.
-  const unit = Math.min(height, width * 0.75) / 100;
+  const sizeUnit = Math.min(height, width * 0.75) / 100;
 
   return (
     <SafeAreaView style={[styles.fill, { backgroundColor: colors.inverseSurface }]}>
       <StatusBar hidden />
-      <View style={[styles.fill, { padding: unit * 2, gap: unit * 1.5 }]}>
+      <View style={[styles.fill, { padding: sizeUnit * 2, gap: sizeUnit * 1.5 }]}>
         <Row gap="lg">
           <BackButton inverse />
           <Stack fill>
-            <BoardText size={unit * 4.4}>{queue.title}</BoardText>
+            <BoardText size={sizeUnit * 4.4}>{queue.title}</BoardText>
           </Stack>
-          <BoardText size={unit * 4.4} color={isCurrent ? 'onInverseSecondary' : 'onInverseError'}>
+          <BoardText
+            size={sizeUnit * 4.4}
+            color={isCurrent ? 'onInverseSecondary' : 'onInverseError'}
+          >
             {isCurrent ? formatTime(getClubNow(queue.start, now)) : 'Offline, not updating'}
           </BoardText>
         </Row>
         {isQueueClosed(queue) ? (
           <View style={[styles.fill, styles.centered]}>
-            <BoardText size={unit * 10}>This session has ended</BoardText>
+            <BoardText size={sizeUnit * 10}>This session has ended</BoardText>
           </View>
         ) : (
-          <View style={[styles.fill, styles.columns, { gap: unit * 2 }]}>
-            <BoardCourts queue={queue} now={now} unit={unit} />
-            <BoardStack queue={queue} now={now} unit={unit} />
+          <View style={[styles.fill, styles.columns, { gap: sizeUnit * 2 }]}>
+            <BoardCourts queue={queue} now={now} sizeUnit={sizeUnit} />
+            <BoardStack queue={queue} now={now} sizeUnit={sizeUnit} />
           </View>
         )}
       </View>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { Queue } from '@/api/generated/api.schemas';
 import { ConsoleBody, ConsoleFooter } from '@/components/queue/console/QueueConsole';
-import { isQueueClosed, listPlayers, listStack } from '@/components/queue/queueSelectors';
+import { isQueueClosed, listPlayers, listStackEntries } from '@/components/queue/queueSelectors';
 import { useQueue } from '@/hooks/apis/queue/useQueue';
 import type { ScreenProps } from '@/navigation/types';
 import { EmptyState, IconButton, Screen, ScreenLoader } from '@/shared/components';
@@ -11,7 +11,7 @@ import { formatCount } from '@/shared/helpers/text';
 const TITLE = 'Run the queue';
 
 function describeAttendance(queue: Queue): string {
-  return `${listPlayers(queue.entries).length} checked in · ${listPlayers(listStack(queue)).length} waiting`;
+  return `${listPlayers(queue.entries).length} checked in · ${listPlayers(listStackEntries(queue)).length} waiting`;
 }
 
 function describeUnavailable(queue: Queue) {

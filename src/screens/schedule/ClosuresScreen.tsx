@@ -19,7 +19,7 @@ import { formatNameList } from '@/shared/helpers/text';
 
 export function ClosuresScreen({ navigation, route }: ScreenProps<'Closures'>) {
   const { clubId } = route.params;
-  const [opened, setOpened] = useState<Closure | null>(null);
+  const [selectedClosure, setSelectedClosure] = useState<Closure | null>(null);
   const action = {
     label: 'Close courts',
     requiresNetwork: true,
@@ -42,7 +42,7 @@ export function ClosuresScreen({ navigation, route }: ScreenProps<'Closures'>) {
                 size="small"
                 variant="outline"
                 label="Reopen"
-                onPress={() => setOpened(closure)}
+                onPress={() => setSelectedClosure(closure)}
               />
             }
           >
@@ -56,11 +56,11 @@ export function ClosuresScreen({ navigation, route }: ScreenProps<'Closures'>) {
           />
         }
       />
-      {opened && (
+      {selectedClosure && (
         <ReopenCourtsSheet
-          closureId={opened.id}
-          reason={opened.reason}
-          onClose={() => setOpened(null)}
+          closureId={selectedClosure.id}
+          reason={selectedClosure.reason}
+          onClose={() => setSelectedClosure(null)}
         />
       )}
     </Screen>

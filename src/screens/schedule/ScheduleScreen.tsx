@@ -40,9 +40,9 @@ export function ScheduleScreen({ navigation, route }: ScreenProps<'ConsoleSchedu
 
 /** The weeks around today, or around `date` when it is outside them. */
 function listStripDates(today: string, date: string): string[] {
-  const listAround = (centre: string) =>
-    listDates(addDaysToDate(centre, -PAST_DAY_COUNT), STRIP_DAY_COUNT);
-  return listAround(listAround(today).includes(date) ? today : date);
+  const listDatesAround = (anchorDate: string) =>
+    listDates(addDaysToDate(anchorDate, -PAST_DAY_COUNT), STRIP_DAY_COUNT);
+  return listDatesAround(listDatesAround(today).includes(date) ? today : date);
 }
 
 function ClubSchedule({ club, date, onDateChange }: ClubScheduleProps) {

@@ -24,7 +24,7 @@ async function replaceGroup(group: string, reminders: Reminder[]): Promise<void>
   }
 }
 
-async function clear(): Promise<void> {
+async function clearNotifications(): Promise<void> {
   await Notifications.cancelAllScheduledNotificationsAsync();
   await Notifications.dismissAllNotificationsAsync();
 }
@@ -33,13 +33,13 @@ export function createDeviceReminderScheduler(): ReminderScheduler {
   let previousOperation: Promise<void> = Promise.resolve();
 
   // Operations run in order: an older one that finished last would restore a cancelled reminder.
-  function enqueue(operation: () => Promise<void>): Promise<void> {
+  function enqueueOperation(operation: () => Promise<void>): Promise<void> {
     previousOperation = previousOperation.then(operation, operation);
     return previousOperation;
   }
 
   return {
-    replaceGroup: (group, reminders) => enqueue(() => replaceGroup(group, reminders)),
-    clear: () => enqueue(clear),
+    replaceGroup: (group, reminders) => enqueueOperation(() => replaceGroup(group, reminders)),
+    clear: () => enqueueOperation(clearNotifications),
   };
 }

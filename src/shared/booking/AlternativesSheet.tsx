@@ -85,14 +85,14 @@ export function AlternativesSheet(props: AlternativesSheetProps) {
 }
 
 /** Opens when `hold` finds its time taken. */
-export function LostTimeSheet({ hold }: { hold: CourtHold }) {
-  if (hold.lostTime === null) return null;
+export function SlotConflictSheet({ hold }: { hold: CourtHold }) {
+  if (hold.conflictingTime === null) return null;
   return (
     <AlternativesSheet
       title="That time is taken"
-      time={hold.lostTime}
+      time={hold.conflictingTime}
       hold={hold}
-      onClose={() => hold.setLostTime(null)}
+      onClose={() => hold.setConflictingTime(null)}
     />
   );
 }

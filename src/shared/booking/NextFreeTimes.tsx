@@ -4,7 +4,7 @@ import { Button, Row } from '@/shared/components';
 import { formatClubDay, formatClubTimeRange, formatTime } from '@/shared/helpers/clubTime';
 import { formatPrice } from '@/shared/helpers/money';
 
-import { LostTimeSheet } from './AlternativesSheet';
+import { SlotConflictSheet } from './AlternativesSheet';
 import { useHoldCourt } from './useHoldCourt';
 
 function describeOffer({ start, end, price, currency }: CourtOffer): string {
@@ -37,7 +37,7 @@ export function NextFreeTimes({ clubId }: { clubId: string }) {
           ))}
         </Row>
       )}
-      <LostTimeSheet hold={hold} />
+      <SlotConflictSheet hold={hold} />
     </>
   );
 }

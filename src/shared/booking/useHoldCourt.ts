@@ -11,11 +11,11 @@ export type CourtTime = CourtRange & { clubId: string };
 
 export type CourtHold = ReturnType<typeof useHoldCourt>;
 
-/** Holds a court and opens Checkout. Render `LostTimeSheet` with the result, for a taken time. */
+/** Holds a court and opens Checkout. Render `SlotConflictSheet` with the result, for a taken time. */
 export function useHoldCourt() {
   const navigation = useNavigation();
   const createBooking = useCreateBooking();
-  const [lostTime, setLostTime] = useState<CourtTime | null>(null);
+  const [conflictingTime, setConflictingTime] = useState<CourtTime | null>(null);
 
   const holdCourt = (time: CourtTime, onSettled?: () => void) => {
     const { courtId, start, end } = time;
@@ -23,13 +23,13 @@ export function useHoldCourt() {
       { courtId, start, end },
       {
         onSuccess: ({ id }) => {
-          setLostTime(null);
+          setConflictingTime(null);
           navigation.navigate('Checkout', { targetType: 'booking', targetId: id });
         },
         onError: (error) => {
-          const isLost = getApiError(error)?.code === 'slot_taken';
-          setLostTime(isLost ? time : null);
-          if (isLost) playErrorHaptic();
+          const isTaken = getApiError(error)?.code === 'slot_taken';
+          setConflictingTime(isTaken ? time : null);
+          if (isTaken) playErrorHaptic();
           else showErrorToast(getErrorText(error));
         },
         onSettled,
@@ -43,7 +43,7 @@ export function useHoldCourt() {
     isPending,
     isHolding: ({ courtId, start }: CourtRange) =>
       isPending && variables.courtId === courtId && variables.start === start,
-    lostTime,
-    setLostTime,
+    conflictingTime,
+    setConflictingTime,
   };
 }

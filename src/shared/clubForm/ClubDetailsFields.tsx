@@ -44,7 +44,7 @@ function CoordinatesField() {
   const { location, systemApps } = useServices();
   const permission = usePermission('location');
 
-  const locate = useMutation({
+  const positionLookup = useMutation({
     mutationFn: async () => {
       if ((await permission.request()) !== 'granted') return;
       const text = formatCoordinates(await location.getPosition());
@@ -69,17 +69,17 @@ function CoordinatesField() {
         size="small"
         icon="crosshairs-gps"
         label="Use my location"
-        loading={locate.isPending}
-        onPress={locate.mutate}
+        loading={positionLookup.isPending}
+        onPress={positionLookup.mutate}
       />
-      {locate.isSuccess && permission.status === 'denied' && (
+      {positionLookup.isSuccess && permission.status === 'denied' && (
         <Notice
           tone="warning"
           message="Location is off for Dinkline."
           action={{ label: 'Open Settings', onPress: () => void systemApps.openSettings() }}
         />
       )}
-      {locate.isError && (
+      {positionLookup.isError && (
         <Notice
           tone="warning"
           message="We couldn't find your location. Paste the coordinates instead."

@@ -37,7 +37,7 @@ export function ClubRegionFields({ disabled }: { disabled?: boolean }) {
   const currencies = useCurrencies();
   const timezoneOptions = timezones.data?.items.map(toTimezoneOption) ?? [];
   const currencyOptions = currencies.data?.items.map(toCurrencyOption) ?? [];
-  const retry = () => void Promise.all([timezones.refetch(), currencies.refetch()]);
+  const refetchOptions = () => void Promise.all([timezones.refetch(), currencies.refetch()]);
 
   return (
     <>
@@ -65,7 +65,7 @@ export function ClubRegionFields({ disabled }: { disabled?: boolean }) {
         <Notice
           tone="warning"
           message="Couldn't load the time zones and currencies."
-          action={{ label: 'Retry', onPress: retry }}
+          action={{ label: 'Retry', onPress: refetchOptions }}
         />
       )}
     </>

@@ -5,6 +5,7 @@ import { createParsedSchema, createRequiredTextSchema, timeSchema } from '@/shar
 
 import { parseCoordinates } from './coordinates';
 
+export const MAX_COURT_COUNT = 64;
 const MAX_ADDRESS_LENGTH = 200;
 
 export const clubDetailsSchema = z.object({

@@ -3,13 +3,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '@/constants/layout';
 import { COMPACT_FONT_SCALE_LIMIT } from '@/constants/typography';
+import { MS_PER_MINUTE } from '@/shared/helpers/clubTime';
 
-import type { TimeRange } from './model';
+import { SLOT_MINUTES, type TimeRange } from './model';
 
 export const CELL_GAP = spacing.xs;
 export const ROW_HEIGHT = sizes.touchTarget + CELL_GAP;
 
-const SLOT_DURATION_MS = 30 * 60_000;
+const SLOT_DURATION_MS = SLOT_MINUTES * MS_PER_MINUTE;
 const TIME_COLUMN_WIDTH = 62;
 const MIN_COLUMN_WIDTH = 72;
 

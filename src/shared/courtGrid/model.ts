@@ -1,5 +1,7 @@
 import type { Tone } from '@/shared/components';
 
+export const SLOT_MINUTES = 30;
+
 /** RFC 3339 club times; `end` is excluded. */
 export type TimeRange = { start: string; end: string };
 
@@ -30,6 +32,12 @@ export function overlapsRange(left: TimeRange, right: TimeRange): boolean {
 
 export function overlapsCourtRange(left: CourtRange, right: CourtRange): boolean {
   return left.courtId === right.courtId && overlapsRange(left, right);
+}
+
+export function sumSlotPrices(slots: (TimeRange & { price: number })[], range: TimeRange): number {
+  return slots
+    .filter((slot) => overlapsRange(slot, range))
+    .reduce((sum, slot) => sum + slot.price, 0);
 }
 
 export function describeCourtSetting({ indoor }: { indoor: boolean }): string {

@@ -1,8 +1,6 @@
 import { countMinutesBetween } from '@/shared/helpers/duration';
 
-import { type CourtRange, overlapsCourtRange } from './model';
-
-export const SLOT_MINUTES = 30;
+import { type CourtRange, overlapsCourtRange, SLOT_MINUTES } from './model';
 
 type SelectionLimits = { blocks: CourtRange[]; maxSlotCount: number };
 
@@ -26,7 +24,7 @@ export function updateSelection(
   const extended = isBefore ? { ...selection, start: cell.start } : { ...selection, end: cell.end };
   if (blocks.some((block) => overlapsCourtRange(block, extended))) return cell;
   if (countSlots(extended) <= maxSlotCount) return extended;
-  // One press too many is not a request for a different time.
+  // A press on the adjacent cell at `maxSlotCount` keeps the selection.
   const isAdjacent = countSlots(extended) === countSlots(selection) + 1;
   return isAdjacent ? selection : cell;
 }

@@ -6,7 +6,7 @@ import { getServerNow } from '@/api/serverClock';
 import { formatDate, formatRelativeDate, getDatePart } from './dates';
 
 export const MINUTES_PER_DAY = 24 * 60;
-const MS_PER_MINUTE = 60_000;
+export const MS_PER_MINUTE = 60_000;
 
 /** "18:30" */
 export function getTimePart(time: string): string {

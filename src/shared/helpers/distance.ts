@@ -2,6 +2,9 @@ import { getLocales } from 'expo-localization';
 
 import { formatNumber } from './numbers';
 
+/** A club within this distance counts as local. */
+export const MAX_LOCAL_DISTANCE_METERS = 50_000;
+
 const METERS_PER_MILE = 1609.344;
 const MILE_REGION_CODES = ['US', 'GB', 'LR', 'MM'];
 

@@ -46,6 +46,11 @@ export function formatMoneyCompact(amount: number, currency: string): string {
   return formatMinorUnits(amount, currency, amount % 10 ** exponent === 0 ? 0 : exponent);
 }
 
+/** Like `formatMoney`, with "Free" for 0. */
+export function formatTotal(amount: number, currency: string): string {
+  return amount === 0 ? 'Free' : formatMoney(amount, currency);
+}
+
 /** Like `formatMoneyCompact`, with "Free" for 0. */
 export function formatPrice(amount: number, currency: string): string {
   return amount === 0 ? 'Free' : formatMoneyCompact(amount, currency);

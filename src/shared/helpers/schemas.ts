@@ -48,16 +48,10 @@ export function createIntegerSchema(min: number, max: number) {
   ).pipe(z.number().min(min, message).max(max, message));
 }
 
-export function createDecimalSchema(min: number, max: number, message: string) {
-  return createParsedSchema(parseDecimal, message).pipe(
-    z.number().min(min, message).max(max, message),
-  );
-}
+const SKILL_MESSAGE = `Enter a rating from ${formatSkill(MIN_SKILL)} to ${formatSkill(MAX_SKILL)}.`;
 
-export const skillSchema = createDecimalSchema(
-  MIN_SKILL,
-  MAX_SKILL,
-  `Enter a rating from ${formatSkill(MIN_SKILL)} to ${formatSkill(MAX_SKILL)}.`,
+export const skillSchema = createParsedSchema(parseDecimal, SKILL_MESSAGE).pipe(
+  z.number().min(MIN_SKILL, SKILL_MESSAGE).max(MAX_SKILL, SKILL_MESSAGE),
 );
 
 export const emailSchema = z

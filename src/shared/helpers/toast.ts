@@ -35,9 +35,9 @@ export function showSuccessToast(title: string, detail?: string): void {
   showToast('success', title, detail);
 }
 
-export function showErrorToast(title: string, detail?: string): void {
+export function showErrorToast(title: string): void {
   playErrorHaptic();
-  showToast('error', title, detail);
+  showToast('error', title);
 }
 
 export function showInfoToast(title: string, detail?: string): void {

@@ -17,7 +17,7 @@ export function getSettlementTag({ settlement, total }: SettlementTagProps): Tag
   return isFree ? { label: 'Free', tone: 'success' } : SETTLEMENT_TAGS[settlement];
 }
 
-/** Says where a payment's money is, in the player's words. */
+/** The player's label for a payment's settlement state. */
 export function SettlementTag(props: SettlementTagProps) {
   return <Tag {...getSettlementTag(props)} />;
 }

@@ -1,4 +1,5 @@
 import type { AffectedReservation, ScheduleImpact } from '@/api/generated/api.schemas';
+import type { ScheduleChange } from '@/hooks/apis/useScheduleChange';
 import {
   Caption,
   ConfirmSheet,
@@ -9,11 +10,8 @@ import {
   Text,
 } from '@/shared/components';
 import { formatClubTimeRange } from '@/shared/helpers/clubTime';
-import { getDatePart } from '@/shared/helpers/dates';
 import { formatMoney } from '@/shared/helpers/money';
 import { formatCount, formatNameList, joinDetails } from '@/shared/helpers/text';
-
-import type { ScheduleChange } from './useScheduleChange';
 
 const MAX_ROW_COUNT = 50;
 
@@ -64,7 +62,7 @@ function AffectedRow({ item, currency }: { item: AffectedReservation; currency: 
   const courts = formatNameList(item.courtLabels);
   return (
     <ListRow
-      leading={<DateTile date={getDatePart(item.start)} caption="month" />}
+      leading={<DateTile date={item.start} caption="month" />}
       title={item.title ?? 'A player'}
       subtitle={joinDetails(
         formatClubTimeRange(item.start, item.end),

@@ -4,7 +4,7 @@ import { useMe } from '@/hooks/apis/account/useMe';
 import type { SessionFilter } from '@/hooks/apis/sessions/sessionFilter';
 import { Chip, ChipGroup, Row, SelectSheet } from '@/shared/components';
 import { formatDate, formatLongDate, listDates } from '@/shared/helpers/dates';
-import { formatSkill, SKILL_LEVELS } from '@/shared/helpers/skill';
+import { formatSkill, formatSkillLabel, SKILL_LEVELS } from '@/shared/helpers/skill';
 import { useDisclosure } from '@/shared/hooks/useDisclosure';
 
 const DAY_COUNT = 14;
@@ -31,7 +31,7 @@ export function SessionFilters({ today, filter, onChange, children }: SessionFil
     ...(mySkill === null ? [] : [{ value: mySkill, label: `My level (${formatSkill(mySkill)})` }]),
     ...SKILL_LEVELS.filter((skill) => skill !== mySkill).map((skill) => ({
       value: skill,
-      label: `Skill ${formatSkill(skill)}`,
+      label: formatSkillLabel(skill),
     })),
   ];
 
@@ -47,7 +47,7 @@ export function SessionFilters({ today, filter, onChange, children }: SessionFil
       <Row gap="sm" wrap>
         <Chip
           icon="signal-cellular-2"
-          label={filter.skill === undefined ? 'Any level' : `Skill ${formatSkill(filter.skill)}`}
+          label={filter.skill === undefined ? 'Any level' : formatSkillLabel(filter.skill)}
           selected={filter.skill !== undefined}
           onPress={skillSheet.open}
         />

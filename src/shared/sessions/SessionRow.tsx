@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useWindowDimensions } from 'react-native';
 
 import type { SessionSummary } from '@/api/generated/api.schemas';
 import { Caption, DateTile, ListRow, Row, Stack, Tag } from '@/shared/components';
@@ -7,18 +6,15 @@ import { formatClubTime } from '@/shared/helpers/clubTime';
 import { formatPrice } from '@/shared/helpers/money';
 import { formatSkillRange } from '@/shared/helpers/skill';
 import { joinDetails } from '@/shared/helpers/text';
+import { useIsNarrowLayout } from '@/shared/hooks/useIsNarrowLayout';
 
 import { getEntryTag, getSpotsTag, LIVE_TAG } from './sessionTags';
-
-/** Below this width, in points at the default text size, the tags move under the text. */
-const MIN_SIDE_TAG_WIDTH = 360;
 
 type SessionRowProps = { session: SessionSummary; hideClub?: boolean };
 
 export function SessionRow({ session, hideClub }: SessionRowProps) {
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_SIDE_TAG_WIDTH;
+  const isNarrow = useIsNarrowLayout();
   const tags = (
     <>
       {session.status === 'live' && <Tag {...LIVE_TAG} />}

@@ -14,9 +14,9 @@ const COURTS_PER_PAGE = 4;
 /** How long a court stays highlighted after its players are called. */
 const CALL_DURATION_MS = 60_000;
 
-type BoardProps = { queue: Queue; now: number; unit: number };
+type BoardProps = { queue: Queue; now: number; sizeUnit: number };
 
-function BoardCourt({ queue, court, now, unit }: BoardProps & { court: QueueCourt }) {
+function BoardCourt({ queue, court, now, sizeUnit }: BoardProps & { court: QueueCourt }) {
   const { colors } = useAppTheme();
   const players = listCourtPlayers(queue, court.id);
   const startedAt = court.gameStartedAt;
@@ -24,28 +24,28 @@ function BoardCourt({ queue, court, now, unit }: BoardProps & { court: QueueCour
   const color = isCalled ? 'onAccent' : 'onCourt';
   const frame = {
     backgroundColor: colors[isCalled ? 'accent' : 'court'],
-    borderRadius: unit * 2.5,
-    paddingHorizontal: unit * 2,
+    borderRadius: sizeUnit * 2.5,
+    paddingHorizontal: sizeUnit * 2,
   };
   return (
     <View accessible style={[styles.court, frame]}>
       <View
         style={[
           styles.label,
-          { width: unit * 24, borderColor: colors[color], marginRight: unit * 2 },
+          { width: sizeUnit * 24, borderColor: colors[color], marginRight: sizeUnit * 2 },
         ]}
       >
-        <BoardText size={unit * 5.6} color={color}>
+        <BoardText size={sizeUnit * 5.6} color={color}>
           {court.label}
         </BoardText>
-        <BoardText size={unit * 4} color={color}>
+        <BoardText size={sizeUnit * 4} color={color}>
           {startedAt === null ? 'Free' : isCalled ? 'Go now' : formatElapsed(startedAt, now)}
         </BoardText>
       </View>
       <View style={styles.players}>
         {players.map((player) => (
           <Animated.View key={player.id} entering={FadeIn} style={styles.player}>
-            <BoardText size={unit * 7.4} color={color}>
+            <BoardText size={sizeUnit * 7.4} color={color}>
               {getCallName(queue, player, players)}
             </BoardText>
           </Animated.View>
@@ -56,9 +56,9 @@ function BoardCourt({ queue, court, now, unit }: BoardProps & { court: QueueCour
 }
 
 export function BoardCourts(props: BoardProps) {
-  const { queue, now, unit } = props;
+  const { queue, now, sizeUnit } = props;
   return (
-    <View style={[styles.column, { gap: unit }]}>
+    <View style={[styles.column, { gap: sizeUnit }]}>
       {selectPage(queue.courts, COURTS_PER_PAGE, now).map((court) => (
         <BoardCourt key={court.id} court={court} {...props} />
       ))}

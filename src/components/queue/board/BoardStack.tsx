@@ -5,7 +5,7 @@ import type { Queue, QueueEntry } from '@/api/generated/api.schemas';
 import { useAppTheme } from '@/shared/hooks/useAppTheme';
 
 import { formatCallNames, getCallName } from '../playerNames';
-import { getEntryKey, listDeck, listPlayers, listWaiting } from '../queueSelectors';
+import { getEntryKey, listOnDeckEntries, listPlayers, listWaitingEntries } from '../queueSelectors';
 import { formatWait } from '../queueText';
 import { BoardText } from './BoardText';
 import { selectPage } from './selectPage';
@@ -18,24 +18,32 @@ function formatEntryLabel(queue: Queue, { players }: QueueEntry): string {
   return players.length > 1 ? `${name} +${players.length - 1}` : name;
 }
 
-export function BoardStack({ queue, now, unit }: { queue: Queue; now: number; unit: number }) {
+export function BoardStack({
+  queue,
+  now,
+  sizeUnit,
+}: {
+  queue: Queue;
+  now: number;
+  sizeUnit: number;
+}) {
   const { colors } = useAppTheme();
-  const deckPlayers = listPlayers(listDeck(queue));
-  const waiting = listWaiting(queue);
-  const frame = { borderColor: colors.accent, borderRadius: unit * 2.5, padding: unit * 2 };
+  const onDeckPlayers = listPlayers(listOnDeckEntries(queue));
+  const waiting = listWaitingEntries(queue);
+  const frame = { borderColor: colors.accent, borderRadius: sizeUnit * 2.5, padding: sizeUnit * 2 };
   return (
-    <View style={[styles.column, { gap: unit }]}>
+    <View style={[styles.column, { gap: sizeUnit }]}>
       <View accessible style={[styles.deck, frame]}>
-        <BoardText size={unit * 4} color="accent">
+        <BoardText size={sizeUnit * 4} color="accent">
           UP NEXT
         </BoardText>
-        {deckPlayers.map((player) => (
-          <BoardText key={player.id} size={unit * 7.4}>
-            {getCallName(queue, player, deckPlayers)}
+        {onDeckPlayers.map((player) => (
+          <BoardText key={player.id} size={sizeUnit * 7.4}>
+            {getCallName(queue, player, onDeckPlayers)}
           </BoardText>
         ))}
-        {deckPlayers.length === 0 && (
-          <BoardText size={unit * 4} color="onInverseSecondary">
+        {onDeckPlayers.length === 0 && (
+          <BoardText size={sizeUnit * 4} color="onInverseSecondary">
             {queue.status === 'live' ? 'Waiting for a four' : 'Starting soon'}
           </BoardText>
         )}
@@ -44,14 +52,14 @@ export function BoardStack({ queue, now, unit }: { queue: Queue; now: number; un
         <Animated.View
           key={getEntryKey(entry)}
           layout={LinearTransition}
-          style={[styles.row, { gap: unit * 2 }]}
+          style={[styles.row, { gap: sizeUnit * 2 }]}
         >
           <View style={styles.name}>
             <BoardText
-              size={unit * 5}
+              size={sizeUnit * 5}
             >{`${entry.position}  ${formatEntryLabel(queue, entry)}`}</BoardText>
           </View>
-          <BoardText size={unit * 3} color="onInverseSecondary">
+          <BoardText size={sizeUnit * 3} color="onInverseSecondary">
             {entry.isOnBreak ? 'Break' : (formatWait(entry, now) ?? '')}
           </BoardText>
         </Animated.View>

@@ -56,7 +56,7 @@ type ArrivalsProps = { queue: Queue; parties: AbsentParty[] };
 function CheckInSheet({ queue, parties, onClose }: ArrivalsProps & { onClose: () => void }) {
   const [searchText, setSearchText] = useState('');
   const searchTerm = searchText.trim().toLowerCase();
-  // Rows stay where they are after a check-in, so the next tap cannot land on another player.
+  // Rows keep their positions after a check-in, so the next press cannot hit another player.
   const [listedParties] = useState(parties);
   const absentIds = parties.map((party) => party.sessionEntryId);
   const matches = listedParties.filter(({ name }) => name.toLowerCase().includes(searchTerm));

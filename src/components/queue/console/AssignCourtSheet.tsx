@@ -4,7 +4,7 @@ import { useQueueCommand } from '@/hooks/apis/queue/useQueueCommand';
 
 import { EntryPickerSheet } from '../EntryPickerSheet';
 import { formatCallNames } from '../playerNames';
-import { listCourtPlayers, listStack } from '../queueSelectors';
+import { listCourtPlayers, listStackEntries } from '../queueSelectors';
 
 type AssignCourtSheetProps = { queue: Queue; court: QueueCourt; onClose: () => void };
 
@@ -29,7 +29,7 @@ export function AssignCourtSheet({ queue, court, onClose }: AssignCourtSheetProp
           ? `${formatCallNames(queue, currentPlayers)} will go to the front of the stack.`
           : 'Pick two to four players.'
       }
-      entries={listStack(queue)}
+      entries={listStackEntries(queue)}
       confirmLabel={`Send to ${court.label}`}
       command={assign}
       onConfirm={handleConfirm}

@@ -1,29 +1,23 @@
-import { useEffect, useState } from 'react';
-
 import type { Queue, QueueCourt } from '@/api/generated/api.schemas';
 import { advanceQueue } from '@/api/generated/queue';
 import { useQueueCommand } from '@/hooks/apis/queue/useQueueCommand';
 import { Button } from '@/shared/components';
+import { useDebouncedValue } from '@/shared/hooks/useDebouncedValue';
 import { useDisclosure } from '@/shared/hooks/useDisclosure';
 
 import { CourtCard } from '../CourtCard';
-import { listCourtPlayers, listStack } from '../queueSelectors';
+import { listCourtPlayers, listStackEntries } from '../queueSelectors';
 import { AssignCourtSheet } from './AssignCourtSheet';
 import { CourtMenu } from './CourtMenu';
 
 const NEW_GAME_LOCK_MS = 1_200;
 
 /**
- * True for a moment after `gameKey` changes. The second tap of a double tap can land after the
+ * True for a moment after `gameKey` changes. The second tap of a double tap can arrive after the
  * response to the first, when `expectedVersion` would no longer stop it from ending the new game.
  */
 function useIsNewGame(gameKey: string): boolean {
-  const [settledKey, setSettledKey] = useState(gameKey);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettledKey(gameKey), NEW_GAME_LOCK_MS);
-    return () => clearTimeout(timer);
-  }, [gameKey]);
-  return gameKey !== settledKey;
+  return gameKey !== useDebouncedValue(gameKey, NEW_GAME_LOCK_MS);
 }
 
 type ConsoleCourtProps = { queue: Queue; court: QueueCourt; now: number };
@@ -45,7 +39,7 @@ export function ConsoleCourt({ queue, court, now }: ConsoleCourtProps) {
           size="small"
           label="Pick players"
           aria-label={`Pick players for ${court.label}`}
-          disabled={listStack(queue).length === 0}
+          disabled={listStackEntries(queue).length === 0}
           onPress={assignSheet.open}
         />
       ) : (

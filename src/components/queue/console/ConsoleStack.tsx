@@ -1,19 +1,17 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Queue, QueueEntry } from '@/api/generated/api.schemas';
 import { spacing } from '@/constants/layout';
 import { EmptyState, ListRow } from '@/shared/components';
 import { formatCount, joinDetails } from '@/shared/helpers/text';
+import { useIsNarrowLayout } from '@/shared/hooks/useIsNarrowLayout';
 
 import { EntryAvatars } from '../EntryAvatars';
 import { formatCallNames, getEntryName } from '../playerNames';
-import { listDeck, listWaiting } from '../queueSelectors';
+import { listOnDeckEntries, listWaitingEntries } from '../queueSelectors';
 import { formatElapsed } from '../queueText';
 import { EntryTag, StackList } from '../StackList';
 import { EntryMenu } from './EntryMenu';
-
-/** Below this width, in points at the default text size, the text needs the avatars' space. */
-const MIN_WIDTH_FOR_AVATARS = 360;
 
 function describeEntry(queue: Queue, entry: QueueEntry, now: number): string {
   const [first] = entry.players;
@@ -25,9 +23,8 @@ function describeEntry(queue: Queue, entry: QueueEntry, now: number): string {
 }
 
 export function ConsoleStack({ queue, now }: { queue: Queue; now: number }) {
-  const { width, fontScale } = useWindowDimensions();
-  const hasAvatars = width / fontScale >= MIN_WIDTH_FOR_AVATARS;
-  const entries = [...listDeck(queue), ...listWaiting(queue)];
+  const hasAvatars = !useIsNarrowLayout();
+  const entries = [...listOnDeckEntries(queue), ...listWaitingEntries(queue)];
   if (entries.length === 0) {
     return (
       <EmptyState compact title="Nobody is waiting" message="Check players in or add a walk-in." />

@@ -5,8 +5,8 @@ import { removeQueuePlayers, substituteQueuePlayer } from '@/api/generated/queue
 import { useQueueCommand } from '@/hooks/apis/queue/useQueueCommand';
 import { ActionSheet, SelectSheet } from '@/shared/components';
 
-import { formatCallNames, getPlayerName } from '../playerNames';
-import { GROUP_SIZE, listCourtPlayers, listPlayers, listStack } from '../queueSelectors';
+import { formatCallNames, getQueuePlayerName } from '../playerNames';
+import { GROUP_SIZE, listCourtPlayers, listPlayers, listStackEntries } from '../queueSelectors';
 
 type Step =
   { kind: 'outgoing' } | { kind: 'remove' } | { kind: 'incoming'; outgoingPlayerId?: string };
@@ -26,7 +26,7 @@ type CourtMenuProps = {
 };
 
 function toOption(player: QueuePlayer) {
-  return { value: player.id, label: getPlayerName(player) };
+  return { value: player.id, label: getQueuePlayerName(player) };
 }
 
 export function CourtMenu({ queue, court, visible, onAssign, onClose }: CourtMenuProps) {
@@ -34,8 +34,8 @@ export function CourtMenu({ queue, court, visible, onAssign, onClose }: CourtMen
   const remove = useQueueCommand(queue.sessionId, removeQueuePlayers);
   const [step, setStep] = useState<Step | null>(null);
   const players = listCourtPlayers(queue, court.id);
-  const waitingPlayers = listPlayers(listStack(queue));
-  const fromStack = { requiresNetwork: true, disabled: waitingPlayers.length === 0 };
+  const waitingPlayers = listPlayers(listStackEntries(queue));
+  const substitutionProps = { requiresNetwork: true, disabled: waitingPlayers.length === 0 };
 
   function handleSelect(playerId: string) {
     if (step?.kind === 'outgoing') setStep({ kind: 'incoming', outgoingPlayerId: playerId });
@@ -58,20 +58,20 @@ export function CourtMenu({ queue, court, visible, onAssign, onClose }: CourtMen
         onClose={onClose}
         actions={[
           players.length < GROUP_SIZE && {
-            ...fromStack,
+            ...substitutionProps,
             icon: 'account-plus-outline',
             label: 'Add a player',
             onPress: () => setStep({ kind: 'incoming' }),
           },
           {
-            ...fromStack,
+            ...substitutionProps,
             icon: 'swap-horizontal',
             label: 'Swap a player',
             description: 'They trade places with someone in the stack',
             onPress: () => setStep({ kind: 'outgoing' }),
           },
           {
-            ...fromStack,
+            ...substitutionProps,
             icon: 'account-group-outline',
             label: 'Pick different players',
             onPress: onAssign,

@@ -4,8 +4,8 @@ import { Button, ConfirmSheet } from '@/shared/components';
 import { useConfirmation } from '@/shared/hooks/useConfirmation';
 
 export function EndSessionButton({ sessionId }: { sessionId: string }) {
-  const end = useQueueCommand(sessionId, (id) => endQueue(id), { errorToast: false });
-  const sheet = useConfirmation(end);
+  const endCommand = useQueueCommand(sessionId, (id) => endQueue(id), { errorToast: false });
+  const sheet = useConfirmation(endCommand);
   return (
     <>
       <Button requiresNetwork variant="destructiveText" label="End session" onPress={sheet.open} />
@@ -16,7 +16,7 @@ export function EndSessionButton({ sessionId }: { sessionId: string }) {
         message="Games in progress are saved, every player is told and the courts open for booking. Nobody is refunded: for that, cancel the session instead. You can't undo this."
         confirmLabel="End it for everyone"
         cancelLabel="Keep playing"
-        onConfirm={() => end.mutate()}
+        onConfirm={() => endCommand.mutate()}
       />
     </>
   );

@@ -11,7 +11,7 @@ import { formatOrdinal } from '@/shared/helpers/numbers';
 import { useDisclosure } from '@/shared/hooks/useDisclosure';
 
 import { getEntryName } from '../playerNames';
-import { listStack } from '../queueSelectors';
+import { listStackEntries } from '../queueSelectors';
 
 type EntryMenuProps = { queue: Queue; entry: QueueEntry };
 
@@ -67,7 +67,7 @@ export function EntryMenu({ queue, entry }: EntryMenuProps) {
         <SelectSheet
           visible
           title={`Move ${name} to`}
-          options={listStack(queue).map((other, index) => ({
+          options={listStackEntries(queue).map((other, index) => ({
             value: index + 1,
             label: formatOrdinal(index + 1),
             description: `Now ${getEntryName(queue, other)}`,

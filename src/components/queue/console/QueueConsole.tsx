@@ -4,7 +4,7 @@ import { formatClubDateTimeRange } from '@/shared/helpers/clubTime';
 import { formatCount, joinDetails } from '@/shared/helpers/text';
 import { useNow } from '@/shared/hooks/useNow';
 
-import { CourtGrid } from '../CourtCard';
+import { CourtCardGrid } from '../CourtCard';
 import { AlertCard } from './AlertCard';
 import { Arrivals } from './Arrivals';
 import { ConsoleCourt } from './ConsoleCourt';
@@ -21,11 +21,11 @@ export function ConsoleBody({ queue, data }: ConsoleProps) {
   return (
     <>
       {isLive ? (
-        <CourtGrid>
+        <CourtCardGrid>
           {queue.courts.map((court) => (
             <ConsoleCourt key={court.id} queue={queue} court={court} now={now} />
           ))}
-        </CourtGrid>
+        </CourtCardGrid>
       ) : (
         <Notice
           icon="clock-outline"
@@ -36,7 +36,7 @@ export function ConsoleBody({ queue, data }: ConsoleProps) {
           )}
         />
       )}
-      {/* Below the courts, so that an alert never moves a Game over button from under a finger. */}
+      {/* Below the courts, so that an alert never shifts a Game over button during a press. */}
       {data.alert && <AlertCard queue={queue} alert={data.alert} />}
       <Arrivals queue={queue} parties={data.absentParties} />
       <SectionHeader title="The stack" />

@@ -18,10 +18,10 @@ function AddCourtsBar({ sessionId }: { sessionId: string }) {
 }
 
 export function StartBar({ queue, parties }: { queue: Queue; parties: AbsentParty[] }) {
-  const start = useQueueCommand(queue.sessionId, startQueue);
+  const startCommand = useQueueCommand(queue.sessionId, startQueue);
   // Once players check in one by one, those who have not are probably not at the club.
-  const [choice, setChoice] = useState<boolean | null>(null);
-  const checkInAll = choice ?? queue.entries.length === 0;
+  const [userChoice, setUserChoice] = useState<boolean | null>(null);
+  const checkInAll = userChoice ?? queue.entries.length === 0;
   const absentCount = parties.reduce(
     (sum, party) => sum + (party.hasLeft ? 0 : party.partySize),
     0,
@@ -33,8 +33,8 @@ export function StartBar({ queue, parties }: { queue: Queue; parties: AbsentPart
       action={{
         label: 'Start the queue',
         requiresNetwork: true,
-        loading: start.isPending,
-        onPress: () => start.mutate({ checkInAll }),
+        loading: startCommand.isPending,
+        onPress: () => startCommand.mutate({ checkInAll }),
       }}
     >
       {absentCount > 0 && (
@@ -43,7 +43,7 @@ export function StartBar({ queue, parties }: { queue: Queue; parties: AbsentPart
           label="Check everyone in"
           description={`Adds ${formatCount(absentCount, 'player')}, in the order they joined`}
           value={checkInAll}
-          onChange={setChoice}
+          onChange={setUserChoice}
         />
       )}
     </ActionBar>

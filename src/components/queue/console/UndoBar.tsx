@@ -32,7 +32,7 @@ function describeCommand(queue: Queue, { kind, courtId, players }: StaffCommand)
   }
 }
 
-/** Says what the last staff command did, which is also what staff call out, and undoes it. */
+/** Describes the last staff command and offers to undo it. */
 export function UndoBar({ queue, command }: { queue: Queue; command: StaffCommand }) {
   const { colors } = useAppTheme();
   const undo = useQueueCommand(queue.sessionId, undoQueueCommand);

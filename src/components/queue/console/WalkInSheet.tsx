@@ -11,10 +11,12 @@ import { useZodForm } from '@/shared/hooks/useZodForm';
 const schema = z.object({ name: createRequiredTextSchema("Enter the player's name.") });
 
 export function WalkInSheet({ sessionId, onClose }: { sessionId: string; onClose: () => void }) {
-  const add = useQueueCommand(sessionId, addWalkIn, { errorToast: false });
+  const addCommand = useQueueCommand(sessionId, addWalkIn, { errorToast: false });
   const form = useZodForm(schema, { name: '' });
   const [id] = useState(randomUUID);
-  const submit = form.handleSubmit(({ name }) => add.mutate({ id, name }, { onSuccess: onClose }));
+  const submitForm = form.handleSubmit(({ name }) =>
+    addCommand.mutate({ id, name }, { onSuccess: onClose }),
+  );
 
   return (
     <BottomSheet
@@ -24,12 +26,12 @@ export function WalkInSheet({ sessionId, onClose }: { sessionId: string; onClose
       onClose={onClose}
       footer={
         <>
-          <ErrorNotice error={add.error} />
+          <ErrorNotice error={addCommand.error} />
           <Button
             requiresNetwork
             label="Add to the stack"
-            loading={add.isPending}
-            onPress={() => void submit()}
+            loading={addCommand.isPending}
+            onPress={() => void submitForm()}
           />
         </>
       }
@@ -42,7 +44,7 @@ export function WalkInSheet({ sessionId, onClose }: { sessionId: string; onClose
         autoCapitalize="words"
         autoCorrect={false}
         returnKeyType="done"
-        onSubmitEditing={() => void submit()}
+        onSubmitEditing={() => void submitForm()}
       />
     </BottomSheet>
   );

@@ -4,7 +4,7 @@ import { clearAccount } from '@/store/authThunks';
 import { useAppDispatch } from '@/store/hooks';
 import { revokeCurrentToken } from '@/store/revocationThunks';
 
-/** Revokes the auth token. The phone forgets the account even if the server is unreachable. */
+/** Revokes the auth token. The account is cleared even if the server is unreachable. */
 export function useSignOut() {
   const dispatch = useAppDispatch();
   return useMutation({

@@ -8,7 +8,7 @@ export function useAlternatives({ courtId, start, end }: CreateBookingBody) {
     queryKey: ['alternatives', courtId, start, end],
     queryFn: async () => (await listCourtAlternatives(courtId, { start, end })).items,
     placeholderData: keepPreviousData,
-    // An earlier answer can include the time that was just lost.
+    // A cached response can include the time that was just taken.
     gcTime: 0,
   });
 }

@@ -1,6 +1,7 @@
 import type { OpeningHours } from '@/api/generated/api.schemas';
 import { updateOpeningHours } from '@/api/generated/closures';
-import { useScheduleChange } from '@/shared/scheduleImpact/useScheduleChange';
+
+import { useScheduleChange } from '../useScheduleChange';
 
 export function useUpdateOpeningHours(clubId: string, onApplied: () => void) {
   return useScheduleChange(

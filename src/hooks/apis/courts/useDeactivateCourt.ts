@@ -1,5 +1,6 @@
 import { deactivateCourt } from '@/api/generated/closures';
-import { useScheduleChange } from '@/shared/scheduleImpact/useScheduleChange';
+
+import { useScheduleChange } from '../useScheduleChange';
 
 export function useDeactivateCourt(courtId: string, onApplied: () => void) {
   return useScheduleChange<void>(

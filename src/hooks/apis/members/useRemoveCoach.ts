@@ -1,5 +1,6 @@
 import { removeCoach } from '@/api/generated/coaches';
-import { useScheduleChange } from '@/shared/scheduleImpact/useScheduleChange';
+
+import { useScheduleChange } from '../useScheduleChange';
 
 export function useRemoveCoach(onApplied: () => void) {
   return useScheduleChange(

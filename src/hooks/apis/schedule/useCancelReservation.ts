@@ -5,9 +5,9 @@ import { cancelBookingAsStaff, cancelLessonAsStaff } from '@/api/generated/sched
 
 /** For a booking or a lesson. */
 export function useCancelReservation({ kind, id }: Reservation) {
-  const cancel = kind === 'lesson' ? cancelLessonAsStaff : cancelBookingAsStaff;
+  const cancelAsStaff = kind === 'lesson' ? cancelLessonAsStaff : cancelBookingAsStaff;
   return useMutation({
-    mutationFn: (body: StaffCancellationBody) => cancel(id, body),
+    mutationFn: (body: StaffCancellationBody) => cancelAsStaff(id, body),
     meta: { errorToast: false },
   });
 }

@@ -3,7 +3,8 @@ import { useState } from 'react';
 
 import type { CreateClosureBody } from '@/api/generated/api.schemas';
 import { createClosure } from '@/api/generated/closures';
-import { useScheduleChange } from '@/shared/scheduleImpact/useScheduleChange';
+
+import { useScheduleChange } from '../useScheduleChange';
 
 export function useCreateClosure(clubId: string, onApplied: () => void) {
   const [id] = useState(randomUUID);

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { radius, spacing } from '@/constants/layout';
 import { useAppTheme } from '@/shared/hooks/useAppTheme';
 
-import { Text, type TextProps } from '../display/Text';
+import { Text } from '../display/Text';
 
-export function Logo({ color }: Pick<TextProps, 'color'>) {
+export function Logo() {
   const { colors } = useAppTheme();
   return (
     <View style={styles.row}>
@@ -15,9 +15,7 @@ export function Logo({ color }: Pick<TextProps, 'color'>) {
           { backgroundColor: colors.accent, borderColor: colors.inverseSurface },
         ]}
       />
-      <Text variant="title" color={color}>
-        Dinkline
-      </Text>
+      <Text variant="title">Dinkline</Text>
     </View>
   );
 }

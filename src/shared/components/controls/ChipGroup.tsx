@@ -2,14 +2,13 @@ import type { ReactNode } from 'react';
 import { type Role, ScrollView, StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '@/constants/layout';
+import { toggleItem } from '@/shared/helpers/toggleItem';
 
-import type { IconName } from '../display/Icon';
 import { Chip } from './Chip';
 
 export type ChipOption<Value> = {
   value: Value;
   label: string;
-  icon?: IconName;
   disabled?: boolean;
   'aria-label'?: string;
 };
@@ -80,11 +79,6 @@ type MultiChipGroupProps<Value> = GroupProps<Value, readonly Value[]> & {
 export function MultiChipGroup<Value>(props: MultiChipGroupProps<Value>) {
   const { label, options, value: values, layout = 'wrap' } = props;
 
-  const toggleValue = (value: Value) =>
-    props.onChange(
-      values.includes(value) ? values.filter((other) => other !== value) : [...values, value],
-    );
-
   return (
     <ChipContainer role="group" label={label} layout={layout}>
       {options.map(({ value, ...option }) => (
@@ -94,7 +88,7 @@ export function MultiChipGroup<Value>(props: MultiChipGroupProps<Value>) {
           role="checkbox"
           fill={layout === 'fill'}
           selected={values.includes(value)}
-          onPress={() => toggleValue(value)}
+          onPress={() => props.onChange(toggleItem(values, value))}
         />
       ))}
     </ChipContainer>

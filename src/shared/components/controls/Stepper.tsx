@@ -13,14 +13,13 @@ export type StepperProps = {
   onChange: (value: number) => void;
   min: number;
   max: number;
-  step?: number;
+
   /** `large` fills the width and shows the value at display size. */
   size?: 'large' | 'small';
-  formatValue?: (value: number) => string;
 };
 
 export function Stepper(props: StepperProps) {
-  const { label, value, min, max, step = 1, size = 'small', formatValue = String } = props;
+  const { label, value, min, max, size = 'small' } = props;
 
   const changeValue = (delta: number) => {
     playSelectionHaptic();
@@ -34,7 +33,7 @@ export function Stepper(props: StepperProps) {
         variant="tonal"
         label={`Decrease ${label}`}
         disabled={value <= min}
-        onPress={() => changeValue(-step)}
+        onPress={() => changeValue(-1)}
       />
       <Text
         variant={size === 'large' ? 'display' : 'title'}
@@ -42,14 +41,14 @@ export function Stepper(props: StepperProps) {
         aria-live="polite"
         style={styles[size]}
       >
-        {formatValue(value)}
+        {value}
       </Text>
       <IconButton
         icon="plus"
         variant="tonal"
         label={`Increase ${label}`}
         disabled={value >= max}
-        onPress={() => changeValue(step)}
+        onPress={() => changeValue(1)}
       />
     </View>
   );

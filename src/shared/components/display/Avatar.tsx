@@ -40,24 +40,28 @@ export function Avatar({ name, size = DEFAULT_SIZE }: { name: string; size?: num
   return <AvatarCircle text={getInitials(name)} size={size} backgroundColor={backgroundColor} />;
 }
 
-type AvatarStackProps = { names: string[]; size?: number; maxCount?: number };
+type AvatarStackProps = { names: string[]; maxCount?: number };
 
-export function AvatarStack({ names, size = DEFAULT_SIZE, maxCount = 5 }: AvatarStackProps) {
+export function AvatarStack({ names, maxCount = 5 }: AvatarStackProps) {
   const visibleNames = names.length > maxCount ? names.slice(0, maxCount - 1) : names;
   const hiddenCount = names.length - visibleNames.length;
-  const overlap = { marginLeft: -size / 6 };
+
   if (names.length === 0) return null;
 
   return (
     <View accessible role="img" aria-label={formatNameList(names)} style={styles.stack}>
       {visibleNames.map((name, index) => (
-        <View key={index} style={index > 0 && overlap}>
-          <Avatar name={name} size={size} />
+        <View key={index} style={index > 0 && styles.overlapping}>
+          <Avatar name={name} />
         </View>
       ))}
       {hiddenCount > 0 && (
-        <View style={overlap}>
-          <AvatarCircle text={`+${hiddenCount}`} size={size} backgroundColor={avatarColors[3]} />
+        <View style={styles.overlapping}>
+          <AvatarCircle
+            text={`+${hiddenCount}`}
+            size={DEFAULT_SIZE}
+            backgroundColor={avatarColors[3]}
+          />
         </View>
       )}
     </View>
@@ -72,4 +76,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   stack: { flexDirection: 'row' },
+  overlapping: { marginLeft: -DEFAULT_SIZE / 6 },
 });

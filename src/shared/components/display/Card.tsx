@@ -12,7 +12,6 @@ type CardProps = {
   /** `outlined` suits the white panel of a form or a sheet, where a shadow is not visible. */
   variant?: 'raised' | 'outlined';
   onPress?: () => void;
-  'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
   testID?: string;
 };
@@ -34,7 +33,7 @@ export function Card({ variant = 'raised', onPress, style, ...props }: CardProps
   );
 }
 
-/** The dark card for what matters now. Its text takes `onInverse` or `onInverseSecondary`. */
+/** The dark card for a screen's primary status. Its text takes `onInverse` or `onInverseSecondary`. */
 export function HighlightCard({ style, ...props }: Omit<CardProps, 'variant'>) {
   const { colors } = useAppTheme();
   return (

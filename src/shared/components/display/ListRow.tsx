@@ -43,8 +43,8 @@ function useIsTrailingStacked({ title, subtitle, trailing, children }: ListRowPr
   if (!trailing || trailingType === Icon) return false;
 
   const hasLongText = Boolean(children) || `${title}${subtitle ?? ''}`.length > LONG_TEXT_LENGTH;
-  const isCrowded = trailingType === Tag && hasLongText;
-  return width / fontScale < (isCrowded ? MIN_INLINE_WIDTH_FOR_LONG_TEXT : MIN_INLINE_WIDTH);
+  const needsExtraWidth = trailingType === Tag && hasLongText;
+  return width / fontScale < (needsExtraWidth ? MIN_INLINE_WIDTH_FOR_LONG_TEXT : MIN_INLINE_WIDTH);
 }
 
 export function ListRow(props: ListRowProps) {

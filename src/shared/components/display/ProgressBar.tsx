@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { ColorName } from '@/constants/colors';
 import { radius } from '@/constants/layout';
 import { useAppTheme } from '@/shared/hooks/useAppTheme';
 
@@ -8,10 +7,9 @@ type ProgressBarProps = {
   /** From 0 to 1. */
   progress: number;
   label: string;
-  color?: ColorName;
 };
 
-export function ProgressBar({ progress, label, color = 'primary' }: ProgressBarProps) {
+export function ProgressBar({ progress, label }: ProgressBarProps) {
   const { colors } = useAppTheme();
   const percent = Math.round(Math.min(1, Math.max(0, progress)) * 100);
   return (
@@ -24,7 +22,7 @@ export function ProgressBar({ progress, label, color = 'primary' }: ProgressBarP
       aria-valuenow={percent}
       style={[styles.track, { backgroundColor: colors.outline }]}
     >
-      <View style={[styles.fill, { width: `${percent}%`, backgroundColor: colors[color] }]} />
+      <View style={[styles.fill, { width: `${percent}%`, backgroundColor: colors.primary }]} />
     </View>
   );
 }

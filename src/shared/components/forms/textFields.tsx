@@ -64,7 +64,7 @@ export function MoneyField<Values extends FieldValues, Output>({
   );
 }
 
-/** Holds typed text; validate it with `createDecimalSchema` or `skillSchema`. */
+/** Holds typed text; validate it with a schema that calls `parseDecimal`. */
 export function DecimalField<Values extends FieldValues, Output>(
   props: TextFieldProps<Values, Output>,
 ) {

@@ -5,8 +5,8 @@ import {
   usePreventRemove,
 } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, type Ref, useState } from 'react';
-import { KeyboardAvoidingView, type ScrollViewInstance, StyleSheet, View } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, spacing } from '@/constants/layout';
@@ -24,12 +24,12 @@ type FormScreenProps = HeaderProps & {
   mutation?: { isPending: boolean; isSuccess: boolean };
   /** An `ActionBar`. */
   footer?: ReactNode;
-  scrollRef?: Ref<ScrollViewInstance>;
+
   children: ReactNode;
 };
 
 export function FormScreen(props: FormScreenProps) {
-  const { isDirty = false, mutation, footer, scrollRef, children, ...headerProps } = props;
+  const { isDirty = false, mutation, footer, children, ...headerProps } = props;
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
@@ -45,7 +45,7 @@ export function FormScreen(props: FormScreenProps) {
         behavior="padding"
         style={[styles.panel, { backgroundColor: colors.surface }]}
       >
-        <ScrollContent ref={scrollRef} gap="lg">
+        <ScrollContent gap="lg">
           {/* With the gap, this spacer is top padding that scrolls with the content. */}
           <View />
           {children}

@@ -1,5 +1,5 @@
-import type { ReactNode, Ref } from 'react';
-import { ScrollView, type ScrollViewInstance, StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { spacing } from '@/constants/layout';
 
@@ -10,16 +10,14 @@ type ScrollContentProps = {
   children: ReactNode;
   onRefresh?: () => Promise<unknown>;
   gap?: keyof typeof spacing;
-  ref?: Ref<ScrollViewInstance>;
 };
 
 /** The scrolling, padded body of a screen. */
-export function ScrollContent({ children, onRefresh, gap = 'md', ref }: ScrollContentProps) {
+export function ScrollContent({ children, onRefresh, gap = 'md' }: ScrollContentProps) {
   const padding = useContentPadding();
   const refreshControl = useRefreshControl(onRefresh);
   return (
     <ScrollView
-      ref={ref}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerStyle={[styles.content, padding, { gap: spacing[gap] }]}

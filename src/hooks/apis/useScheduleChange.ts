@@ -46,7 +46,7 @@ export function useScheduleChange<Variables = void>(
     meta: { errorToast: false },
   });
 
-  function send(request: ChangeRequest<Variables>) {
+  function runMutation(request: ChangeRequest<Variables>) {
     mutation.mutate(request, {
       onSuccess: () => {
         setPreview(null);
@@ -56,8 +56,8 @@ export function useScheduleChange<Variables = void>(
   }
 
   return {
-    submit: (variables) => send({ variables, confirmed: false }),
-    confirm: () => preview && send({ variables: preview.variables, confirmed: true }),
+    submit: (variables) => runMutation({ variables, confirmed: false }),
+    confirm: () => preview && runMutation({ variables: preview.variables, confirmed: true }),
     dismiss: () => setPreview(null),
     impact: preview?.impact ?? null,
     confirmationError: mutation.variables?.confirmed ? mutation.error : null,
