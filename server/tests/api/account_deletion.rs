@@ -1,16 +1,10 @@
 use serde_json::{Value, json};
 
-use crate::support::{TestApp, TestClient, TestClub, get_id, pluck_items};
+use crate::support::{TestApp, TestClient};
 
 /// Two days after the clock's start, so within the cancellation deadline.
 const REFUNDABLE_START: &str = "2027-06-03T10:00:00-05:00";
 const NON_REFUNDABLE_START: &str = "2027-06-01T10:00:00-05:00";
-
-async fn create_club_and_player(app: &TestApp) -> (TestClub, TestClient) {
-    let club = app.create_club().await;
-    let player = app.create_member(&club, "Maya").await;
-    (club, player)
-}
 
 async fn get_preview(user: &TestClient) -> Value {
     user.get("/me/deletion-preview").await.assert_status(200)
@@ -23,16 +17,10 @@ async fn list_blockers(user: &TestClient) -> Value {
     blockers.iter().map(|blocker| json!([blocker["reason"], blocker["amount"]])).collect()
 }
 
-async fn settle_latest_payment(club: &TestClub, player: &TestClient, action: &str) {
-    let payment_ids = pluck_items(&player.get("/me/receipts").await.body, "paymentId");
-    let body = json!({ "paymentIds": [payment_ids[0]], "action": action });
-    club.staff.post(&format!("/clubs/{}/desk/settlements", club.id), body).await.assert_status(204);
-}
-
 #[tokio::test]
 async fn preview_lists_each_upcoming_item_with_its_outcome() {
     let app = TestApp::start().await;
-    let (club, player) = create_club_and_player(&app).await;
+    let (club, player) = app.create_club_with_member().await;
     player.book_court(club.court_ids[0], NON_REFUNDABLE_START, 30).await;
     player.book_court(club.court_ids[0], REFUNDABLE_START, 60).await;
     player.request_lesson(&app.create_coach(&club).await, "15:00").await;
@@ -55,14 +43,14 @@ async fn preview_lists_each_upcoming_item_with_its_outcome() {
 #[tokio::test]
 async fn deletion_revokes_every_token_and_ends_its_stream() {
     let app = TestApp::start().await;
-    let first_phone = app.create_user("Maya").await;
-    let second_phone = app.sign_in(&first_phone.email).await;
-    let stream = second_phone.open_event_stream().await;
+    let first_client = app.create_user("Maya").await;
+    let second_client = app.sign_in(&first_client.email).await;
+    let stream = second_client.open_event_stream().await;
 
-    first_phone.delete("/me").await.assert_status(204);
+    first_client.delete("/me").await.assert_status(204);
 
-    first_phone.get("/me").await.assert_status(401);
-    second_phone.get("/me/receipts").await.assert_status(401);
+    first_client.get("/me").await.assert_status(401);
+    second_client.get("/me/receipts").await.assert_status(401);
     assert_eq!(stream.read_to_end().await, Vec::<String>::new());
 }
 
@@ -78,7 +66,7 @@ async fn same_email_then_creates_a_new_account() {
 #[tokio::test]
 async fn deletion_refunds_and_frees_only_the_refundable_booking() {
     let app = TestApp::start().await;
-    let (club, player) = create_club_and_player(&app).await;
+    let (club, player) = app.create_club_with_member().await;
     for start in [NON_REFUNDABLE_START, REFUNDABLE_START] {
         player.book_court(club.court_ids[0], start, 60).await;
     }
@@ -88,14 +76,14 @@ async fn deletion_refunds_and_frees_only_the_refundable_booking() {
     let other = app.create_user("Alex").await;
     other.request_hold(club.court_ids[0], REFUNDABLE_START, 60).await.assert_status(201);
     other.request_hold(club.court_ids[0], NON_REFUNDABLE_START, 60).await.assert_status(409);
-    assert_eq!(app.fakes.payment_gateway.get_calls().refunds.len(), 1);
+    assert_eq!(app.count_refunds(), 1);
     app.assert_invariants().await;
 }
 
 #[tokio::test]
 async fn deletion_offers_the_session_spot_to_the_waitlist() {
     let app = TestApp::start().await;
-    let (club, player) = create_club_and_player(&app).await;
+    let (club, player) = app.create_club_with_member().await;
     let session_id = app.create_session_with(&club, json!({ "capacity": 1 })).await;
     player.join_and_pay(session_id, 1).await;
     let waiting_player = app.create_user("Alex").await;
@@ -119,14 +107,14 @@ async fn deletion_takes_the_player_out_of_a_live_queue() {
 #[tokio::test]
 async fn coach_deletion_cancels_and_refunds_their_lessons() {
     let app = TestApp::start().await;
-    let (club, player) = create_club_and_player(&app).await;
+    let (club, player) = app.create_club_with_member().await;
     let coach = app.create_coach(&club).await;
     let lesson = player.book_lesson(&coach, "15:00").await;
 
     coach.user.delete("/me").await.assert_status(204);
 
     assert_eq!(player.reload_request(&lesson).await["status"], "cancelled");
-    assert_eq!(pluck_items(&player.get("/me/receipts").await.body, "status"), ["refunded"]);
+    assert_eq!(player.list_field("/me/receipts", "status").await, ["refunded"]);
     player.get(&format!("/coaches/{}", coach.id)).await.assert_status(404);
 }
 
@@ -143,7 +131,7 @@ async fn deletion_passes_an_owned_crew_on() {
 #[tokio::test]
 async fn money_due_refuses_deletion_and_changes_nothing() {
     let app = TestApp::start_with_pay_at_club().await;
-    let (club, player) = create_club_and_player(&app).await;
+    let (club, player) = app.create_club_with_member().await;
     let booking = player.book_court(club.court_ids[0], REFUNDABLE_START, 60).await;
 
     player.delete("/me").await.assert_error(409, "balance_unsettled");
@@ -155,9 +143,9 @@ async fn money_due_refuses_deletion_and_changes_nothing() {
 #[tokio::test]
 async fn refundable_payment_made_at_the_club_refuses_deletion() {
     let app = TestApp::start_with_pay_at_club().await;
-    let (club, player) = create_club_and_player(&app).await;
+    let (club, player) = app.create_club_with_member().await;
     player.book_court(club.court_ids[0], REFUNDABLE_START, 60).await;
-    settle_latest_payment(&club, &player, "collect").await;
+    club.settle_latest_payment(&player, "collect").await;
 
     player.delete("/me").await.assert_error(409, "balance_unsettled");
 
@@ -167,13 +155,13 @@ async fn refundable_payment_made_at_the_club_refuses_deletion() {
 #[tokio::test]
 async fn refund_owed_refuses_deletion_until_it_is_returned() {
     let app = TestApp::start_with_pay_at_club().await;
-    let (club, player) = create_club_and_player(&app).await;
+    let (club, player) = app.create_club_with_member().await;
     let booking = player.book_court(club.court_ids[0], REFUNDABLE_START, 60).await;
-    settle_latest_payment(&club, &player, "collect").await;
+    club.settle_latest_payment(&player, "collect").await;
     player.cancel_booking(&booking).await.assert_status(200);
     assert_eq!(list_blockers(&player).await, json!([["refundOwed", 2000]]));
 
-    settle_latest_payment(&club, &player, "return").await;
+    club.settle_latest_payment(&player, "return").await;
 
     player.delete("/me").await.assert_status(204);
 }
@@ -191,33 +179,44 @@ async fn last_staff_member_cannot_delete_their_account() {
 #[tokio::test]
 async fn two_staff_members_deleting_at_once_leave_one() {
     let app = TestApp::start().await;
-    let (club, player) = create_club_and_player(&app).await;
-    let path = format!("/clubs/{}/members/{}", club.id, player.id);
-    club.staff.patch(&path, json!({ "role": "staff" })).await.assert_status(200);
+    let (club, player) = app.create_club_with_member().await;
+    club.patch_member(&player, json!({ "role": "staff" })).await.assert_status(200);
 
-    let (first, second) = tokio::join!(club.staff.delete("/me"), player.delete("/me"));
+    let deletions = [&club.staff, &player].map(|user| user.delete("/me"));
+    let responses = app.race_writes("memberships", deletions).await;
 
-    let mut statuses = [first.status, second.status];
+    let mut statuses = [responses[0].status, responses[1].status];
     statuses.sort_unstable();
     assert_eq!(statuses, [204, 409]);
 }
 
-#[tokio::test]
-async fn checkout_racing_a_deletion_never_leaves_money_due() {
+/// Returns a player who holds a court at a club that takes payment at its desk, and the hold.
+async fn start_with_hold() -> (TestApp, TestClient, Value) {
     let app = TestApp::start_with_pay_at_club().await;
-    let club = app.create_club().await;
-    for &court_id in &club.court_ids {
-        let player = app.create_user("Maya").await;
-        let booking = player.hold_court(court_id, REFUNDABLE_START, 60).await;
+    let (club, player) = (app.create_club().await, app.create_user("Maya").await);
+    let booking = player.hold_court(club.court_ids[0], REFUNDABLE_START, 60).await;
+    (app, player, booking)
+}
 
-        let (checkout, deletion) =
-            tokio::join!(player.check_out_booking(&booking, 0), player.delete("/me"));
+#[tokio::test]
+async fn deletion_that_arrives_during_a_checkout_is_refused() {
+    let (app, player, booking) = start_with_hold().await;
 
-        let statuses = (checkout.status, deletion.status);
-        assert!(
-            matches!(statuses, (200, 409) | (401, 204)),
-            "{statuses:?} for {}",
-            get_id(&booking)
-        );
-    }
+    let (checkout, deletion) = app
+        .race_in_order("payments", player.check_out_booking(&booking, 0), player.delete("/me"))
+        .await;
+
+    assert_eq!((checkout.status, deletion.status), (200, 409));
+}
+
+#[tokio::test]
+async fn checkout_that_arrives_during_a_deletion_starts_no_payment() {
+    let (app, player, booking) = start_with_hold().await;
+
+    let (deletion, checkout) = app
+        .race_in_order("bookings", player.delete("/me"), player.check_out_booking(&booking, 0))
+        .await;
+
+    assert_eq!((deletion.status, checkout.status), (204, 401));
+    assert_eq!(app.count_table_rows("payments").await, 0);
 }

@@ -5,44 +5,49 @@ use sqlx::AssertSqlSafe;
 
 use crate::support::{TestApp, TestClient, TestClub, TestCrew, TestQueue, get_id};
 
-const NAME: &str = "Quillon Zabriskie";
+const DISPLAY_NAME: &str = "Quillon Zabriskie";
 
 struct History {
     queue: TestQueue,
     crew: TestCrew,
     user: TestClient,
-    crewmate: TestClient,
+    crew_member: TestClient,
 }
 
 /// Ends a week after all of the user's activity, so that deletion refunds nothing.
 async fn create_history(app: &TestApp) -> History {
     let queue = app.create_queue(1, &[1, 1, 1, 1]).await;
-    let (user, crewmate) = (queue.players[0].clone(), queue.players[1].clone());
-    user.patch("/me", json!({ "displayName": NAME })).await.assert_status(200);
-    user.put("/me/push-token", json!({ "token": NAME })).await.assert_status(204);
+    let (user, crew_member) = (queue.players[0].clone(), queue.players[1].clone());
+    user.patch("/me", json!({ "displayName": DISPLAY_NAME })).await.assert_status(200);
+    user.put("/me/push-token", json!({ "token": DISPLAY_NAME })).await.assert_status(204);
     app.sign_in(&user.email).await;
 
     queue.run_command("start", json!({ "checkInAll": true })).await;
     queue.advance(0).await;
     create_purchases(app, &queue.club, &user).await;
-    create_coaching_history(app, &queue.club, &user, &crewmate).await;
-    let crew = app.create_crew(&[&user, &crewmate]).await;
-    user.record_singles(&crew, &crewmate, (11, 9)).await.assert_status(201);
-    user.post("/crews", json!({ "name": format!("{NAME}'s crew") })).await.assert_status(201);
+    create_coaching_history(app, &queue.club, &user, &crew_member).await;
+    let crew = app.create_crew(&[&user, &crew_member]).await;
+    user.record_singles(&crew, &crew_member, (11, 9)).await.assert_status(201);
+    user.post("/crews", json!({ "name": format!("{DISPLAY_NAME}'s crew") }))
+        .await
+        .assert_status(201);
 
     app.set_time("2027-06-12T12:00:00Z");
     app.run_jobs().await;
-    History { queue, crew, user, crewmate }
+    History { queue, crew, user, crew_member }
 }
 
 async fn create_purchases(app: &TestApp, club: &TestClub, user: &TestClient) {
     user.book_court(club.court_ids[3], "2027-06-02T10:00:00-05:00", 60).await;
     let session_id = app.create_session(club).await;
-    let party = json!({ "partySize": 2, "guestNames": [format!("{NAME} Jr")] });
+    let party = json!({ "partySize": 2, "guestNames": [format!("{DISPLAY_NAME} Jr")] });
     let entry = user.post(&format!("/sessions/{session_id}/entries"), party).await;
     user.pay_session_entry(get_id(&entry.assert_status(201))).await.assert_status(200);
     let path = format!("/clubs/{}/members/{}/rewards", club.id, user.id);
-    club.staff.post(&path, json!({ "points": 50, "reason": NAME })).await.assert_status(204);
+    club.staff
+        .post(&path, json!({ "points": 50, "reason": DISPLAY_NAME }))
+        .await
+        .assert_status(204);
 }
 
 /// The user takes a lesson and coaches one, with their name in both notes and in their bio.
@@ -54,14 +59,14 @@ async fn create_coaching_history(
 ) {
     let own_profile = club.publish_coach(user.clone()).await;
     let path = format!("/coaches/{}", own_profile.id);
-    user.patch(&path, json!({ "bio": NAME })).await.assert_status(200);
+    user.patch(&path, json!({ "bio": DISPLAY_NAME })).await.assert_status(200);
     let other_coach = app.create_coach(club).await;
     for (player, coach, start_time) in
         [(user, &other_coach, "10:00"), (student, &own_profile, "14:00")]
     {
         let body = json!({
             "coachId": coach.id, "date": "2027-06-03", "startTime": start_time,
-            "minutes": 60, "note": NAME,
+            "minutes": 60, "note": DISPLAY_NAME,
         });
         let request = player.post("/coach-requests", body).await.assert_status(201);
         coach.user.send_request_action(&request, "accept").await.assert_status(200);
@@ -97,11 +102,11 @@ async fn no_table_holds_the_name_or_email() {
     app.receive_code(&user.email).await;
     let expected_tables =
         ["coach_requests", "coaches", "crews", "reward_ledger", "session_entries", "users"];
-    assert_eq!(list_tables_containing(&app, NAME).await, expected_tables);
+    assert_eq!(list_tables_containing(&app, DISPLAY_NAME).await, expected_tables);
 
     user.delete("/me").await.assert_status(204);
 
-    for text in NAME.split(' ').chain([user.email.as_str()]) {
+    for text in DISPLAY_NAME.split(' ').chain([user.email.as_str()]) {
         assert_eq!(list_tables_containing(&app, text).await, Vec::<String>::new(), "{text}");
     }
 }
@@ -120,12 +125,12 @@ async fn club_totals_are_unchanged() {
 #[tokio::test]
 async fn crew_standings_are_unchanged() {
     let app = TestApp::start().await;
-    let History { crew, user, crewmate, .. } = create_history(&app).await;
-    let before = crewmate.get_crew(&crew).await;
+    let History { crew, user, crew_member, .. } = create_history(&app).await;
+    let before = crew_member.get_crew(&crew).await;
 
     user.delete("/me").await.assert_status(204);
 
-    let after = crewmate.get_crew(&crew).await;
+    let after = crew_member.get_crew(&crew).await;
     assert_eq!(after["standings"], before["standings"]);
     assert_eq!(
         after["formerMembers"],
@@ -136,13 +141,13 @@ async fn crew_standings_are_unchanged() {
 #[tokio::test]
 async fn history_that_involves_the_deleted_user_stays_readable() {
     let app = TestApp::start().await;
-    let History { queue, crew, user, crewmate } = create_history(&app).await;
+    let History { queue, crew, user, crew_member } = create_history(&app).await;
 
     user.delete("/me").await.assert_status(204);
 
     let (club_id, session_id) = (queue.club.id, queue.session_id);
     for path in ["/me/games", "/me/coach-requests", &crew.get_path("/results")] {
-        crewmate.get(path).await.assert_status(200);
+        crew_member.get(path).await.assert_status(200);
     }
     for path in [
         format!("/sessions/{session_id}"),

@@ -4,11 +4,10 @@ use futures_util::{StreamExt, stream};
 use image::codecs::jpeg::JpegEncoder;
 use image::codecs::png::PngEncoder;
 use image::{GenericImageView, ImageEncoder, Rgb, RgbImage, RgbaImage};
-use reqwest::Method;
 use serde_json::{Value, json};
 use tokio::sync::oneshot;
 
-use crate::support::{TestApp, TestClub, TestResponse};
+use crate::support::TestApp;
 
 const MAX_UPLOAD_BYTES: usize = 8 * 1024 * 1024;
 /// A little-endian TIFF header and one entry: orientation 6, a quarter turn clockwise.
@@ -22,20 +21,10 @@ fn create_jpeg(width: u32, height: u32, exif: &[u8]) -> Vec<u8> {
     jpeg
 }
 
-async fn upload_photo(club: &TestClub, body: impl Into<reqwest::Body>) -> TestResponse {
-    let request = club.staff.create_request(Method::PUT, &format!("/clubs/{}/photo", club.id));
-    TestResponse::receive(request.body(body)).await
-}
-
-async fn upload_and_get_url(club: &TestClub, file: Vec<u8>) -> String {
-    upload_photo(club, file).await.assert_status(200)["photoUrl"].as_str().unwrap().to_owned()
-}
-
 async fn upload_and_download(file: Vec<u8>) -> Vec<u8> {
     let app = TestApp::start().await;
-    let url = upload_and_get_url(&app.create_club().await, file).await;
-    let response = app.anonymous.create_request(Method::GET, &url).send().await.unwrap();
-    response.bytes().await.unwrap().into()
+    let url = app.create_club().await.upload_photo(file).await;
+    app.anonymous.download_file(&url).await
 }
 
 #[tokio::test]
@@ -72,7 +61,7 @@ async fn transparent_pixels_become_white() {
 #[tokio::test]
 async fn another_instance_serves_the_photo_as_immutable() {
     let app = TestApp::start().await;
-    let url = upload_and_get_url(&app.create_club().await, create_jpeg(8, 8, &[])).await;
+    let url = app.create_club().await.upload_photo(create_jpeg(8, 8, &[])).await;
 
     let response = app.start_second_instance().await.anonymous.get(&url).await;
 
@@ -84,9 +73,9 @@ async fn another_instance_serves_the_photo_as_immutable() {
 async fn replacing_the_photo_removes_the_previous_file() {
     let app = TestApp::start().await;
     let club = app.create_club().await;
-    let previous_url = upload_and_get_url(&club, create_jpeg(8, 8, &[])).await;
+    let previous_url = club.upload_photo(create_jpeg(8, 8, &[])).await;
 
-    let url = upload_and_get_url(&club, create_jpeg(8, 8, &[])).await;
+    let url = club.upload_photo(create_jpeg(8, 8, &[])).await;
 
     assert_eq!(club.staff.get_club(&club).await["photoUrl"], url);
     app.anonymous.get(&previous_url).await.assert_error(404, "not_found");
@@ -96,7 +85,7 @@ async fn replacing_the_photo_removes_the_previous_file() {
 async fn deleting_the_photo_removes_its_url_and_file() {
     let app = TestApp::start().await;
     let club = app.create_club().await;
-    let url = upload_and_get_url(&club, create_jpeg(8, 8, &[])).await;
+    let url = club.upload_photo(create_jpeg(8, 8, &[])).await;
 
     club.staff.delete(&format!("/clubs/{}/photo", club.id)).await.assert_status(204);
 
@@ -108,12 +97,11 @@ async fn deleting_the_photo_removes_its_url_and_file() {
 async fn upload_by_staff_who_are_removed_meanwhile_leaves_no_file() {
     let app = TestApp::start().await;
     let club = app.create_club().await;
-    let colleague = app.create_member(&club, "Maya").await;
-    let get_path = |user_id| format!("/clubs/{}/members/{user_id}", club.id);
-    club.staff.patch(&get_path(colleague.id), json!({ "role": "staff" })).await.assert_status(200);
-    let staff_path = get_path(club.staff.id);
-    let removal = colleague.patch(&staff_path, json!({ "role": "member" }));
-    let upload = upload_photo(&club, create_jpeg(8, 8, &[]));
+    let other_staff = app.create_member(&club, "Maya").await;
+    club.patch_member(&other_staff, json!({ "role": "staff" })).await.assert_status(200);
+    let staff_path = club.get_member_path(&club.staff);
+    let removal = other_staff.patch(&staff_path, json!({ "role": "member" }));
+    let upload = club.put_photo(create_jpeg(8, 8, &[]));
 
     let (_, upload) = app.race_in_order("memberships", removal, upload).await;
 
@@ -125,10 +113,10 @@ async fn upload_by_staff_who_are_removed_meanwhile_leaves_no_file() {
 async fn file_that_is_not_an_image_is_rejected_and_keeps_the_photo() {
     let app = TestApp::start().await;
     let club = app.create_club().await;
-    let url = upload_and_get_url(&club, create_jpeg(8, 8, &[])).await;
+    let url = club.upload_photo(create_jpeg(8, 8, &[])).await;
 
     for file in [b"%PDF-1.7".to_vec(), Vec::new(), create_jpeg(8, 8, &[])[..30].to_vec()] {
-        upload_photo(&club, file).await.assert_error(422, "invalid_image");
+        club.put_photo(file).await.assert_error(422, "invalid_image");
     }
 
     assert_eq!(club.staff.get_club(&club).await["photoUrl"], url);
@@ -138,7 +126,7 @@ async fn file_that_is_not_an_image_is_rejected_and_keeps_the_photo() {
 async fn file_over_8_mb_is_rejected() {
     let app = TestApp::start().await;
 
-    let response = upload_photo(&app.create_club().await, vec![0; MAX_UPLOAD_BYTES + 1]).await;
+    let response = app.create_club().await.put_photo(vec![0; MAX_UPLOAD_BYTES + 1]).await;
 
     assert_eq!(
         response.assert_error(413, "payload_too_large")["details"]["maxBytes"],
@@ -154,7 +142,7 @@ async fn image_over_40_megapixels_is_rejected() {
     let size_index = jpeg.windows(2).position(|bytes| bytes == [0xFF, 0xC0]).unwrap() + 5;
     jpeg.splice(size_index..size_index + 4, [5001_u16, 8000].map(u16::to_be_bytes).concat());
 
-    let response = upload_photo(&app.create_club().await, jpeg).await;
+    let response = app.create_club().await.put_photo(jpeg).await;
 
     assert_eq!(response.assert_error(413, "payload_too_large")["details"]["maxMegapixels"], 40);
 }
@@ -179,7 +167,7 @@ async fn upload_in_progress_holds_no_database_connection() {
     };
 
     let result = tokio::select! {
-        response = upload_photo(&club, body) => panic!("upload ended with {}", response.status),
+        response = club.put_photo(body) => panic!("upload ended with {}", response.status),
         result = acquire_all => result,
     };
 

@@ -80,9 +80,9 @@ async fn repeated_player_is_rejected() {
 async fn non_member_player_is_rejected() {
     let app = TestApp::start().await;
     let (crew, users) = app.create_crew_of(1).await;
-    let outsider = app.create_user("Alex").await;
+    let non_member = app.create_user("Alex").await;
 
-    let response = users[0].record_singles(&crew, &outsider, (11, 9)).await;
+    let response = users[0].record_singles(&crew, &non_member, (11, 9)).await;
 
     response.assert_error(422, "player_not_in_crew");
 }
@@ -94,8 +94,8 @@ async fn teams_must_be_one_or_two_a_side() {
     let path = crew.get_path("/results");
 
     users[0].post(&path, create_match(&[], &[])).await.assert_invalid_field("teamA");
-    let uneven = create_match(&[&users[0]], &[&users[1], &users[2]]);
-    users[0].post(&path, uneven).await.assert_invalid_field("teamB");
+    let unequal_teams = create_match(&[&users[0]], &[&users[1], &users[2]]);
+    users[0].post(&path, unequal_teams).await.assert_invalid_field("teamB");
 }
 
 #[tokio::test]

@@ -36,9 +36,9 @@ async fn repeated_create_makes_one_crew() {
 async fn create_with_another_crews_id_returns_404() {
     let app = TestApp::start().await;
     let (crew, _) = app.create_crew_of(1).await;
-    let outsider = app.create_user("Alex").await;
+    let non_member = app.create_user("Alex").await;
 
-    outsider.post("/crews", json!({ "id": crew.id, "name": "Mine" })).await.assert_status(404);
+    non_member.post("/crews", json!({ "id": crew.id, "name": "Mine" })).await.assert_status(404);
 }
 
 #[tokio::test]
@@ -107,16 +107,16 @@ async fn concurrent_joins_stop_at_100_members() {
 async fn non_member_gets_404_from_every_crew_route() {
     let app = TestApp::start().await;
     let (crew, members) = app.create_crew_of(2).await;
-    let outsider = app.create_user("Alex").await;
+    let non_member = app.create_user("Alex").await;
 
     let responses = [
-        outsider.get(&crew.get_path("")).await,
-        outsider.get(&crew.get_path("/results")).await,
-        outsider.record_singles(&crew, &members[0], (11, 9)).await,
-        outsider.patch(&crew.get_path(""), json!({ "name": "Mine" })).await,
-        outsider.post(&crew.get_path("/invite-code"), json!({})).await,
-        outsider.post(&crew.get_path("/leave"), json!({})).await,
-        outsider.delete(&crew.get_path(&format!("/members/{}", members[1].id))).await,
+        non_member.get(&crew.get_path("")).await,
+        non_member.get(&crew.get_path("/results")).await,
+        non_member.record_singles(&crew, &members[0], (11, 9)).await,
+        non_member.patch(&crew.get_path(""), json!({ "name": "Mine" })).await,
+        non_member.post(&crew.get_path("/invite-code"), json!({})).await,
+        non_member.post(&crew.get_path("/leave"), json!({})).await,
+        non_member.delete(&crew.get_path(&format!("/members/{}", members[1].id))).await,
     ];
 
     assert_eq!(responses.map(|response| response.status), [404; 7]);

@@ -80,11 +80,11 @@ async fn sign_out_ends_the_stream_on_another_instance() {
 #[tokio::test]
 async fn sign_out_keeps_the_stream_of_another_token() {
     let app = TestApp::start().await;
-    let first_phone = app.create_user("Maya").await;
-    let mut stream = app.sign_in(&first_phone.email).await.open_event_stream().await;
+    let first_client = app.create_user("Maya").await;
+    let mut stream = app.sign_in(&first_client.email).await.open_event_stream().await;
 
-    first_phone.post("/auth/sign-out", json!({})).await.assert_status(204);
-    app.create_notifications(&first_phone, &["After sign-out"]).await;
+    first_client.post("/auth/sign-out", json!({})).await.assert_status(204);
+    app.create_notifications(&first_client, &["After sign-out"]).await;
 
     assert_eq!(stream.read_event("notification").await["title"], "After sign-out");
 }

@@ -22,6 +22,7 @@ mod notifications;
 mod openapi;
 mod payments;
 mod profile;
+mod query_counts;
 mod queue;
 mod release;
 mod requests;

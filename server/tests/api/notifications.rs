@@ -42,7 +42,7 @@ async fn mark_read_changes_one_notification() {
 
     player.post(&format!("/notifications/{id}/read"), json!({})).await.assert_status(204);
 
-    assert_eq!(pluck_items(&player.get("/me/notifications").await.body, "read"), [true, false]);
+    assert_eq!(player.list_field("/me/notifications", "read").await, [true, false]);
 }
 
 #[tokio::test]
@@ -94,9 +94,9 @@ async fn two_instances_send_each_email_once() {
 #[tokio::test]
 async fn job_skips_an_email_that_another_instance_is_claiming() {
     let (app, player) = start_with_notifications(&["First", "Second"]).await;
-    let mut other_claim = app.state.pool.begin().await.unwrap();
+    let mut claim_transaction = app.state.pool.begin().await.unwrap();
     let query = sqlx::query("SELECT FROM email_outbox LIMIT 1 FOR UPDATE");
-    query.execute(&mut *other_claim).await.unwrap();
+    query.execute(&mut *claim_transaction).await.unwrap();
 
     app.run_jobs().await;
 

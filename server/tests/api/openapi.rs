@@ -41,10 +41,8 @@ fn operation_ids_are_unique() {
     let document = load_document();
     let mut seen_ids = BTreeSet::new();
 
-    let mut ids: Vec<_> = list_operations(&document)
-        .iter()
-        .map(|operation| operation.definition["operationId"].to_string())
-        .collect();
+    let mut ids: Vec<_> =
+        list_operations(&document).iter().map(|operation| operation.get_id().to_owned()).collect();
     ids.retain(|id| !seen_ids.insert(id.clone()));
 
     assert_eq!(ids, Vec::<String>::new());

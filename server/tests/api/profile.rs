@@ -16,9 +16,10 @@ async fn update_me_changes_only_the_given_field() {
     let app = TestApp::start().await;
     let player = app.create_user("Maya").await;
 
-    let me = player.patch("/me", json!({ "displayName": " Zoë  Z " })).await.assert_status(200);
+    let profile =
+        player.patch("/me", json!({ "displayName": " Zoë  Z " })).await.assert_status(200);
 
-    assert_eq!((&me["displayName"], &me["skill"]), (&json!("Zoë Z"), &json!(3.5)));
+    assert_eq!((&profile["displayName"], &profile["skill"]), (&json!("Zoë Z"), &json!(3.5)));
 }
 
 #[tokio::test]
@@ -50,10 +51,10 @@ async fn me_lists_the_clubs_where_the_caller_is_staff() {
     let app = TestApp::start().await;
     let club = app.create_club().await;
 
-    let me = club.staff.get("/me").await.assert_status(200);
+    let profile = club.staff.get("/me").await.assert_status(200);
 
-    assert_eq!(me["isStaff"], true);
-    assert_eq!(me["staffClubs"], json!([{ "id": club.id, "name": "Riverside" }]));
+    assert_eq!(profile["isStaff"], true);
+    assert_eq!(profile["staffClubs"], json!([{ "id": club.id, "name": "Riverside" }]));
 }
 
 #[tokio::test]
@@ -61,9 +62,9 @@ async fn plain_member_is_neither_staff_nor_coach() {
     let app = TestApp::start().await;
     let member = app.create_member(&app.create_club().await, "Maya").await;
 
-    let me = member.get("/me").await.assert_status(200);
+    let profile = member.get("/me").await.assert_status(200);
 
-    assert_eq!([&me["isStaff"], &me["isCoach"]], [false, false]);
+    assert_eq!([&profile["isStaff"], &profile["isCoach"]], [false, false]);
 }
 
 #[tokio::test]
@@ -97,8 +98,8 @@ async fn me_counts_only_the_coachs_unanswered_requests() {
     player.request_lesson(&coach, "10:00").await;
     player.book_lesson(&coach, "15:00").await;
 
-    let me = coach.user.get("/me").await.assert_status(200);
+    let profile = coach.user.get("/me").await.assert_status(200);
 
-    assert_eq!(me["coachProfiles"][0]["id"], json!(coach.id));
-    assert_eq!(me["pendingCoachRequestCount"], 1);
+    assert_eq!(profile["coachProfiles"][0]["id"], json!(coach.id));
+    assert_eq!(profile["pendingCoachRequestCount"], 1);
 }

@@ -10,10 +10,10 @@ const EMAIL: &str = "pat.lee@example.com";
 async fn first_sign_in_creates_an_account_without_a_profile() {
     let app = TestApp::start().await;
 
-    let me = app.sign_in(EMAIL).await.get("/me").await.assert_status(200);
+    let profile = app.sign_in(EMAIL).await.get("/me").await.assert_status(200);
 
-    assert_eq!(me["email"], EMAIL);
-    assert_eq!((&me["displayName"], &me["skill"]), (&Value::Null, &Value::Null));
+    assert_eq!(profile["email"], EMAIL);
+    assert_eq!((&profile["displayName"], &profile["skill"]), (&Value::Null, &Value::Null));
 }
 
 #[tokio::test]
@@ -139,13 +139,13 @@ async fn wrong_code_response_does_not_reveal_an_account() {
 #[tokio::test]
 async fn sign_out_revokes_only_the_callers_token() {
     let app = TestApp::start().await;
-    let first_phone = app.create_user("Maya").await;
-    let second_phone = app.sign_in(&first_phone.email).await;
+    let first_client = app.create_user("Maya").await;
+    let second_client = app.sign_in(&first_client.email).await;
 
-    first_phone.post("/auth/sign-out", json!({})).await.assert_status(204);
+    first_client.post("/auth/sign-out", json!({})).await.assert_status(204);
 
-    first_phone.get("/me").await.assert_error(401, "unauthenticated");
-    second_phone.get("/me").await.assert_status(200);
+    first_client.get("/me").await.assert_error(401, "unauthenticated");
+    second_client.get("/me").await.assert_status(200);
 }
 
 #[tokio::test]

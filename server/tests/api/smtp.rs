@@ -58,7 +58,7 @@ async fn each_email_opens_a_new_connection() {
 }
 
 #[tokio::test]
-async fn silent_smtp_server_returns_503() {
+async fn unresponsive_smtp_server_returns_503() {
     let (app, _listener) = start_with_smtp_listener().await;
 
     let error = app.request_code(EMAIL).await.assert_error(503, "unavailable");

@@ -55,9 +55,9 @@ async fn hold_can_be_dropped_after_the_deadline() {
     let (_app, club, player) = TestApp::start_with_player().await;
     let booking = player.hold_court(club.court_ids[0], "2027-06-01T08:00:00-05:00", 60).await;
 
-    let dropped = player.cancel_booking(&booking).await.assert_status(200);
+    let cancelled_hold = player.cancel_booking(&booking).await.assert_status(200);
 
-    assert_eq!(dropped["status"], "cancelled");
+    assert_eq!(cancelled_hold["status"], "cancelled");
 }
 
 #[tokio::test]

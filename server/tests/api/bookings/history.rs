@@ -1,11 +1,10 @@
 use jiff::SignedDuration;
 use serde_json::{Value, json};
 
-use crate::support::{BOOKING_START, TestApp, TestClient, get_id, pluck_items};
+use crate::support::{BOOKING_START, TestApp, TestClient, get_id};
 
 async fn list_starts(player: &TestClient, query: &str) -> Vec<Value> {
-    let page = player.get(&format!("/me/bookings?{query}")).await.assert_status(200);
-    pluck_items(&page, "start")
+    player.list_field(&format!("/me/bookings?{query}"), "start").await
 }
 
 /// At the returned app's time, 1 June has ended, 3 June is cancelled and 4 and 5 June are ahead.
@@ -95,8 +94,8 @@ async fn list_continues_from_the_cursor() {
 async fn list_omits_replaced_dropped_and_expired_holds() {
     let (app, club, player) = TestApp::start_with_player().await;
     player.hold_court(club.court_ids[0], BOOKING_START, 60).await;
-    let dropped = player.hold_court(club.court_ids[1], BOOKING_START, 60).await;
-    player.cancel_booking(&dropped).await.assert_status(200);
+    let cancelled_hold = player.hold_court(club.court_ids[1], BOOKING_START, 60).await;
+    player.cancel_booking(&cancelled_hold).await.assert_status(200);
     player.hold_court(club.court_ids[2], BOOKING_START, 60).await;
 
     app.advance_time(SignedDuration::from_mins(10));

@@ -4,8 +4,8 @@ use serde_json::json;
 
 use crate::support::{BOOKING_START, TestApp};
 
-const HALF_PAST_TEN: &str = "2027-06-03T10:30:00-05:00";
-const ELEVEN: &str = "2027-06-03T11:00:00-05:00";
+const OVERLAPPING_START: &str = "2027-06-03T10:30:00-05:00";
+const ADJACENT_START: &str = "2027-06-03T11:00:00-05:00";
 
 #[tokio::test]
 async fn hold_returns_a_pending_booking_in_club_time() {
@@ -26,7 +26,7 @@ async fn hold_returns_409_when_it_overlaps_a_booking() {
     let (app, club, player) = TestApp::start_with_player().await;
     app.create_user("Sam").await.book_court(club.court_ids[0], BOOKING_START, 60).await;
 
-    let response = player.request_hold(club.court_ids[0], HALF_PAST_TEN, 60).await;
+    let response = player.request_hold(club.court_ids[0], OVERLAPPING_START, 60).await;
 
     response.assert_error(409, "slot_taken");
 }
@@ -36,7 +36,7 @@ async fn hold_can_start_when_another_booking_ends() {
     let (app, club, player) = TestApp::start_with_player().await;
     app.create_user("Sam").await.book_court(club.court_ids[0], BOOKING_START, 60).await;
 
-    player.request_hold(club.court_ids[0], ELEVEN, 60).await.assert_status(201);
+    player.request_hold(club.court_ids[0], ADJACENT_START, 60).await.assert_status(201);
 }
 
 #[tokio::test]
@@ -94,7 +94,7 @@ async fn new_hold_replaces_an_overlapping_one_and_keeps_its_expiry() {
     let first = player.hold_court(club.court_ids[0], BOOKING_START, 60).await;
     app.advance_time(SignedDuration::from_mins(3));
 
-    let second = player.hold_court(club.court_ids[0], HALF_PAST_TEN, 60).await;
+    let second = player.hold_court(club.court_ids[0], OVERLAPPING_START, 60).await;
 
     assert_eq!(second["expiresAt"], first["expiresAt"]);
     assert_eq!(player.reload_booking(&first).await["status"], "cancelled");
@@ -113,10 +113,13 @@ async fn replaced_hold_frees_its_slot() {
 #[tokio::test]
 async fn failed_replacement_keeps_the_existing_hold() {
     let (app, club, player) = TestApp::start_with_player().await;
-    app.create_user("Sam").await.book_court(club.court_ids[0], ELEVEN, 60).await;
+    app.create_user("Sam").await.book_court(club.court_ids[0], ADJACENT_START, 60).await;
     let existing = player.hold_court(club.court_ids[0], BOOKING_START, 60).await;
 
-    player.request_hold(club.court_ids[0], HALF_PAST_TEN, 60).await.assert_error(409, "slot_taken");
+    player
+        .request_hold(club.court_ids[0], OVERLAPPING_START, 60)
+        .await
+        .assert_error(409, "slot_taken");
 
     player.check_out_booking(&existing, 0).await.assert_status(200);
 }
@@ -137,7 +140,7 @@ async fn hold_at_another_club_replaces_nothing() {
     let (app, club, player) = TestApp::start_with_player().await;
     let first = player.hold_court(club.court_ids[0], BOOKING_START, 60).await;
 
-    player.hold_court(app.create_club().await.court_ids[0], ELEVEN, 60).await;
+    player.hold_court(app.create_club().await.court_ids[0], ADJACENT_START, 60).await;
 
     assert_eq!(player.reload_booking(&first).await["status"], "pending");
 }
@@ -148,8 +151,8 @@ async fn hold_with_a_payment_in_progress_cannot_be_replaced() {
     let gateway = &app.fakes.payment_gateway;
     gateway.set_behaviour(GatewayBehaviour { delay_ms: Some(60_000), ..Default::default() });
     let booking = player.hold_court(club.court_ids[0], BOOKING_START, 60).await;
-    let payer = player.clone();
-    tokio::spawn(async move { payer.check_out_booking(&booking, 0).await });
+    let checkout_client = player.clone();
+    tokio::spawn(async move { checkout_client.check_out_booking(&booking, 0).await });
     while gateway.get_calls().charges.is_empty() {
         tokio::task::yield_now().await;
     }

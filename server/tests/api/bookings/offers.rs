@@ -10,22 +10,18 @@ use crate::support::{
 const SEARCH_PATH: &str = "/availability?lat=30.26&lng=-97.75";
 const SEARCH_TIME: &str = "date=2027-06-03&startTime=10:00&minutes=60";
 
-async fn list_items(player: &TestClient, path: &str) -> Value {
-    player.get(path).await.assert_status(200)["items"].take()
-}
-
 async fn search_courts(player: &TestClient, query: &str) -> Value {
-    list_items(player, &format!("{SEARCH_PATH}&{query}")).await
+    player.list_items(&format!("{SEARCH_PATH}&{query}")).await
 }
 
 async fn list_next_starts(club: &TestClub) -> Vec<Value> {
-    pluck_field(&list_items(&club.staff, &format!("/clubs/{}/free-times", club.id)).await, "start")
+    pluck_field(&club.staff.list_items(&format!("/clubs/{}/free-times", club.id)).await, "start")
 }
 
 /// The alternatives to 10:00–11:00 on 3 June.
 async fn list_alternatives(player: &TestClient, court_id: Uuid) -> Value {
     let period = "start=2027-06-03T15:00:00Z&end=2027-06-03T16:00:00Z";
-    list_items(player, &format!("/courts/{court_id}/alternatives?{period}")).await
+    player.list_items(&format!("/courts/{court_id}/alternatives?{period}")).await
 }
 
 fn create_starts<const N: usize>(date: &str, times: [&str; N]) -> [String; N] {
@@ -76,7 +72,7 @@ async fn my_free_times_cover_only_joined_clubs_that_take_bookings() {
         player.join_club(club).await.assert_status(204);
     }
 
-    let offers = list_items(&player, "/me/free-times").await;
+    let offers = player.list_items("/me/free-times").await;
 
     assert_eq!(pluck_field(&offers, "clubId"), vec![json!(joined.id); 3]);
 }
@@ -84,14 +80,14 @@ async fn my_free_times_cover_only_joined_clubs_that_take_bookings() {
 #[tokio::test]
 async fn search_lists_clubs_with_a_free_court_nearest_first() {
     let app = TestApp::start().await;
-    let far = app.create_club_with(|club| club.lat = 30.5).await;
-    let near = app.create_club_with(|club| club.lat = 30.3).await;
-    let full = create_single_court_club(&app).await;
-    full.staff.book_court(full.court_ids[0], "2027-06-03T10:30:00-05:00", 30).await;
+    let far_club = app.create_club_with(|club| club.lat = 30.5).await;
+    let near_club = app.create_club_with(|club| club.lat = 30.3).await;
+    let full_club = create_single_court_club(&app).await;
+    full_club.staff.book_court(full_club.court_ids[0], "2027-06-03T10:30:00-05:00", 30).await;
 
-    let results = search_courts(&full.staff, SEARCH_TIME).await;
+    let results = search_courts(&full_club.staff, SEARCH_TIME).await;
 
-    assert_eq!(pluck_field(&results, "clubId"), [json!(near.id), json!(far.id)]);
+    assert_eq!(pluck_field(&results, "clubId"), [json!(near_club.id), json!(far_club.id)]);
     assert_eq!(pluck_field(&results, "distanceMeters"), [4448, 26687]);
 }
 
@@ -100,7 +96,7 @@ async fn search_offers_the_first_free_court_with_its_price() {
     let (_app, club, player) = TestApp::start_with_player().await;
     player.book_court(club.court_ids[0], BOOKING_START, 30).await;
 
-    let results = list_items(&player, &format!("/availability?city=aus&{SEARCH_TIME}")).await;
+    let results = player.list_items(&format!("/availability?city=aus&{SEARCH_TIME}")).await;
 
     let fields = ["courtId", "price", "freeCourtCount"].map(|field| results[0][field].clone());
     assert_eq!(fields, [json!(club.court_ids[1]), json!(2000), json!(3)]);

@@ -6,15 +6,15 @@ use crate::support::{
     BOOKING_START, TestApp, TestClient, TestClub, TestResponse, get_id, parse_time,
 };
 
-/// A club whose two courts are booked at `BOOKING_START`, and a player who watches that hour.
-struct Fixture {
+/// A club whose two courts are booked at `BOOKING_START`, and a player who requests alerts for that hour.
+struct AlertFixture {
     app: TestApp,
     club: TestClub,
     bookings: Vec<Value>,
-    watcher: TestClient,
+    player: TestClient,
 }
 
-impl Fixture {
+impl AlertFixture {
     async fn create() -> Self {
         let app = TestApp::start().await;
         let club = app.create_club_with(|club| club.court_count = 2).await;
@@ -22,15 +22,15 @@ impl Fixture {
         for court_id in &club.court_ids {
             bookings.push(club.staff.book_court(*court_id, BOOKING_START, 60).await);
         }
-        let watcher = app.create_user("Pat").await;
-        Self { app, club, bookings, watcher }
+        let player = app.create_user("Pat").await;
+        Self { app, club, bookings, player }
     }
 
     async fn request_alert(&self, court_id: Option<Uuid>, start: &str) -> TestResponse {
         let end = parse_time(start) + SignedDuration::from_hours(1);
         let body =
             json!({ "clubId": self.club.id, "courtId": court_id, "start": start, "end": end });
-        self.watcher.post("/slot-alerts", body).await
+        self.player.post("/slot-alerts", body).await
     }
 
     async fn create_alert(&self, court_id: Option<Uuid>) -> Value {
@@ -42,19 +42,19 @@ impl Fixture {
     }
 
     async fn list_alerts(&self) -> Value {
-        self.watcher.get("/me/slot-alerts").await.assert_status(200)["items"].take()
+        self.player.list_items("/me/slot-alerts").await
     }
 
     async fn collect_notifications(&self) -> Vec<Value> {
         self.app.run_jobs().await;
-        let page = self.watcher.get("/me/notifications").await.assert_status(200);
+        let page = self.player.get("/me/notifications").await.assert_status(200);
         page["items"].as_array().unwrap().clone()
     }
 }
 
 #[tokio::test]
-async fn alert_is_silent_while_the_time_is_taken() {
-    let fixture = Fixture::create().await;
+async fn alert_does_not_fire_while_the_time_is_taken() {
+    let fixture = AlertFixture::create().await;
     let alert = fixture.create_alert(None).await;
 
     assert_eq!(fixture.collect_notifications().await.len(), 0);
@@ -62,8 +62,8 @@ async fn alert_is_silent_while_the_time_is_taken() {
 }
 
 #[tokio::test]
-async fn cancellation_notifies_and_emails_the_watcher() {
-    let fixture = Fixture::create().await;
+async fn cancellation_notifies_and_emails_the_player() {
+    let fixture = AlertFixture::create().await;
     fixture.create_alert(None).await;
 
     fixture.free_court(1).await;
@@ -75,12 +75,12 @@ async fn cancellation_notifies_and_emails_the_watcher() {
     );
     let subject = json!({ "type": "availability", "id": fixture.club.id, "date": "2027-06-03" });
     assert_eq!(notification["subject"], subject);
-    assert_eq!(fixture.app.fakes.mailer.list_emails(&fixture.watcher.email).len(), 1);
+    assert_eq!(fixture.app.fakes.mailer.list_emails(&fixture.player.email).len(), 1);
 }
 
 #[tokio::test]
 async fn alert_fires_once_when_two_instances_run_the_job() {
-    let fixture = Fixture::create().await;
+    let fixture = AlertFixture::create().await;
     let second_instance = fixture.app.start_second_instance().await;
     fixture.create_alert(None).await;
     fixture.free_court(0).await;
@@ -93,7 +93,7 @@ async fn alert_fires_once_when_two_instances_run_the_job() {
 
 #[tokio::test]
 async fn alert_for_one_court_ignores_the_others() {
-    let fixture = Fixture::create().await;
+    let fixture = AlertFixture::create().await;
     fixture.create_alert(Some(fixture.club.court_ids[0])).await;
 
     fixture.free_court(1).await;
@@ -103,7 +103,7 @@ async fn alert_for_one_court_ignores_the_others() {
 
 #[tokio::test]
 async fn alert_waits_for_a_partial_hold_to_expire() {
-    let fixture = Fixture::create().await;
+    let fixture = AlertFixture::create().await;
     fixture.create_alert(None).await;
     fixture.free_court(0).await;
     fixture.club.staff.hold_court(fixture.club.court_ids[0], BOOKING_START, 30).await;
@@ -115,8 +115,8 @@ async fn alert_waits_for_a_partial_hold_to_expire() {
 }
 
 #[tokio::test]
-async fn alert_is_silent_while_booking_is_disabled() {
-    let fixture = Fixture::create().await;
+async fn alert_does_not_fire_while_booking_is_disabled() {
+    let fixture = AlertFixture::create().await;
     fixture.create_alert(None).await;
     fixture.club.change_settings(json!({ "features": { "booking": false } })).await;
 
@@ -126,8 +126,8 @@ async fn alert_is_silent_while_booking_is_disabled() {
 }
 
 #[tokio::test]
-async fn alert_lapses_when_its_time_starts() {
-    let fixture = Fixture::create().await;
+async fn alert_expires_when_its_time_starts() {
+    let fixture = AlertFixture::create().await;
     fixture.create_alert(None).await;
     fixture.free_court(0).await;
 
@@ -139,7 +139,7 @@ async fn alert_lapses_when_its_time_starts() {
 
 #[tokio::test]
 async fn repeated_request_returns_the_same_alert() {
-    let fixture = Fixture::create().await;
+    let fixture = AlertFixture::create().await;
 
     let (first, second) = tokio::join!(fixture.create_alert(None), fixture.create_alert(None));
 
@@ -148,10 +148,10 @@ async fn repeated_request_returns_the_same_alert() {
 
 #[tokio::test]
 async fn deleted_alert_never_fires() {
-    let fixture = Fixture::create().await;
+    let fixture = AlertFixture::create().await;
     let path = format!("/slot-alerts/{}", get_id(&fixture.create_alert(None).await));
 
-    fixture.watcher.delete(&path).await.assert_status(204);
+    fixture.player.delete(&path).await.assert_status(204);
 
     fixture.free_court(0).await;
     assert_eq!(fixture.collect_notifications().await.len(), 0);
@@ -159,7 +159,7 @@ async fn deleted_alert_never_fires() {
 
 #[tokio::test]
 async fn another_user_cannot_delete_an_alert() {
-    let fixture = Fixture::create().await;
+    let fixture = AlertFixture::create().await;
     let alert = fixture.create_alert(None).await;
 
     fixture.club.staff.delete(&format!("/slot-alerts/{}", get_id(&alert))).await;
@@ -169,7 +169,7 @@ async fn another_user_cannot_delete_an_alert() {
 
 #[tokio::test]
 async fn alert_rejects_a_time_outside_the_opening_hours() {
-    let fixture = Fixture::create().await;
+    let fixture = AlertFixture::create().await;
 
     let response = fixture.request_alert(None, "2027-06-03T03:00:00-05:00").await;
 
@@ -178,7 +178,7 @@ async fn alert_rejects_a_time_outside_the_opening_hours() {
 
 #[tokio::test]
 async fn twenty_first_alert_is_refused() {
-    let fixture = Fixture::create().await;
+    let fixture = AlertFixture::create().await;
     for index in 1..=20 {
         let start = parse_time(BOOKING_START) + SignedDuration::from_mins(30 * index);
         fixture.request_alert(None, &start.to_string()).await.assert_status(201);

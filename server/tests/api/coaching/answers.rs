@@ -42,6 +42,20 @@ async fn overlapping_requests_accepted_at_once_give_one_lesson() {
     assert_eq!(responses[1].body["code"], "coach_unavailable");
 }
 
+/// The coach's lock keeps requests from reaching this constraint, so only SQL can test it.
+#[tokio::test]
+async fn database_rejects_overlapping_lessons_of_one_coach() {
+    let CoachingFixture { app, coach, player, .. } = &create_fixture().await;
+    let other_profile = app.create_club().await.publish_coach(coach.user.clone()).await;
+    player.request_lesson(coach, "10:00").await;
+    player.request_lesson(&other_profile, "10:30").await;
+
+    let accept_all = sqlx::query("UPDATE coach_requests SET status = 'accepted'");
+    let error = accept_all.execute(&app.state.pool).await.unwrap_err();
+
+    assert_eq!(error.as_database_error().unwrap().constraint(), Some("coach_requests_no_overlap"));
+}
+
 #[tokio::test]
 async fn expired_lesson_does_not_block_the_coach_before_the_job_runs() {
     let CoachingFixture { app, coach, player, .. } = &create_fixture().await;

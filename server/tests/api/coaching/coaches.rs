@@ -42,10 +42,10 @@ async fn lesson_prices_round_down() {
 #[tokio::test]
 async fn list_has_only_published_coaches() {
     let CoachingFixture { app, club, coach, player } = &create_fixture().await;
-    let hidden = app.create_coach(club).await;
-    hidden
+    let unpublished_coach = app.create_coach(club).await;
+    unpublished_coach
         .user
-        .patch(&format!("/coaches/{}", hidden.id), json!({ "published": false }))
+        .patch(&format!("/coaches/{}", unpublished_coach.id), json!({ "published": false }))
         .await
         .assert_status(200);
 
@@ -100,5 +100,5 @@ async fn confirmed_removal_cancels_lessons_and_requests() {
 
     let page = player.get("/me/coach-requests").await.assert_status(200);
     assert_eq!(pluck_items(&page, "status"), ["cancelled", "cancelled"]);
-    assert_eq!(app.fakes.payment_gateway.get_calls().refunds.len(), 1);
+    assert_eq!(app.count_refunds(), 1);
 }

@@ -89,7 +89,7 @@ async fn cancellation_refunds_and_frees_the_court() {
 
     player.send_request_action(&lesson, "cancel").await.assert_status(200);
 
-    assert_eq!(app.fakes.payment_gateway.get_calls().refunds.len(), 1);
+    assert_eq!(app.count_refunds(), 1);
     player.request_hold(club.court_ids[1], BOOKING_START, 60).await.assert_status(201);
 }
 

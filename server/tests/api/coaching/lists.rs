@@ -4,7 +4,7 @@ use super::{CoachingFixture, create_fixture, propose_time};
 use crate::support::{TestClient, pluck_items};
 
 async fn list_ids(user: &TestClient, path: &str) -> Value {
-    json!(pluck_items(&user.get(path).await.assert_status(200), "id"))
+    json!(user.list_field(path, "id").await)
 }
 
 #[tokio::test]

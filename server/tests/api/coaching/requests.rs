@@ -42,7 +42,7 @@ async fn retried_request_is_created_once() {
 
     player.post("/coach-requests", create_body(coach, "id", json!(id))).await.assert_status(201);
 
-    assert_eq!(pluck_items(&coach.user.get("/me/coach-inbox").await.body, "id"), [json!(id)]);
+    assert_eq!(coach.user.list_field("/me/coach-inbox", "id").await, [json!(id)]);
 }
 
 #[tokio::test]
@@ -90,10 +90,7 @@ async fn unpublished_coach_takes_no_request() {
 #[tokio::test]
 async fn club_with_coaching_off_takes_no_request() {
     let CoachingFixture { club, coach, player, .. } = &create_fixture().await;
-    club.staff
-        .patch(&format!("/clubs/{}", club.id), json!({ "features": { "coaching": false } }))
-        .await
-        .assert_status(200);
+    club.change_settings(json!({ "features": { "coaching": false } })).await;
 
     let response = player.post("/coach-requests", create_body(coach, "note", json!(""))).await;
 

@@ -54,7 +54,7 @@ async fn slow_refund_does_not_delay_the_cancellation() {
     assert_eq!(app.count_table_rows("refund_outbox").await, 1);
     wait_until("the refund is sent", async || app.count_table_rows("refund_outbox").await == 0)
         .await;
-    assert_eq!(app.fakes.payment_gateway.get_calls().refunds.len(), 1);
+    assert_eq!(app.count_refunds(), 1);
     app.assert_invariants().await;
 }
 
@@ -73,7 +73,7 @@ async fn refund_that_fails_for_a_day_is_sent_once_afterwards() {
         app.run_jobs().await;
     }
 
-    assert_eq!(app.fakes.payment_gateway.get_calls().refunds.len(), 1);
+    assert_eq!(app.count_refunds(), 1);
     assert_eq!(app.list_payment_statuses().await, json!(["refunded"]));
     app.assert_invariants().await;
 }

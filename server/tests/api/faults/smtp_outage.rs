@@ -1,10 +1,17 @@
-//! The email outbox and the release mailer while the SMTP server is down or slow.
+//! The email outbox and sign-in, with the release mailer, while the SMTP server is down or slow.
 
 use dinkline_dev::smtp_server::LoopbackSmtpServer;
 use jiff::SignedDuration;
 use tokio::net::{TcpListener, TcpSocket};
 
 use crate::support::{BOOKING_START, TestApp, TestClient};
+
+/// The socket refuses connections until it listens, and keeps its port meanwhile.
+async fn start_with_refusing_smtp() -> (TestApp, TcpSocket) {
+    let socket = TcpSocket::new_v4().unwrap();
+    socket.bind("127.0.0.1:0".parse().unwrap()).unwrap();
+    (TestApp::start_with_smtp(&format!("smtp://{}", socket.local_addr().unwrap())).await, socket)
+}
 
 /// Has staff close a court that the returned player has booked, which enqueues one email.
 async fn enqueue_closure_email(app: &TestApp) -> TestClient {
@@ -24,10 +31,7 @@ async fn run_retries(app: &TestApp) {
 
 #[tokio::test]
 async fn email_arrives_once_after_refused_connections() {
-    // A bound socket refuses connections until it listens, and keeps its port meanwhile.
-    let socket = TcpSocket::new_v4().unwrap();
-    socket.bind("127.0.0.1:0".parse().unwrap()).unwrap();
-    let app = TestApp::start_with_smtp(&format!("smtp://{}", socket.local_addr().unwrap())).await;
+    let (app, socket) = start_with_refusing_smtp().await;
     let player = enqueue_closure_email(&app).await;
     run_retries(&app).await;
 
@@ -50,5 +54,19 @@ async fn email_arrives_once_after_a_timeout() {
     run_retries(&app).await;
 
     assert_eq!(smtp_server.list_transcripts(&player.email).len(), 1);
+    app.assert_invariants().await;
+}
+
+#[tokio::test]
+async fn sign_in_returns_503_until_the_smtp_server_accepts_connections() {
+    let (app, socket) = start_with_refusing_smtp().await;
+    let email = "pat.lee@example.com";
+    app.request_code(email).await.assert_error(503, "unavailable");
+
+    let smtp_server = LoopbackSmtpServer::start_on(socket.listen(16).unwrap()).unwrap();
+    app.request_code(email).await.assert_status(204);
+
+    let code = smtp_server.find_last_sign_in_code(email).unwrap();
+    app.verify_code(email, &code).await.assert_status(200);
     app.assert_invariants().await;
 }

@@ -1,13 +1,13 @@
 use jiff::SignedDuration;
 use serde_json::{Value, json};
 
-use super::fixture::{Fixture, select_fields};
+use super::fixture::{PaymentFixture, select_fields};
 use crate::support::{BOOKING_START, TestApp, create_daily_hours};
 
 #[tokio::test]
 async fn quote_has_the_price_the_expiry_and_the_deadline() {
-    let fixture = Fixture::start().await;
-    let booking = fixture.hold_hour().await;
+    let fixture = PaymentFixture::start().await;
+    let booking = fixture.hold_one_hour_booking().await;
 
     let quote = fixture.get_quote(&booking).await;
 
@@ -19,7 +19,7 @@ async fn quote_has_the_price_the_expiry_and_the_deadline() {
 
 #[tokio::test]
 async fn quote_inside_the_deadline_is_not_cancellable() {
-    let fixture = Fixture::start().await;
+    let fixture = PaymentFixture::start().await;
     let start = "2027-06-01T18:00:00-05:00";
     let booking = fixture.player.hold_court(fixture.club.court_ids[0], start, 60).await;
 
@@ -28,8 +28,8 @@ async fn quote_inside_the_deadline_is_not_cancellable() {
 
 #[tokio::test]
 async fn immediate_gateway_confirms_the_booking_and_credits_points() {
-    let fixture = Fixture::start().await;
-    let booking = fixture.hold_hour().await;
+    let fixture = PaymentFixture::start().await;
+    let booking = fixture.hold_one_hour_booking().await;
 
     let receipt = fixture.player.check_out_booking(&booking, 0).await.assert_status(200);
 
@@ -42,8 +42,8 @@ async fn immediate_gateway_confirms_the_booking_and_credits_points() {
 
 #[tokio::test]
 async fn pay_at_club_gateway_confirms_the_booking_and_leaves_the_amount_due() {
-    let fixture = Fixture::start_with_pay_at_club().await;
-    let booking = fixture.hold_hour().await;
+    let fixture = PaymentFixture::start_with_pay_at_club().await;
+    let booking = fixture.hold_one_hour_booking().await;
 
     let receipt = fixture.player.check_out_booking(&booking, 0).await.assert_status(200);
 
@@ -54,7 +54,7 @@ async fn pay_at_club_gateway_confirms_the_booking_and_leaves_the_amount_due() {
 
 #[tokio::test]
 async fn checkout_joins_the_club() {
-    let fixture = Fixture::start().await;
+    let fixture = PaymentFixture::start().await;
 
     fixture.purchase_one_hour_booking(&fixture.player, 0, 0).await;
 
@@ -66,7 +66,7 @@ async fn checkout_joins_the_club() {
 async fn free_booking_gets_a_receipt_without_a_charge() {
     let app = TestApp::start().await;
     let club = app.create_club_with(|club| club.slot_price = 0).await;
-    let fixture = Fixture::create_with_club(app, club).await;
+    let fixture = PaymentFixture::create_with_club(app, club).await;
 
     let receipt = fixture.purchase_one_hour_booking(&fixture.player, 0, 0).await;
 
@@ -78,7 +78,7 @@ async fn free_booking_gets_a_receipt_without_a_charge() {
 async fn free_booking_is_not_due_at_the_club() {
     let app = TestApp::start_with_pay_at_club().await;
     let club = app.create_club_with(|club| club.slot_price = 0).await;
-    let fixture = Fixture::create_with_club(app, club).await;
+    let fixture = PaymentFixture::create_with_club(app, club).await;
 
     let receipt = fixture.purchase_one_hour_booking(&fixture.player, 0, 0).await;
 
@@ -87,8 +87,8 @@ async fn free_booking_is_not_due_at_the_club() {
 
 #[tokio::test]
 async fn refused_payment_leaves_the_booking_pending() {
-    let fixture = Fixture::start().await;
-    let booking = fixture.hold_hour().await;
+    let fixture = PaymentFixture::start().await;
+    let booking = fixture.hold_one_hour_booking().await;
     fixture.refuse_amount(Some(2000));
 
     fixture.player.check_out_booking(&booking, 0).await.assert_error(402, "payment_refused");
@@ -100,8 +100,8 @@ async fn refused_payment_leaves_the_booking_pending() {
 
 #[tokio::test]
 async fn retry_after_a_refusal_confirms_the_booking() {
-    let fixture = Fixture::start().await;
-    let booking = fixture.hold_hour().await;
+    let fixture = PaymentFixture::start().await;
+    let booking = fixture.hold_one_hour_booking().await;
     fixture.refuse_amount(Some(2000));
     fixture.player.check_out_booking(&booking, 0).await.assert_status(402);
     fixture.refuse_amount(None);
@@ -114,8 +114,8 @@ async fn retry_after_a_refusal_confirms_the_booking() {
 
 #[tokio::test]
 async fn checkout_at_the_expiry_returns_409_without_a_charge() {
-    let fixture = Fixture::start().await;
-    let booking = fixture.hold_hour().await;
+    let fixture = PaymentFixture::start().await;
+    let booking = fixture.hold_one_hour_booking().await;
     fixture.app.advance_time(SignedDuration::from_mins(10));
 
     fixture.player.check_out_booking(&booking, 0).await.assert_error(409, "hold_expired");
@@ -125,8 +125,8 @@ async fn checkout_at_the_expiry_returns_409_without_a_charge() {
 
 #[tokio::test]
 async fn checkout_of_a_replaced_hold_returns_409() {
-    let fixture = Fixture::start().await;
-    let booking = fixture.hold_hour().await;
+    let fixture = PaymentFixture::start().await;
+    let booking = fixture.hold_one_hour_booking().await;
     fixture.player.hold_court(fixture.club.court_ids[1], BOOKING_START, 60).await;
 
     fixture.player.check_out_booking(&booking, 0).await.assert_error(409, "invalid_state");
@@ -134,17 +134,17 @@ async fn checkout_of_a_replaced_hold_returns_409() {
 
 #[tokio::test]
 async fn checkout_returns_403_once_booking_is_switched_off() {
-    let fixture = Fixture::start().await;
-    let booking = fixture.hold_hour().await;
-    fixture.update_club(json!({ "features": { "booking": false } })).await;
+    let fixture = PaymentFixture::start().await;
+    let booking = fixture.hold_one_hour_booking().await;
+    fixture.club.change_settings(json!({ "features": { "booking": false } })).await;
 
     fixture.player.check_out_booking(&booking, 0).await.assert_error(403, "feature_disabled");
 }
 
 #[tokio::test]
 async fn repeated_checkout_returns_the_same_receipt() {
-    let fixture = Fixture::start().await;
-    let booking = fixture.hold_hour().await;
+    let fixture = PaymentFixture::start().await;
+    let booking = fixture.hold_one_hour_booking().await;
     let receipt = fixture.player.check_out_booking(&booking, 0).await.assert_status(200);
 
     let repeated = fixture.player.check_out_booking(&booking, 0).await.assert_status(200);
@@ -155,10 +155,10 @@ async fn repeated_checkout_returns_the_same_receipt() {
 
 #[tokio::test]
 async fn concurrent_checkouts_on_two_instances_charge_once() {
-    let fixture = Fixture::start().await;
+    let fixture = PaymentFixture::start().await;
     let second_app = fixture.app.start_second_instance().await;
     let clients = [fixture.player.clone(), second_app.connect_user(&fixture.player)];
-    let booking = fixture.hold_hour().await;
+    let booking = fixture.hold_one_hour_booking().await;
 
     let requests =
         clients.iter().cycle().take(8).map(|client| client.check_out_booking(&booking, 0));
@@ -174,8 +174,8 @@ async fn concurrent_checkouts_on_two_instances_charge_once() {
 
 #[tokio::test]
 async fn quote_has_the_same_address_as_the_booking() {
-    let fixture = Fixture::start().await;
-    let booking = fixture.hold_hour().await;
+    let fixture = PaymentFixture::start().await;
+    let booking = fixture.hold_one_hour_booking().await;
 
     let quote = fixture.get_quote(&booking).await;
 
@@ -187,7 +187,7 @@ async fn quote_after_midnight_has_the_previous_opening_date() {
     let app = TestApp::start().await;
     let hours = create_daily_hours("18:00", "02:00");
     let club = app.create_club_with(|club| club.opening_hours = hours).await;
-    let fixture = Fixture::create_with_club(app, club).await;
+    let fixture = PaymentFixture::create_with_club(app, club).await;
     let start = "2027-06-03T00:30:00-05:00";
     let booking = fixture.player.hold_court(fixture.club.court_ids[0], start, 60).await;
 

@@ -1,16 +1,16 @@
 use futures_util::future::join_all;
 use serde_json::{Value, json};
 
-use super::fixture::{Fixture, get_text, select_fields};
+use super::fixture::{PaymentFixture, get_text, select_fields};
 use crate::support::BOOKING_START;
 
-async fn start_with_due_payment() -> (Fixture, Value) {
-    let fixture = Fixture::start_with_pay_at_club().await;
+async fn start_with_due_payment() -> (PaymentFixture, Value) {
+    let fixture = PaymentFixture::start_with_pay_at_club().await;
     let receipt = fixture.purchase_one_hour_booking(&fixture.player, 0, 0).await;
     (fixture, receipt)
 }
 
-async fn list_balances(fixture: &Fixture, query: &str) -> Value {
+async fn list_balances(fixture: &PaymentFixture, query: &str) -> Value {
     let page = fixture.get_as_staff(&format!("desk/balances?{query}")).await.assert_status(200);
     select_fields(&page["items"], &["playerName", "total"])
 }
@@ -48,7 +48,7 @@ async fn page_of_balances_keeps_a_players_payments_together() {
 
 #[tokio::test]
 async fn balances_group_callers_with_no_account_by_name() {
-    let fixture = Fixture::start().await;
+    let fixture = PaymentFixture::start().await;
     for (court_id, guest_name) in fixture.club.court_ids.iter().zip(["Pat Lee", "pat lee", "Sam"]) {
         let body = json!({
             "courtId": court_id,
@@ -85,7 +85,7 @@ async fn balance_search_ignores_case_accents_and_spaces() {
 async fn collection_marks_the_receipt_paid_and_credits_points() {
     let (fixture, receipt) = start_with_due_payment().await;
 
-    fixture.settle("collect", &[&receipt]).await.assert_status(204);
+    fixture.settle_receipts("collect", &[&receipt]).await.assert_status(204);
 
     assert_eq!(fixture.reload_receipt(&receipt).await["status"], "paid");
     assert_eq!(fixture.get_balance(&fixture.player).await, 20);
@@ -96,7 +96,7 @@ async fn collection_marks_the_receipt_paid_and_credits_points() {
 async fn write_off_clears_the_debt_and_credits_no_points() {
     let (fixture, receipt) = start_with_due_payment().await;
 
-    fixture.settle("writeOff", &[&receipt]).await.assert_status(204);
+    fixture.settle_receipts("writeOff", &[&receipt]).await.assert_status(204);
 
     assert_eq!(fixture.reload_receipt(&receipt).await["settlement"], "writtenOff");
     assert_eq!(fixture.get_balance(&fixture.player).await, 0);
@@ -105,11 +105,11 @@ async fn write_off_clears_the_debt_and_credits_no_points() {
 #[tokio::test]
 async fn return_clears_what_is_owed() {
     let (fixture, receipt) = start_with_due_payment().await;
-    fixture.settle("collect", &[&receipt]).await.assert_status(204);
+    fixture.settle_receipts("collect", &[&receipt]).await.assert_status(204);
     fixture.cancel_purchase(&receipt).await.assert_status(200);
     assert_eq!(list_balances(&fixture, "settlement=owed").await, json!([["Maya", 2000]]));
 
-    fixture.settle("return", &[&receipt]).await.assert_status(204);
+    fixture.settle_receipts("return", &[&receipt]).await.assert_status(204);
 
     assert_eq!(list_balances(&fixture, "settlement=owed").await, json!([]));
 }
@@ -121,7 +121,7 @@ async fn concurrent_collections_credit_points_once() {
     let orders = [[&first, &second], [&second, &first]];
 
     let requests =
-        orders.iter().cycle().take(8).map(|receipts| fixture.settle("collect", receipts));
+        orders.iter().cycle().take(8).map(|receipts| fixture.settle_receipts("collect", receipts));
     for response in join_all(requests).await {
         response.assert_status(204);
     }
@@ -135,7 +135,7 @@ async fn collection_that_includes_a_cancelled_payment_changes_nothing() {
     let cancelled_receipt = fixture.purchase_one_hour_booking(&fixture.player, 1, 0).await;
     fixture.cancel_purchase(&cancelled_receipt).await.assert_status(200);
 
-    let response = fixture.settle("collect", &[&due_receipt, &cancelled_receipt]).await;
+    let response = fixture.settle_receipts("collect", &[&due_receipt, &cancelled_receipt]).await;
 
     response.assert_error(409, "invalid_state");
     assert_eq!(fixture.reload_receipt(&due_receipt).await["status"], "due");
@@ -145,27 +145,25 @@ async fn collection_that_includes_a_cancelled_payment_changes_nothing() {
 async fn settlement_of_another_clubs_payment_returns_404() {
     let (fixture, receipt) = start_with_due_payment().await;
     let other_club = fixture.app.create_club().await;
-    let body = json!({ "paymentIds": [receipt["paymentId"]], "action": "writeOff" });
 
-    let response =
-        other_club.staff.post(&format!("/clubs/{}/desk/settlements", other_club.id), body).await;
+    let response = other_club.settle_payments("writeOff", &[&receipt["paymentId"]]).await;
 
     response.assert_error(404, "not_found");
 }
 
 #[tokio::test]
 async fn settlement_of_no_payment_returns_422() {
-    let fixture = Fixture::start_with_pay_at_club().await;
+    let fixture = PaymentFixture::start_with_pay_at_club().await;
 
-    fixture.settle("collect", &[]).await.assert_invalid_field("paymentIds");
+    fixture.settle_receipts("collect", &[]).await.assert_invalid_field("paymentIds");
 }
 
 #[tokio::test]
 async fn activity_names_the_staff_member_newest_first() {
     let (fixture, receipt) = start_with_due_payment().await;
-    fixture.settle("collect", &[&receipt]).await.assert_status(204);
+    fixture.settle_receipts("collect", &[&receipt]).await.assert_status(204);
     fixture.cancel_purchase(&receipt).await.assert_status(200);
-    fixture.settle("return", &[&receipt]).await.assert_status(204);
+    fixture.settle_receipts("return", &[&receipt]).await.assert_status(204);
 
     let activity = fixture.get_as_staff("desk/activity").await.assert_status(200);
 
@@ -180,7 +178,7 @@ async fn activity_names_the_staff_member_newest_first() {
 
 #[tokio::test]
 async fn activity_omits_money_that_the_gateway_moved() {
-    let fixture = Fixture::start().await;
+    let fixture = PaymentFixture::start().await;
     let receipt = fixture.purchase_one_hour_booking(&fixture.player, 0, 0).await;
     fixture.cancel_purchase(&receipt).await.assert_status(200);
 

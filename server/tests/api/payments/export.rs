@@ -1,12 +1,12 @@
 use reqwest::Method;
 
-use super::fixture::Fixture;
+use super::fixture::PaymentFixture;
 
 const DATE: &str = "2027-06-01";
 
 #[tokio::test]
 async fn export_starts_with_a_byte_order_mark_and_the_header() {
-    let fixture = Fixture::start().await;
+    let fixture = PaymentFixture::start().await;
     let path = format!("/clubs/{}/report/export?from={DATE}&to={DATE}", fixture.club.id);
 
     let response = fixture.club.staff.create_request(Method::GET, &path).send().await.unwrap();
@@ -21,7 +21,7 @@ async fn export_starts_with_a_byte_order_mark_and_the_header() {
 
 #[tokio::test]
 async fn export_keeps_names_as_text() {
-    let fixture = Fixture::start_with_pay_at_club().await;
+    let fixture = PaymentFixture::start_with_pay_at_club().await;
     for (court_index, name) in ["+1 Crew", "=Ace=", "Zoë \"Z\", Jr"].into_iter().enumerate() {
         fixture
             .purchase_one_hour_booking(&fixture.app.create_user(name).await, court_index, 0)
@@ -36,12 +36,12 @@ async fn export_keeps_names_as_text() {
 
 #[tokio::test]
 async fn export_has_a_row_for_each_event_with_refunds_as_negative_numbers() {
-    let fixture = Fixture::start_with_pay_at_club().await;
+    let fixture = PaymentFixture::start_with_pay_at_club().await;
     fixture.grant_points(&fixture.player, 100).await;
     let receipt = fixture.purchase_one_hour_booking(&fixture.player, 0, 100).await;
-    fixture.settle("collect", &[&receipt]).await.assert_status(204);
+    fixture.settle_receipts("collect", &[&receipt]).await.assert_status(204);
     fixture.cancel_purchase(&receipt).await.assert_status(200);
-    fixture.settle("return", &[&receipt]).await.assert_status(204);
+    fixture.settle_receipts("return", &[&receipt]).await.assert_status(204);
 
     let rows = fixture.get_export_rows(DATE, DATE).await;
 

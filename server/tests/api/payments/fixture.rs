@@ -4,13 +4,13 @@ use serde_json::{Value, json};
 use crate::support::{BOOKING_START, TestApp, TestClient, TestClub, TestResponse};
 
 /// The default club and one player. An hour on a court costs 20.00 and earns 20 points.
-pub struct Fixture {
+pub struct PaymentFixture {
     pub app: TestApp,
     pub club: TestClub,
     pub player: TestClient,
 }
 
-impl Fixture {
+impl PaymentFixture {
     /// With the gateway that settles immediately.
     pub async fn start() -> Self {
         Self::create(TestApp::start().await).await
@@ -30,7 +30,7 @@ impl Fixture {
         Self { app, club, player }
     }
 
-    pub async fn hold_hour(&self) -> Value {
+    pub async fn hold_one_hour_booking(&self) -> Value {
         self.player.hold_court(self.club.court_ids[0], BOOKING_START, 60).await
     }
 
@@ -57,10 +57,6 @@ impl Fixture {
         self.player.get(&format!("/receipts/{}", get_text(&receipt["id"]))).await.assert_status(200)
     }
 
-    pub async fn update_club(&self, body: Value) {
-        self.club.staff.patch(&format!("/clubs/{}", self.club.id), body).await.assert_status(200);
-    }
-
     pub fn refuse_amount(&self, refused_amount: Option<i64>) {
         let behaviour = GatewayBehaviour { refused_amount, ..Default::default() };
         self.app.fakes.payment_gateway.set_behaviour(behaviour);
@@ -71,28 +67,22 @@ impl Fixture {
         calls.charges.iter().map(|charge| charge.amount).collect()
     }
 
-    pub fn count_refunds(&self) -> usize {
-        self.app.fakes.payment_gateway.get_calls().refunds.len()
-    }
-
     /// Also joins the player to the club.
     pub async fn grant_points(&self, player: &TestClient, points: i64) {
-        player.post(&format!("/clubs/{}/join", self.club.id), json!({})).await.assert_status(204);
-        let path = format!("/clubs/{}/members/{}/rewards", self.club.id, player.id);
+        player.join_club(&self.club).await.assert_status(204);
+        let path = format!("{}/rewards", self.club.get_member_path(player));
         let body = json!({ "points": points, "reason": "Welcome" });
         self.club.staff.post(&path, body).await.assert_status(204);
     }
 
     pub async fn get_balance(&self, player: &TestClient) -> i64 {
-        let club = player.get(&format!("/clubs/{}", self.club.id)).await.assert_status(200);
-        club["rewardBalance"].as_i64().unwrap()
+        player.get_club(&self.club).await["rewardBalance"].as_i64().unwrap()
     }
 
     /// Applies a desk action to the payments of `receipts`.
-    pub async fn settle(&self, action: &str, receipts: &[&Value]) -> TestResponse {
+    pub async fn settle_receipts(&self, action: &str, receipts: &[&Value]) -> TestResponse {
         let payment_ids: Vec<_> = receipts.iter().map(|receipt| &receipt["paymentId"]).collect();
-        let path = format!("/clubs/{}/desk/settlements", self.club.id);
-        self.club.staff.post(&path, json!({ "paymentIds": payment_ids, "action": action })).await
+        self.club.settle_payments(action, &payment_ids).await
     }
 
     /// `path` is relative to the club's.

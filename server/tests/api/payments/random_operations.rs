@@ -7,7 +7,7 @@ use rand::seq::IndexedRandom;
 use rand::{RngExt, SeedableRng};
 use serde_json::{Value, json};
 
-use super::fixture::{Fixture, format_quote_path, get_text};
+use super::fixture::{PaymentFixture, format_quote_path, get_text};
 use crate::support::{TestClient, TestResponse};
 
 const OPERATION_COUNT: usize = 150;
@@ -16,7 +16,7 @@ const STARTING_POINTS: i64 = 300;
 const REPORT_RANGE: (&str, &str) = ("2027-06-01", "2027-12-31");
 
 struct Simulation {
-    fixture: Fixture,
+    fixture: PaymentFixture,
     players: Vec<TestClient>,
     /// Each receipt as it was issued, with its player.
     purchases: Vec<(TestClient, Value)>,
@@ -36,8 +36,8 @@ fn get_successful_body(response: TestResponse) -> Option<Value> {
 }
 
 impl Simulation {
-    async fn run(fixture: Fixture, seed: u64) -> Self {
-        fixture.update_club(json!({ "maxActiveBookings": 20 })).await;
+    async fn run(fixture: PaymentFixture, seed: u64) -> Self {
+        fixture.club.change_settings(json!({ "maxActiveBookings": 20 })).await;
         fixture.refuse_amount(Some(3000));
         let players = fixture.app.create_users(4).await;
         for player in &players {
@@ -87,7 +87,7 @@ impl Simulation {
     async fn settle_payment(&mut self) {
         let Some((_, receipt)) = self.purchases.choose(&mut self.rng) else { return };
         let action = ["collect", "collect", "writeOff", "return"].choose(&mut self.rng).unwrap();
-        get_successful_body(self.fixture.settle(action, &[receipt]).await);
+        get_successful_body(self.fixture.settle_receipts(action, &[receipt]).await);
     }
 
     async fn close_courts(&mut self) {
@@ -114,7 +114,7 @@ impl Simulation {
         receipts
     }
 
-    async fn assert_money_adds_up(&self, receipts: &[Value]) {
+    async fn assert_revenue_matches_receipts(&self, receipts: &[Value]) {
         let sum_totals = |settlements: &[&str]| sum_field(receipts.iter(), settlements, "total");
         let (from, to) = REPORT_RANGE;
         let revenue = &self.fixture.get_report(from, to).await["revenue"];
@@ -141,7 +141,7 @@ impl Simulation {
         );
     }
 
-    async fn assert_points_add_up(&self, receipts: &[Value]) {
+    async fn assert_points_match_receipts(&self, receipts: &[Value]) {
         for player in &self.players {
             let own_receipts = (self.purchases.iter().zip(receipts))
                 .filter_map(|((buyer, _), receipt)| (buyer.id == player.id).then_some(receipt));
@@ -152,11 +152,11 @@ impl Simulation {
         }
     }
 
-    async fn assert_consistent(&self) {
+    async fn assert_totals_match(&self) {
         let receipts = self.list_current_receipts().await;
         assert!(receipts.iter().any(|receipt| receipt["status"] == "refunded"));
-        self.assert_money_adds_up(&receipts).await;
-        self.assert_points_add_up(&receipts).await;
+        self.assert_revenue_matches_receipts(&receipts).await;
+        self.assert_points_match_receipts(&receipts).await;
         self.fixture.app.assert_invariants().await;
     }
 }
@@ -177,9 +177,9 @@ fn sum_field<'a>(
 async fn totals_agree_after_random_operations_with_pay_at_club() {
     for seed in 1..=3 {
         println!("seed {seed}");
-        Simulation::run(Fixture::start_with_pay_at_club().await, seed)
+        Simulation::run(PaymentFixture::start_with_pay_at_club().await, seed)
             .await
-            .assert_consistent()
+            .assert_totals_match()
             .await;
     }
 }
@@ -188,11 +188,11 @@ async fn totals_agree_after_random_operations_with_pay_at_club() {
 async fn totals_agree_after_random_operations_with_an_immediate_gateway() {
     for seed in 4..=5 {
         println!("seed {seed}");
-        let simulation = Simulation::run(Fixture::start().await, seed).await;
-        simulation.assert_consistent().await;
+        let simulation = Simulation::run(PaymentFixture::start().await, seed).await;
+        simulation.assert_totals_match().await;
         let receipts = simulation.list_current_receipts().await;
         let refunded_count =
             receipts.iter().filter(|receipt| receipt["status"] == "refunded").count();
-        assert_eq!(simulation.fixture.count_refunds(), refunded_count);
+        assert_eq!(simulation.fixture.app.count_refunds(), refunded_count);
     }
 }

@@ -1,11 +1,11 @@
 use jiff::SignedDuration;
 use serde_json::json;
 
-use super::fixture::{Fixture, format_quote_path, get_text, select_fields};
+use super::fixture::{PaymentFixture, format_quote_path, get_text, select_fields};
 
 #[tokio::test]
 async fn receipts_are_paged_newest_first() {
-    let fixture = Fixture::start().await;
+    let fixture = PaymentFixture::start().await;
     for court_index in 0..3 {
         fixture.purchase_one_hour_booking(&fixture.player, court_index, 0).await;
         fixture.app.advance_time(SignedDuration::from_mins(1));
@@ -21,7 +21,7 @@ async fn receipts_are_paged_newest_first() {
 
 #[tokio::test]
 async fn receipt_is_hidden_from_other_players_and_from_staff() {
-    let fixture = Fixture::start().await;
+    let fixture = PaymentFixture::start().await;
     let receipt = fixture.purchase_one_hour_booking(&fixture.player, 0, 0).await;
     let path = format!("/receipts/{}", get_text(&receipt["id"]));
 
@@ -33,8 +33,8 @@ async fn receipt_is_hidden_from_other_players_and_from_staff() {
 
 #[tokio::test]
 async fn quote_of_another_players_booking_returns_404() {
-    let fixture = Fixture::start().await;
-    let booking = fixture.hold_hour().await;
+    let fixture = PaymentFixture::start().await;
+    let booking = fixture.hold_one_hour_booking().await;
     let other_player = fixture.app.create_user("Leo").await;
 
     other_player.get(&format_quote_path(&booking)).await.assert_error(404, "not_found");
@@ -42,8 +42,8 @@ async fn quote_of_another_players_booking_returns_404() {
 
 #[tokio::test]
 async fn checkout_of_another_players_paid_booking_reveals_no_receipt() {
-    let fixture = Fixture::start().await;
-    let booking = fixture.hold_hour().await;
+    let fixture = PaymentFixture::start().await;
+    let booking = fixture.hold_one_hour_booking().await;
     fixture.player.check_out_booking(&booking, 0).await.assert_status(200);
     let other_player = fixture.app.create_user("Leo").await;
 
@@ -52,7 +52,7 @@ async fn checkout_of_another_players_paid_booking_reveals_no_receipt() {
 
 #[tokio::test]
 async fn financial_history_cannot_be_rewritten() {
-    let fixture = Fixture::start().await;
+    let fixture = PaymentFixture::start().await;
     fixture.purchase_one_hour_booking(&fixture.player, 0, 0).await;
 
     for statement in [

@@ -2,11 +2,11 @@ use dinkline_server::domain::clubs::{ClubLock, lock_club};
 use futures_util::FutureExt;
 use serde_json::{Value, json};
 
-use super::fixture::{Fixture, select_fields};
+use super::fixture::{PaymentFixture, select_fields};
 use crate::support::TestResponse;
 
-async fn start_with_points(points: i64) -> Fixture {
-    let fixture = Fixture::start().await;
+async fn start_with_points(points: i64) -> PaymentFixture {
+    let fixture = PaymentFixture::start().await;
     fixture.grant_points(&fixture.player, points).await;
     fixture
 }
@@ -15,7 +15,7 @@ async fn start_with_points(points: i64) -> Fixture {
 async fn quote_caps_redemption_at_half_the_subtotal() {
     let fixture = start_with_points(500).await;
 
-    let quote = fixture.get_quote(&fixture.hold_hour().await).await;
+    let quote = fixture.get_quote(&fixture.hold_one_hour_booking().await).await;
 
     assert_eq!(quote["maxRedeemablePoints"], 200);
     assert_eq!(
@@ -39,7 +39,8 @@ async fn redemption_lowers_the_charge_and_earns_on_the_remainder() {
 async fn redemption_over_half_the_subtotal_returns_422_with_the_limit() {
     let fixture = start_with_points(500).await;
 
-    let response = fixture.player.check_out_booking(&fixture.hold_hour().await, 201).await;
+    let response =
+        fixture.player.check_out_booking(&fixture.hold_one_hour_booking().await, 201).await;
 
     assert_eq!(response.assert_error(422, "redemption_over_limit")["details"]["max"], 200);
     assert_eq!(fixture.get_balance(&fixture.player).await, 500);
@@ -48,7 +49,7 @@ async fn redemption_over_half_the_subtotal_returns_422_with_the_limit() {
 #[tokio::test]
 async fn redemption_outside_the_balance_returns_422() {
     let fixture = start_with_points(70).await;
-    let booking = fixture.hold_hour().await;
+    let booking = fixture.hold_one_hour_booking().await;
 
     for points in [71, -1, i64::MAX, i64::MIN] {
         fixture
@@ -59,7 +60,7 @@ async fn redemption_outside_the_balance_returns_422() {
     }
 }
 
-async fn check_out_expecting_half_price(fixture: &Fixture, booking: &Value) -> TestResponse {
+async fn check_out_expecting_half_price(fixture: &PaymentFixture, booking: &Value) -> TestResponse {
     let body = json!({
         "targetType": "booking", "targetId": booking["id"], "redeemPoints": 200, "expectedTotal": 1000,
     });
@@ -69,8 +70,11 @@ async fn check_out_expecting_half_price(fixture: &Fixture, booking: &Value) -> T
 #[tokio::test]
 async fn total_that_changed_since_the_quote_is_not_charged() {
     let fixture = start_with_points(500).await;
-    let booking = fixture.hold_hour().await;
-    fixture.update_club(json!({ "rewardRule": { "pointsPerUnit": 1, "redeemRate": 40 } })).await;
+    let booking = fixture.hold_one_hour_booking().await;
+    fixture
+        .club
+        .change_settings(json!({ "rewardRule": { "pointsPerUnit": 1, "redeemRate": 40 } }))
+        .await;
 
     let response = check_out_expecting_half_price(&fixture, &booking).await;
 
@@ -81,7 +85,7 @@ async fn total_that_changed_since_the_quote_is_not_charged() {
 #[tokio::test]
 async fn total_that_changes_while_checkout_waits_for_the_club_is_not_charged() {
     let fixture = start_with_points(500).await;
-    let booking = fixture.hold_hour().await;
+    let booking = fixture.hold_one_hour_booking().await;
     let mut transaction = fixture.app.state.pool.begin().await.unwrap();
     lock_club(&mut transaction, fixture.club.id, ClubLock::Exclusive).await.unwrap();
     let change_rule = async {
@@ -100,9 +104,12 @@ async fn total_that_changes_while_checkout_waits_for_the_club_is_not_charged() {
 #[tokio::test]
 async fn repeated_checkout_returns_its_receipt_after_the_rule_changes() {
     let fixture = start_with_points(500).await;
-    let booking = fixture.hold_hour().await;
+    let booking = fixture.hold_one_hour_booking().await;
     let receipt = check_out_expecting_half_price(&fixture, &booking).await.assert_status(200);
-    fixture.update_club(json!({ "rewardRule": { "pointsPerUnit": 1, "redeemRate": 40 } })).await;
+    fixture
+        .club
+        .change_settings(json!({ "rewardRule": { "pointsPerUnit": 1, "redeemRate": 40 } }))
+        .await;
 
     let repeated = check_out_expecting_half_price(&fixture, &booking).await.assert_status(200);
 
@@ -114,7 +121,11 @@ async fn refused_payment_spends_no_points() {
     let fixture = start_with_points(500).await;
     fixture.refuse_amount(Some(1000));
 
-    fixture.player.check_out_booking(&fixture.hold_hour().await, 200).await.assert_status(402);
+    fixture
+        .player
+        .check_out_booking(&fixture.hold_one_hour_booking().await, 200)
+        .await
+        .assert_status(402);
 
     assert_eq!(fixture.get_balance(&fixture.player).await, 500);
 }
@@ -122,8 +133,8 @@ async fn refused_payment_spends_no_points() {
 #[tokio::test]
 async fn club_with_rewards_off_shows_no_balance_and_refuses_redemption() {
     let fixture = start_with_points(500).await;
-    fixture.update_club(json!({ "features": { "rewards": false } })).await;
-    let booking = fixture.hold_hour().await;
+    fixture.club.change_settings(json!({ "features": { "rewards": false } })).await;
+    let booking = fixture.hold_one_hour_booking().await;
 
     let quote = fixture.get_quote(&booking).await;
 
@@ -133,8 +144,8 @@ async fn club_with_rewards_off_shows_no_balance_and_refuses_redemption() {
 
 #[tokio::test]
 async fn club_with_rewards_off_credits_no_points() {
-    let fixture = Fixture::start().await;
-    fixture.update_club(json!({ "features": { "rewards": false } })).await;
+    let fixture = PaymentFixture::start().await;
+    fixture.club.change_settings(json!({ "features": { "rewards": false } })).await;
 
     let receipt = fixture.purchase_one_hour_booking(&fixture.player, 0, 0).await;
 

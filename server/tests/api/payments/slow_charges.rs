@@ -7,12 +7,12 @@ use dinkline_server::domain::payments::{SettlementMode, Target, TargetType};
 use jiff::SignedDuration;
 use serde_json::{Value, json};
 
-use super::fixture::Fixture;
+use super::fixture::PaymentFixture;
 use super::paused_gateway::{ChargeSignals, PausedGateway};
 use crate::support::{BOOKING_START, TestApp, TestResponse, get_id};
 
 struct PausedFixture {
-    fixture: Fixture,
+    fixture: PaymentFixture,
     signals: Arc<ChargeSignals>,
     booking: Value,
 }
@@ -27,9 +27,9 @@ impl PausedFixture {
         })
         .await;
         app.set_time("2027-06-01T15:00:00Z");
-        let fixture = Fixture::create(app).await;
+        let fixture = PaymentFixture::create(app).await;
         fixture.grant_points(&fixture.player, 200).await;
-        let booking = fixture.hold_hour().await;
+        let booking = fixture.hold_one_hour_booking().await;
         Self { fixture, signals, booking }
     }
 
@@ -43,20 +43,21 @@ impl PausedFixture {
         })
     }
 
-    /// Returns the checkout's response and the booking of the rival who took the slot meanwhile.
+    /// Returns the checkout's response and the booking of the other_player who took the slot meanwhile.
     async fn check_out_across_the_expiry(&self) -> (TestResponse, Value) {
-        let Fixture { app, club, .. } = &self.fixture;
-        let rival = app.create_user("Leo").await;
+        let PaymentFixture { app, club, .. } = &self.fixture;
+        let other_player = app.create_user("Leo").await;
         app.set_time("2027-06-01T15:09:59Z");
-        let (response, rival_booking) = self
+        let (response, other_booking) = self
             .check_out_during(async {
                 app.set_time("2027-06-01T15:10:02Z");
-                let rival_booking = rival.hold_court(club.court_ids[0], BOOKING_START, 60).await;
+                let other_booking =
+                    other_player.hold_court(club.court_ids[0], BOOKING_START, 60).await;
                 app.set_time("2027-06-01T15:10:05Z");
-                rival_booking
+                other_booking
             })
             .await;
-        (response, rival.reload_booking(&rival_booking).await)
+        (response, other_player.reload_booking(&other_booking).await)
     }
 }
 
@@ -64,10 +65,10 @@ impl PausedFixture {
 async fn charge_authorised_after_the_expiry_leaves_the_slot_to_the_next_player() {
     let paused = PausedFixture::start().await;
 
-    let (response, rival_booking) = paused.check_out_across_the_expiry().await;
+    let (response, other_booking) = paused.check_out_across_the_expiry().await;
 
     assert_eq!(response.assert_error(409, "hold_expired")["details"]["refunded"], true);
-    assert_eq!(rival_booking["status"], "pending");
+    assert_eq!(other_booking["status"], "pending");
     assert_eq!(paused.fixture.player.reload_booking(&paused.booking).await["status"], "expired");
     paused.fixture.app.assert_invariants().await;
 }
@@ -81,7 +82,7 @@ async fn charge_authorised_after_the_expiry_is_refunded_once_and_earns_nothing()
     fixture.player.check_out_booking(&paused.booking, 0).await.assert_error(409, "hold_expired");
     fixture.app.run_jobs().await;
 
-    assert_eq!((fixture.list_charged_amounts(), fixture.count_refunds()), (vec![1000], 1));
+    assert_eq!((fixture.list_charged_amounts(), fixture.app.count_refunds()), (vec![1000], 1));
     assert_eq!(fixture.get_quote(&paused.booking).await["paymentStatus"], "refunded");
     assert_eq!(fixture.get_balance(&fixture.player).await, 200);
 }
@@ -105,7 +106,7 @@ async fn hold_dropped_during_the_charge_is_refunded() {
         paused.check_out_during(fixture.player.cancel_booking(&paused.booking)).await;
 
     response.assert_error(409, "hold_expired");
-    assert_eq!(fixture.count_refunds(), 1);
+    assert_eq!(fixture.app.count_refunds(), 1);
     fixture.app.assert_invariants().await;
 }
 
@@ -121,7 +122,7 @@ async fn quote_reports_a_charge_in_progress() {
 #[tokio::test]
 async fn hold_cannot_be_replaced_during_the_charge() {
     let paused = PausedFixture::start().await;
-    let Fixture { player, club, .. } = &paused.fixture;
+    let PaymentFixture { player, club, .. } = &paused.fixture;
 
     let (response, replacement) =
         paused.check_out_during(player.request_hold(club.court_ids[1], BOOKING_START, 60)).await;
@@ -132,8 +133,8 @@ async fn hold_cannot_be_replaced_during_the_charge() {
 
 #[tokio::test]
 async fn job_finishes_a_payment_that_was_left_started() {
-    let fixture = Fixture::start().await;
-    let booking = fixture.hold_hour().await;
+    let fixture = PaymentFixture::start().await;
+    let booking = fixture.hold_one_hour_booking().await;
     let target = Target::new(TargetType::Booking, get_id(&booking));
     let request = CheckoutRequest {
         user_id: fixture.player.id,

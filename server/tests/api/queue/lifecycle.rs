@@ -55,7 +55,7 @@ async fn end_returns_409_before_the_queue_starts() {
 }
 
 #[tokio::test]
-async fn forgotten_session_ends_an_hour_after_its_end_time() {
+async fn session_left_live_ends_an_hour_after_its_end_time() {
     let app = TestApp::start().await;
     let queue = app.start_queue(1, &[4]).await;
 
@@ -66,7 +66,7 @@ async fn forgotten_session_ends_an_hour_after_its_end_time() {
 }
 
 #[tokio::test]
-async fn job_records_a_forgotten_sessions_last_game_at_its_usual_length() {
+async fn job_that_ends_a_session_records_its_last_game_at_the_usual_duration() {
     let app = TestApp::start().await;
     let queue = app.start_queue(1, &[4]).await;
     app.advance_time(SignedDuration::from_hours(4));
@@ -78,7 +78,7 @@ async fn job_records_a_forgotten_sessions_last_game_at_its_usual_length() {
 }
 
 #[tokio::test]
-async fn cancelled_session_entry_leaves_the_queue_and_the_next_player_is_told() {
+async fn cancelled_session_entry_leaves_the_queue_and_the_next_player_is_notified() {
     let app = TestApp::start().await;
     let queue = app.start_queue(1, &[4, 4, 4]).await;
 

@@ -1,7 +1,7 @@
 mod crews;
+mod full_session;
 mod games;
 mod lifecycle;
-mod morning;
 mod names;
 mod players;
 mod staff;

@@ -41,13 +41,7 @@ async fn start_returns_409_without_a_court() {
 async fn start_returns_403_when_the_queue_feature_is_off() {
     let app = TestApp::start().await;
     let queue = app.create_queue(1, &[]).await;
-    let path = format!("/clubs/{}", queue.club.id);
-    queue
-        .club
-        .staff
-        .patch(&path, json!({ "features": { "queue": false } }))
-        .await
-        .assert_status(200);
+    queue.club.change_settings(json!({ "features": { "queue": false } })).await;
 
     let response = queue.post_as(&queue.club.staff, "start", json!({})).await;
 

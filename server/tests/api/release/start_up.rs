@@ -2,9 +2,12 @@
 
 use reqwest::Method;
 use serde_json::json;
+use tempfile::TempDir;
 use tokio::process::Command;
 
-use crate::support::{OWNER_ROLE, RELEASE_BINARY, ReleaseServer, TestDatabase, TestResponse};
+use crate::support::{
+    OWNER_ROLE, RELEASE_BINARY, ReleaseServer, TestApp, TestDatabase, TestResponse, create_png,
+};
 
 const EMAIL: &str = "pat.lee@example.com";
 
@@ -63,6 +66,22 @@ async fn two_instances_can_migrate_one_database_at_once() {
 }
 
 #[tokio::test]
+async fn photo_is_served_by_another_process_with_the_same_upload_directory() {
+    let app = TestApp::start_with_system_clock().await;
+    let upload_directory = TempDir::new().unwrap();
+    let variables = [("UPLOAD_DIRECTORY", upload_directory.path().to_str().unwrap())];
+    let first_server = ReleaseServer::start_with(&app.database.url, &variables).await;
+    let second_server = ReleaseServer::start_with(&app.database.url, &variables).await;
+    let mut club = app.create_club().await;
+    club.staff = first_server.connect_user(&club.staff);
+
+    let photo_url = club.upload_photo(create_png()).await;
+
+    let photo = second_server.anonymous.download_file(&photo_url).await;
+    assert_eq!(image::load_from_memory(&photo).unwrap().width(), 16);
+}
+
+#[tokio::test]
 async fn development_routes_are_absent() {
     let database = TestDatabase::create().await;
     let server = ReleaseServer::start(&database.url).await;
@@ -92,6 +111,11 @@ async fn send_forwarded_requests(trusted_proxies: &[(&str, &str)]) -> Vec<u16> {
 #[tokio::test]
 async fn forwarding_header_is_ignored_by_default() {
     assert_eq!(send_forwarded_requests(&[]).await, [204, 429]);
+}
+
+#[tokio::test]
+async fn forwarding_header_is_ignored_from_a_peer_outside_trusted_proxies() {
+    assert_eq!(send_forwarded_requests(&[("TRUSTED_PROXIES", "10.0.0.0/8")]).await, [204, 429]);
 }
 
 #[tokio::test]

@@ -81,7 +81,7 @@ async fn outboxes_are_sent_after_the_upgrade() {
     app.advance_time(SignedDuration::from_mins(1));
     app.run_jobs().await;
 
-    assert_eq!(app.fakes.payment_gateway.get_calls().refunds.len(), 1);
+    assert_eq!(app.count_refunds(), 1);
     let emails = app.fakes.mailer.list_emails("player2@example.com");
     assert!(emails.iter().any(|email| email.subject == "A court is free"), "{emails:?}");
     app.assert_invariants().await;

@@ -1,7 +1,7 @@
 use futures_util::future::join_all;
 
 use super::{DATE, ScheduleFixture, create_fixture};
-use crate::support::{BOOKING_START, pluck_items};
+use crate::support::BOOKING_START;
 
 #[tokio::test]
 async fn hold_that_arrives_during_a_closure_is_refused() {
@@ -39,7 +39,7 @@ async fn closure_that_arrives_during_a_checkout_refunds_it() {
     let (_, closure) = app.race_in_order("receipts", checkout, closure).await;
 
     closure.assert_status(201);
-    assert_eq!(pluck_items(&player.get("/me/receipts").await.body, "status"), ["refunded"]);
+    assert_eq!(player.list_field("/me/receipts", "status").await, ["refunded"]);
 }
 
 #[tokio::test(flavor = "multi_thread")]

@@ -47,7 +47,7 @@ async fn confirmed_closure_refunds_a_booking_in_progress() {
 
     club.request_closure(&club.court_ids, "10:40", "18:00", true).await.assert_status(201);
 
-    assert_eq!(pluck_items(&player.get("/me/receipts").await.body, "status"), ["refunded"]);
+    assert_eq!(player.list_field("/me/receipts", "status").await, ["refunded"]);
     app.assert_invariants().await;
 }
 
@@ -68,7 +68,7 @@ async fn confirmed_closure_emails_the_reason() {
 }
 
 #[tokio::test]
-async fn closure_leaves_a_finished_booking_alone() {
+async fn closure_does_not_cancel_a_finished_booking() {
     let ScheduleFixture { app, club, player } = &create_fixture().await;
     let booking = player.book_court(club.court_ids[0], BOOKING_START, 60).await;
     app.set_time("2027-06-03T11:00:00-05:00");
@@ -122,7 +122,7 @@ async fn session_that_loses_every_court_is_refunded() {
 
     club.request_closure(&club.court_ids, "10:00", "18:00", true).await.assert_status(201);
 
-    assert_eq!(pluck_items(&player.get("/me/receipts").await.body, "status"), ["refunded"]);
+    assert_eq!(player.list_field("/me/receipts", "status").await, ["refunded"]);
 }
 
 #[tokio::test]

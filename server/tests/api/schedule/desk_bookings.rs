@@ -2,7 +2,7 @@ use serde_json::{Value, json};
 use uuid::Uuid;
 
 use super::{DATE, ScheduleFixture, create_fixture};
-use crate::support::{BOOKING_START, TestClub, TestResponse, get_id, pluck_items};
+use crate::support::{BOOKING_START, TestClub, TestResponse, get_id};
 
 async fn move_booking(club: &TestClub, booking: &Value, court_id: Uuid) -> TestResponse {
     club.staff
@@ -22,7 +22,7 @@ async fn booking_for_a_member_is_due_at_the_club() {
 
     club.request_desk_booking(json!({ "userId": player.id })).await.assert_status(201);
 
-    assert_eq!(pluck_items(&player.get("/me/receipts").await.body, "status"), ["due"]);
+    assert_eq!(player.list_field("/me/receipts", "status").await, ["due"]);
     assert!(app.fakes.payment_gateway.get_calls().charges.is_empty());
 }
 
@@ -112,10 +112,7 @@ async fn cancelling_following_weeks_keeps_the_earlier_ones() {
 
     club.staff.post(&path, json!({ "includeFollowing": true })).await.assert_status(204);
 
-    assert_eq!(
-        pluck_items(&player.get("/me/receipts").await.body, "status"),
-        ["refunded", "refunded", "due"]
-    );
+    assert_eq!(player.list_field("/me/receipts", "status").await, ["refunded", "refunded", "due"]);
 }
 
 #[tokio::test]
@@ -136,12 +133,8 @@ async fn cancelling_following_weeks_sends_one_email_with_the_total_refund() {
         .request_desk_booking(json!({ "userId": player.id, "weekCount": 3 }))
         .await
         .assert_status(201);
-    let payment_ids = pluck_items(&player.get("/me/receipts").await.body, "paymentId");
-    let settlement = json!({ "paymentIds": payment_ids[..2], "action": "collect" });
-    club.staff
-        .post(&format!("/clubs/{}/desk/settlements", club.id), settlement)
-        .await
-        .assert_status(204);
+    let payment_ids = player.list_field("/me/receipts", "paymentId").await;
+    club.settle_payments("collect", &[&payment_ids[0], &payment_ids[1]]).await.assert_status(204);
     let path = format!("/bookings/{}/staff-cancel", result["bookingIds"][0].as_str().unwrap());
 
     club.staff.post(&path, json!({ "includeFollowing": true })).await.assert_status(204);
@@ -166,7 +159,7 @@ async fn staff_cancellation_refunds_after_the_deadline() {
         .await
         .assert_status(204);
 
-    assert_eq!(app.fakes.payment_gateway.get_calls().refunds.len(), 1);
+    assert_eq!(app.count_refunds(), 1);
 }
 
 #[tokio::test]

@@ -17,7 +17,6 @@ struct ScheduleFixture {
 
 async fn create_fixture() -> ScheduleFixture {
     let app = TestApp::start().await;
-    let club = app.create_club().await;
-    let player = app.create_member(&club, "Maya").await;
+    let (club, player) = app.create_club_with_member().await;
     ScheduleFixture { app, club, player }
 }

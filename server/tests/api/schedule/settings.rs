@@ -36,7 +36,7 @@ async fn confirmed_deactivation_refunds_and_notifies_once() {
 
     deactivate_second_court(club, true).await.assert_status(204);
 
-    assert_eq!(app.fakes.payment_gateway.get_calls().refunds.len(), 1);
+    assert_eq!(app.count_refunds(), 1);
     assert_eq!(player.list_notification_titles().await, ["Booking cancelled", "Court booked"]);
 }
 
@@ -71,7 +71,7 @@ async fn confirmed_shorter_hours_refund_the_booking() {
 
     set_daily_hours(club, "12:00", true).await.assert_status(204);
 
-    assert_eq!(pluck_items(&player.get("/me/receipts").await.body, "status"), ["refunded"]);
+    assert_eq!(player.list_field("/me/receipts", "status").await, ["refunded"]);
 }
 
 #[tokio::test]

@@ -3,14 +3,14 @@ use dinkline_server::domain::clubs;
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use super::{Fixture, list_club_sessions};
+use super::{SessionFixture, list_club_sessions};
 
-async fn cancel_session(fixture: &Fixture, session_id: Uuid, body: Value) -> Value {
+async fn cancel_session(fixture: &SessionFixture, session_id: Uuid, body: Value) -> Value {
     let path = format!("/sessions/{session_id}/cancel");
     fixture.club.staff.post(&path, body).await.assert_status(200)
 }
 
-async fn remove_courts(fixture: &Fixture, court_ids: &[Uuid]) {
+async fn remove_courts(fixture: &SessionFixture, court_ids: &[Uuid]) {
     let mut connection = fixture.app.state.pool.acquire().await.unwrap();
     let club = clubs::get_club(&mut connection, fixture.club.id).await.unwrap();
     let cancellation = Cancellation { actor_id: fixture.club.staff.id, reason: Some("Rain") };
@@ -22,7 +22,7 @@ async fn remove_courts(fixture: &Fixture, court_ids: &[Uuid]) {
 
 #[tokio::test]
 async fn cancelling_refunds_and_notifies_after_the_deadline() {
-    let fixture = Fixture::create().await;
+    let fixture = SessionFixture::create().await;
     let party = fixture.add_joined_party(2).await;
     fixture.app.set_time("2027-06-05T08:00:00-05:00");
 
@@ -38,7 +38,7 @@ async fn cancelling_refunds_and_notifies_after_the_deadline() {
 
 #[tokio::test]
 async fn cancelling_makes_no_offer_to_the_waitlist() {
-    let fixture = Fixture::create_with(json!({ "capacity": 2 })).await;
+    let fixture = SessionFixture::create_with(json!({ "capacity": 2 })).await;
     fixture.add_joined_party(2).await;
     let waiting = fixture.add_party(2).await;
 
@@ -49,19 +49,19 @@ async fn cancelling_makes_no_offer_to_the_waitlist() {
 
 #[tokio::test]
 async fn cancelling_twice_refunds_once() {
-    let fixture = Fixture::create().await;
+    let fixture = SessionFixture::create().await;
     fixture.add_joined_party(2).await;
 
     cancel_session(&fixture, fixture.session_id, json!({})).await;
     cancel_session(&fixture, fixture.session_id, json!({})).await;
     fixture.app.run_jobs().await;
 
-    assert_eq!(fixture.count_refunds(), 1);
+    assert_eq!(fixture.app.count_refunds(), 1);
 }
 
 #[tokio::test]
 async fn cancelling_frees_the_courts() {
-    let fixture = Fixture::create().await;
+    let fixture = SessionFixture::create().await;
 
     cancel_session(&fixture, fixture.session_id, json!({})).await;
 
@@ -70,7 +70,7 @@ async fn cancelling_frees_the_courts() {
 
 #[tokio::test]
 async fn cancelling_one_week_keeps_the_rest_of_the_series() {
-    let fixture = Fixture::create_with(json!({ "weekCount": 3 })).await;
+    let fixture = SessionFixture::create_with(json!({ "weekCount": 3 })).await;
     let ids = list_club_sessions(&fixture.club, "id").await;
 
     cancel_session(&fixture, fixture.session_id, json!({})).await;
@@ -80,7 +80,7 @@ async fn cancelling_one_week_keeps_the_rest_of_the_series() {
 
 #[tokio::test]
 async fn cancelling_all_following_keeps_the_earlier_weeks() {
-    let fixture = Fixture::create_with(json!({ "weekCount": 4 })).await;
+    let fixture = SessionFixture::create_with(json!({ "weekCount": 4 })).await;
     let ids = list_club_sessions(&fixture.club, "id").await;
 
     let second_id = ids[1].as_str().unwrap().parse().unwrap();
@@ -91,7 +91,7 @@ async fn cancelling_all_following_keeps_the_earlier_weeks() {
 
 #[tokio::test]
 async fn removing_one_court_keeps_the_session_and_notifies_its_players() {
-    let fixture = Fixture::create().await;
+    let fixture = SessionFixture::create().await;
     let party = fixture.add_joined_party(1).await;
 
     remove_courts(&fixture, &fixture.club.court_ids[..1]).await;
@@ -105,12 +105,12 @@ async fn removing_one_court_keeps_the_session_and_notifies_its_players() {
 
 #[tokio::test]
 async fn removing_every_court_cancels_the_session() {
-    let fixture = Fixture::create().await;
+    let fixture = SessionFixture::create().await;
     fixture.add_joined_party(1).await;
 
     remove_courts(&fixture, &fixture.club.court_ids).await;
     fixture.app.run_jobs().await;
 
     assert_eq!(fixture.get_session().await["status"], "cancelled");
-    assert_eq!(fixture.count_refunds(), 1);
+    assert_eq!(fixture.app.count_refunds(), 1);
 }

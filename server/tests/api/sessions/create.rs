@@ -2,7 +2,7 @@ use dinkline_server::time::ClubTimeZone;
 use serde_json::json;
 use uuid::Uuid;
 
-use super::{Fixture, list_club_sessions};
+use super::{SessionFixture, list_club_sessions};
 use crate::support::{TestApp, create_session_body};
 
 #[tokio::test]
@@ -19,8 +19,8 @@ async fn create_session_returns_times_with_the_club_offset() {
 
 #[tokio::test]
 async fn session_off_the_slot_grid_takes_every_slot_that_it_touches() {
-    let Fixture { club, app: _app, .. } =
-        Fixture::create_with(json!({ "startTime": "09:15", "endTime": "11:45" })).await;
+    let SessionFixture { club, app: _app, .. } =
+        SessionFixture::create_with(json!({ "startTime": "09:15", "endTime": "11:45" })).await;
 
     let path = format!("/courts/{}/slots?date=2027-06-05", club.court_ids[0]);
     let body = club.staff.get(&path).await.assert_status(200);
@@ -34,7 +34,8 @@ async fn session_off_the_slot_grid_takes_every_slot_that_it_touches() {
 
 #[tokio::test]
 async fn session_can_last_five_hours_and_end_after_midnight() {
-    let fixture = Fixture::create_with(json!({ "startTime": "20:00", "endTime": "01:00" })).await;
+    let fixture =
+        SessionFixture::create_with(json!({ "startTime": "20:00", "endTime": "01:00" })).await;
 
     assert_eq!(fixture.get_session().await["end"], "2027-06-06T01:00:00-05:00");
 }
@@ -102,7 +103,8 @@ async fn repeated_create_with_the_same_id_creates_one_series() {
 
 #[tokio::test]
 async fn weekly_series_keeps_its_local_time_across_a_clock_change() {
-    let fixture = Fixture::create_with(json!({ "date": "2027-10-30", "weekCount": 3 })).await;
+    let fixture =
+        SessionFixture::create_with(json!({ "date": "2027-10-30", "weekCount": 3 })).await;
 
     assert_eq!(
         list_club_sessions(&fixture.club, "start").await,

@@ -1,10 +1,10 @@
 use serde_json::json;
 
-use super::Fixture;
+use super::SessionFixture;
 
 #[tokio::test]
 async fn raising_the_capacity_promotes_at_once() {
-    let fixture = Fixture::create_with(json!({ "capacity": 2 })).await;
+    let fixture = SessionFixture::create_with(json!({ "capacity": 2 })).await;
     fixture.add_joined_party(2).await;
     let waiting = fixture.add_party(2).await;
 
@@ -15,7 +15,7 @@ async fn raising_the_capacity_promotes_at_once() {
 
 #[tokio::test]
 async fn capacity_cannot_go_below_the_taken_spots() {
-    let fixture = Fixture::create().await;
+    let fixture = SessionFixture::create().await;
     fixture.add_joined_party(3).await;
 
     let response = fixture.patch_session(json!({ "capacity": 2 })).await;
@@ -25,7 +25,7 @@ async fn capacity_cannot_go_below_the_taken_spots() {
 
 #[tokio::test]
 async fn new_price_does_not_change_an_existing_hold() {
-    let fixture = Fixture::create().await;
+    let fixture = SessionFixture::create().await;
     let party = fixture.add_party(1).await;
 
     fixture.patch_session(json!({ "price": 2000 })).await.assert_status(200);
@@ -36,7 +36,7 @@ async fn new_price_does_not_change_an_existing_hold() {
 
 #[tokio::test]
 async fn new_time_moves_the_court_reservation() {
-    let fixture = Fixture::create().await;
+    let fixture = SessionFixture::create().await;
     let (staff, court_id) = (&fixture.club.staff, fixture.club.court_ids[0]);
 
     let body = json!({ "startTime": "10:00", "endTime": "12:00" });
@@ -48,7 +48,7 @@ async fn new_time_moves_the_court_reservation() {
 
 #[tokio::test]
 async fn new_start_notifies_players_and_lets_them_leave_with_a_refund() {
-    let fixture = Fixture::create().await;
+    let fixture = SessionFixture::create().await;
     let party = fixture.add_joined_party(1).await;
     fixture.app.set_time("2027-06-05T07:00:00-05:00");
 
@@ -56,12 +56,12 @@ async fn new_start_notifies_players_and_lets_them_leave_with_a_refund() {
 
     assert_eq!(party.list_notifications("title").await[0], "Open play has a new time");
     party.cancel().await;
-    assert_eq!(fixture.count_refunds(), 1);
+    assert_eq!(fixture.app.count_refunds(), 1);
 }
 
 #[tokio::test]
 async fn conflicting_edit_changes_nothing() {
-    let fixture = Fixture::create().await;
+    let fixture = SessionFixture::create().await;
     let taken_court_id = fixture.club.court_ids[2];
     fixture.club.staff.book_court(taken_court_id, "2027-06-05T10:00:00-05:00", 60).await;
     let expected = fixture.get_session().await;
@@ -74,7 +74,7 @@ async fn conflicting_edit_changes_nothing() {
 
 #[tokio::test]
 async fn session_in_progress_takes_a_court_whose_booking_has_ended() {
-    let fixture = Fixture::create().await;
+    let fixture = SessionFixture::create().await;
     let (staff, court_id) = (&fixture.club.staff, fixture.club.court_ids[2]);
     staff.book_court(court_id, "2027-06-05T09:00:00-05:00", 60).await;
     fixture.app.set_time("2027-06-05T10:00:00-05:00");
@@ -86,7 +86,7 @@ async fn session_in_progress_takes_a_court_whose_booking_has_ended() {
 
 #[tokio::test]
 async fn ended_session_cannot_be_edited() {
-    let fixture = Fixture::create().await;
+    let fixture = SessionFixture::create().await;
     fixture.app.set_time("2027-06-05T11:00:00-05:00");
 
     fixture.patch_session(json!({ "title": "Renamed" })).await.assert_error(409, "session_closed");

@@ -2,12 +2,12 @@ use dinkline_dev::payment_gateway::GatewayBehaviour;
 use futures_util::future::join_all;
 use serde_json::json;
 
-use super::{Fixture, list_field};
+use super::SessionFixture;
 use crate::support::get_id;
 
 #[tokio::test]
 async fn party_that_fits_is_held_for_ten_minutes() {
-    let fixture = Fixture::create().await;
+    let fixture = SessionFixture::create().await;
 
     let entry = fixture.get_entry(&fixture.add_party(3).await).await;
 
@@ -18,7 +18,7 @@ async fn party_that_fits_is_held_for_ten_minutes() {
 
 #[tokio::test]
 async fn checkout_charges_for_each_player_and_joins_the_party() {
-    let fixture = Fixture::create().await;
+    let fixture = SessionFixture::create().await;
     let party = fixture.add_party(3).await;
 
     let receipt = party.player.pay_session_entry(party.entry_id).await.assert_status(200);
@@ -34,7 +34,7 @@ async fn checkout_charges_for_each_player_and_joins_the_party() {
 
 #[tokio::test]
 async fn refused_payment_leaves_the_party_held() {
-    let fixture = Fixture::create().await;
+    let fixture = SessionFixture::create().await;
     let party = fixture.add_party(1).await;
     let behaviour = GatewayBehaviour { refused_amount: Some(800), ..Default::default() };
     fixture.app.fakes.payment_gateway.set_behaviour(behaviour);
@@ -46,7 +46,7 @@ async fn refused_payment_leaves_the_party_held() {
 
 #[tokio::test]
 async fn hold_frees_its_spots_at_ten_minutes_before_the_job_runs() {
-    let fixture = Fixture::create().await;
+    let fixture = SessionFixture::create().await;
     let party = fixture.add_party(3).await;
 
     fixture.app.set_time("2027-06-01T12:10:00Z");
@@ -57,7 +57,7 @@ async fn hold_frees_its_spots_at_ten_minutes_before_the_job_runs() {
 
 #[tokio::test]
 async fn checkout_of_an_expired_hold_returns_409() {
-    let fixture = Fixture::create().await;
+    let fixture = SessionFixture::create().await;
     let party = fixture.add_party(1).await;
     fixture.app.set_time("2027-06-01T12:10:00Z");
 
@@ -66,7 +66,7 @@ async fn checkout_of_an_expired_hold_returns_409() {
 
 #[tokio::test]
 async fn player_can_join_again_after_the_hold_expires() {
-    let fixture = Fixture::create().await;
+    let fixture = SessionFixture::create().await;
     let party = fixture.add_party(1).await;
     fixture.app.set_time("2027-06-01T12:10:00Z");
 
@@ -78,7 +78,7 @@ async fn player_can_join_again_after_the_hold_expires() {
 
 #[tokio::test]
 async fn double_submit_creates_one_entry_one_charge_and_one_receipt() {
-    let fixture = Fixture::create().await;
+    let fixture = SessionFixture::create().await;
     let player = fixture.app.create_user("Sam").await;
 
     let joins = [(); 2].map(|()| player.join_session(fixture.session_id, 2));
@@ -91,12 +91,12 @@ async fn double_submit_creates_one_entry_one_charge_and_one_receipt() {
     assert_eq!(entries[0]["id"], entries[1]["id"]);
     assert_eq!(fixture.get_session().await["spotsLeft"], 6);
     assert_eq!(fixture.app.fakes.payment_gateway.get_calls().charges.len(), 1);
-    assert_eq!(list_field(&player, "/me/receipts", "total").await, [1600]);
+    assert_eq!(player.list_field("/me/receipts", "total").await, [1600]);
 }
 
 #[tokio::test]
 async fn concurrent_joins_for_the_last_spots_hold_one_party() {
-    let fixture = Fixture::create_with(json!({ "capacity": 2 })).await;
+    let fixture = SessionFixture::create_with(json!({ "capacity": 2 })).await;
     let players = fixture.app.create_users(10).await;
     // Opens the pool's connections, so that no join reaches its lock timeout while others connect.
     join_all(players.iter().map(|player| player.get_session(fixture.session_id))).await;
@@ -113,7 +113,7 @@ async fn concurrent_joins_for_the_last_spots_hold_one_party() {
 
 #[tokio::test]
 async fn second_join_with_another_party_size_returns_409() {
-    let fixture = Fixture::create().await;
+    let fixture = SessionFixture::create().await;
     let party = fixture.add_joined_party(1).await;
 
     let response = party.player.post_session_entry(fixture.session_id, 2).await;
@@ -123,7 +123,7 @@ async fn second_join_with_another_party_size_returns_409() {
 
 #[tokio::test]
 async fn join_rejects_a_party_size_outside_one_to_four() {
-    let fixture = Fixture::create().await;
+    let fixture = SessionFixture::create().await;
     let player = fixture.app.create_user("Sam").await;
 
     for party_size in [0, 5] {
@@ -134,7 +134,7 @@ async fn join_rejects_a_party_size_outside_one_to_four() {
 
 #[tokio::test]
 async fn join_rejects_more_guest_names_than_guests() {
-    let fixture = Fixture::create().await;
+    let fixture = SessionFixture::create().await;
     let player = fixture.app.create_user("Sam").await;
 
     let body = json!({ "partySize": 2, "guestNames": ["Ana", "Leo"] });
@@ -145,7 +145,7 @@ async fn join_rejects_more_guest_names_than_guests() {
 
 #[tokio::test]
 async fn guest_names_are_shown_to_staff_but_not_to_other_players() {
-    let fixture = Fixture::create().await;
+    let fixture = SessionFixture::create().await;
     let (host, other) = (fixture.app.create_user("Sam").await, fixture.app.create_user("Jo").await);
     let body = json!({ "partySize": 3, "guestNames": [" ", " Ana  Ruiz "] });
     let path = format!("/sessions/{}/entries", fixture.session_id);
@@ -158,7 +158,7 @@ async fn guest_names_are_shown_to_staff_but_not_to_other_players() {
 
 #[tokio::test]
 async fn players_see_only_joined_parties_with_name_and_skill() {
-    let fixture = Fixture::create().await;
+    let fixture = SessionFixture::create().await;
     let joined = fixture.add_joined_party(2).await;
     let held = fixture.add_party(1).await;
 
@@ -171,7 +171,7 @@ async fn players_see_only_joined_parties_with_name_and_skill() {
 
 #[tokio::test]
 async fn skill_outside_the_range_warns_but_does_not_block() {
-    let fixture = Fixture::create_with(json!({ "skillMin": 4.0, "skillMax": 5.0 })).await;
+    let fixture = SessionFixture::create_with(json!({ "skillMin": 4.0, "skillMax": 5.0 })).await;
 
     let party = fixture.add_joined_party(1).await;
 
@@ -182,7 +182,7 @@ async fn skill_outside_the_range_warns_but_does_not_block() {
 
 #[tokio::test]
 async fn joining_stays_open_until_the_end() {
-    let fixture = Fixture::create().await;
+    let fixture = SessionFixture::create().await;
     fixture.app.set_time("2027-06-05T10:59:59-05:00");
 
     assert_eq!(fixture.get_entry(&fixture.add_party(1).await).await["status"], "held");
@@ -190,7 +190,7 @@ async fn joining_stays_open_until_the_end() {
 
 #[tokio::test]
 async fn join_returns_409_after_the_end() {
-    let fixture = Fixture::create().await;
+    let fixture = SessionFixture::create().await;
     fixture.app.set_time("2027-06-05T11:00:00-05:00");
 
     let response = fixture.club.staff.post_session_entry(fixture.session_id, 1).await;
@@ -200,9 +200,9 @@ async fn join_returns_409_after_the_end() {
 
 #[tokio::test]
 async fn join_returns_403_when_open_play_is_off() {
-    let Fixture { app: _app, club, session_id } = Fixture::create().await;
+    let SessionFixture { app: _app, club, session_id } = SessionFixture::create().await;
     let body = json!({ "features": { "openPlay": false, "queue": false } });
-    club.staff.patch(&format!("/clubs/{}", club.id), body).await.assert_status(200);
+    club.change_settings(body).await;
 
     club.staff.post_session_entry(session_id, 1).await.assert_error(403, "feature_disabled");
 }

@@ -1,6 +1,6 @@
 use serde_json::json;
 
-use super::{Fixture, Party, list_field};
+use super::{Party, SessionFixture};
 use crate::support::TestResponse;
 
 const DEADLINE: &str = "2027-06-04T14:00:00Z";
@@ -12,19 +12,19 @@ async fn release_entry(party: &Party) -> TestResponse {
 
 #[tokio::test]
 async fn leaving_at_the_deadline_refunds() {
-    let fixture = Fixture::create().await;
+    let fixture = SessionFixture::create().await;
     let party = fixture.add_joined_party(2).await;
     fixture.app.set_time(DEADLINE);
 
     assert_eq!(party.cancel().await["status"], "cancelled");
 
-    assert_eq!(list_field(&party.player, "/me/receipts", "status").await, ["refunded"]);
+    assert_eq!(party.player.list_field("/me/receipts", "status").await, ["refunded"]);
     assert_eq!(fixture.get_session().await["spotsLeft"], 8);
 }
 
 #[tokio::test]
 async fn leaving_after_the_deadline_returns_409() {
-    let fixture = Fixture::create().await;
+    let fixture = SessionFixture::create().await;
     let party = fixture.add_joined_party(2).await;
     fixture.app.set_time(AFTER_DEADLINE);
 
@@ -35,7 +35,7 @@ async fn leaving_after_the_deadline_returns_409() {
 
 #[tokio::test]
 async fn unpaid_hold_can_be_dropped_after_the_deadline() {
-    let fixture = Fixture::create().await;
+    let fixture = SessionFixture::create().await;
     fixture.app.set_time(AFTER_DEADLINE);
     let party = fixture.add_party(2).await;
 
@@ -44,20 +44,20 @@ async fn unpaid_hold_can_be_dropped_after_the_deadline() {
 
 #[tokio::test]
 async fn repeated_cancellation_notifies_and_refunds_once() {
-    let fixture = Fixture::create().await;
+    let fixture = SessionFixture::create().await;
     let party = fixture.add_joined_party(2).await;
 
     party.cancel().await;
     party.cancel().await;
     fixture.app.run_jobs().await;
 
-    assert_eq!(fixture.count_refunds(), 1);
+    assert_eq!(fixture.app.count_refunds(), 1);
     assert_eq!(party.list_notifications("title").await, ["You left open play", "You're in"]);
 }
 
 #[tokio::test]
 async fn concurrent_cancellations_offer_their_combined_spots() {
-    let fixture = Fixture::create_with(json!({ "capacity": 2 })).await;
+    let fixture = SessionFixture::create_with(json!({ "capacity": 2 })).await;
     let (first, second) = (fixture.add_joined_party(1).await, fixture.add_joined_party(1).await);
     let waiting = fixture.add_party(2).await;
 
@@ -68,7 +68,7 @@ async fn concurrent_cancellations_offer_their_combined_spots() {
 
 #[tokio::test]
 async fn another_players_entry_is_reported_as_missing() {
-    let fixture = Fixture::create().await;
+    let fixture = SessionFixture::create().await;
     let entry_id = fixture.add_joined_party(1).await.entry_id;
     let other = Party { player: fixture.app.create_user("Jo").await, entry_id };
     fixture.app.set_time(AFTER_DEADLINE);
@@ -79,19 +79,19 @@ async fn another_players_entry_is_reported_as_missing() {
 
 #[tokio::test]
 async fn release_offers_the_spots_to_the_waitlist_with_no_refund() {
-    let fixture = Fixture::create_with(json!({ "capacity": 2 })).await;
+    let fixture = SessionFixture::create_with(json!({ "capacity": 2 })).await;
     let (party, waiting) = (fixture.add_joined_party(2).await, fixture.add_party(2).await);
     fixture.app.set_time(AFTER_DEADLINE);
 
     release_entry(&party).await.assert_status(200);
 
     assert_eq!(fixture.get_entry(&waiting).await["status"], "held");
-    assert_eq!(list_field(&party.player, "/me/receipts", "status").await, ["paid"]);
+    assert_eq!(party.player.list_field("/me/receipts", "status").await, ["paid"]);
 }
 
 #[tokio::test]
 async fn release_returns_409_while_a_refund_is_still_possible() {
-    let fixture = Fixture::create().await;
+    let fixture = SessionFixture::create().await;
     let party = fixture.add_joined_party(2).await;
 
     release_entry(&party).await.assert_error(409, "invalid_state");
@@ -99,24 +99,24 @@ async fn release_returns_409_while_a_refund_is_still_possible() {
 
 #[tokio::test]
 async fn cancelling_a_released_entry_does_not_refund() {
-    let fixture = Fixture::create().await;
+    let fixture = SessionFixture::create().await;
     let party = fixture.add_joined_party(2).await;
     fixture.app.set_time(AFTER_DEADLINE);
     release_entry(&party).await.assert_status(200);
 
     party.cancel().await;
 
-    assert_eq!(fixture.count_refunds(), 0);
+    assert_eq!(fixture.app.count_refunds(), 0);
 }
 
 #[tokio::test]
 async fn staff_removal_refunds_after_the_deadline() {
-    let fixture = Fixture::create().await;
+    let fixture = SessionFixture::create().await;
     let party = fixture.add_joined_party(2).await;
     fixture.app.set_time(AFTER_DEADLINE);
 
     let path = format!("/session-entries/{}/remove", party.entry_id);
     fixture.club.staff.post(&path, json!({})).await.assert_status(200);
 
-    assert_eq!(list_field(&party.player, "/me/receipts", "status").await, ["refunded"]);
+    assert_eq!(party.player.list_field("/me/receipts", "status").await, ["refunded"]);
 }

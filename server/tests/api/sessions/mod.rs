@@ -12,7 +12,7 @@ use uuid::Uuid;
 use crate::support::{TestApp, TestClient, TestClub, TestResponse, get_id};
 
 /// One club with the default session, whose cancellation deadline is 2027-06-04T14:00:00Z.
-struct Fixture {
+struct SessionFixture {
     app: TestApp,
     club: TestClub,
     session_id: Uuid,
@@ -23,7 +23,7 @@ struct Party {
     entry_id: Uuid,
 }
 
-impl Fixture {
+impl SessionFixture {
     async fn create() -> Self {
         Self::create_with(json!({})).await
     }
@@ -59,10 +59,6 @@ impl Fixture {
     async fn patch_session(&self, body: Value) -> TestResponse {
         self.club.staff.patch(&format!("/sessions/{}", self.session_id), body).await
     }
-
-    fn count_refunds(&self) -> usize {
-        self.app.fakes.payment_gateway.get_calls().refunds.len()
-    }
 }
 
 impl Party {
@@ -72,15 +68,10 @@ impl Party {
 
     /// Returns one field of each notification, newest first.
     async fn list_notifications(&self, field: &str) -> Vec<Value> {
-        list_field(&self.player, "/me/notifications", field).await
+        self.player.list_field("/me/notifications", field).await
     }
 }
 
-async fn list_field(client: &TestClient, path: &str, field: &str) -> Vec<Value> {
-    let page = client.get(path).await.assert_status(200);
-    page["items"].as_array().unwrap().iter().map(|item| item[field].clone()).collect()
-}
-
 async fn list_club_sessions(club: &TestClub, field: &str) -> Vec<Value> {
-    list_field(&club.staff, &format!("/clubs/{}/sessions", club.id), field).await
+    club.staff.list_field(&format!("/clubs/{}/sessions", club.id), field).await
 }

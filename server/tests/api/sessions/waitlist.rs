@@ -1,11 +1,11 @@
 use dinkline_dev::payment_gateway::GatewayBehaviour;
 use serde_json::json;
 
-use super::{Fixture, Party};
+use super::{Party, SessionFixture};
 
 /// A session for one player, whose spot has just been offered to `first`. `second` still waits.
-async fn create_offer() -> (Fixture, Party, Party) {
-    let fixture = Fixture::create_with(json!({ "capacity": 1 })).await;
+async fn create_offer() -> (SessionFixture, Party, Party) {
+    let fixture = SessionFixture::create_with(json!({ "capacity": 1 })).await;
     let joined = fixture.add_joined_party(1).await;
     let (first, second) = (fixture.add_party(1).await, fixture.add_party(1).await);
     joined.cancel().await;
@@ -14,7 +14,7 @@ async fn create_offer() -> (Fixture, Party, Party) {
 
 #[tokio::test]
 async fn party_of_three_with_two_spots_left_is_waitlisted() {
-    let fixture = Fixture::create_with(json!({ "capacity": 4 })).await;
+    let fixture = SessionFixture::create_with(json!({ "capacity": 4 })).await;
     fixture.add_joined_party(2).await;
 
     let entry = fixture.get_entry(&fixture.add_party(3).await).await;
@@ -32,22 +32,22 @@ async fn waitlisted_entry_cannot_be_paid() {
 
 #[tokio::test]
 async fn promotion_takes_the_earliest_parties_that_fit() {
-    let fixture = Fixture::create_with(json!({ "capacity": 4 })).await;
+    let fixture = SessionFixture::create_with(json!({ "capacity": 4 })).await;
     fixture.add_joined_party(2).await;
-    let leaving = fixture.add_joined_party(2).await;
-    let trio = fixture.add_party(3).await;
-    let single = fixture.add_party(1).await;
+    let cancelling_party = fixture.add_joined_party(2).await;
+    let party_of_three = fixture.add_party(3).await;
+    let party_of_one = fixture.add_party(1).await;
     let pair = fixture.add_party(2).await;
 
-    leaving.cancel().await;
-    assert_eq!(fixture.get_entry(&single).await["expiresAt"], "2027-06-01T07:15:00-05:00");
+    cancelling_party.cancel().await;
+    assert_eq!(fixture.get_entry(&party_of_one).await["expiresAt"], "2027-06-01T07:15:00-05:00");
     assert_eq!(fixture.get_session().await["spotsLeft"], 1);
 
-    single.player.pay_session_entry(single.entry_id).await.assert_status(200);
-    single.cancel().await;
+    party_of_one.player.pay_session_entry(party_of_one.entry_id).await.assert_status(200);
+    party_of_one.cancel().await;
     assert_eq!(fixture.get_entry(&pair).await["status"], "held");
-    assert!(fixture.get_entry(&single).await.is_null());
-    assert_eq!(fixture.get_entry(&trio).await["waitlistPos"], 1);
+    assert!(fixture.get_entry(&party_of_one).await.is_null());
+    assert_eq!(fixture.get_entry(&party_of_three).await["waitlistPos"], 1);
 }
 
 #[tokio::test]
@@ -88,19 +88,19 @@ async fn next_offer_can_be_read_and_paid_before_the_job_runs() {
 }
 
 #[tokio::test]
-async fn newcomer_does_not_take_a_spot_that_a_waitlisted_party_fits() {
+async fn new_party_does_not_take_a_spot_that_a_waitlisted_party_fits() {
     let (fixture, _, second) = create_offer().await;
     fixture.app.set_time("2027-06-01T12:15:00Z");
 
-    let newcomer = fixture.add_party(1).await;
+    let new_party = fixture.add_party(1).await;
 
     assert_eq!(fixture.get_entry(&second).await["status"], "held");
-    assert_eq!(fixture.get_entry(&newcomer).await["waitlistPos"], 1);
+    assert_eq!(fixture.get_entry(&new_party).await["waitlistPos"], 1);
 }
 
 #[tokio::test]
-async fn newcomer_takes_spots_that_no_waitlisted_party_fits() {
-    let fixture = Fixture::create_with(json!({ "capacity": 2 })).await;
+async fn new_party_takes_spots_that_no_waitlisted_party_fits() {
+    let fixture = SessionFixture::create_with(json!({ "capacity": 2 })).await;
     fixture.add_party(3).await;
 
     assert_eq!(fixture.get_entry(&fixture.add_party(2).await).await["status"], "held");
@@ -108,10 +108,10 @@ async fn newcomer_takes_spots_that_no_waitlisted_party_fits() {
 
 #[tokio::test]
 async fn leaving_the_waitlist_moves_later_parties_up() {
-    let (fixture, _, leaving) = create_offer().await;
+    let (fixture, _, cancelling_party) = create_offer().await;
     let later = fixture.add_party(1).await;
 
-    leaving.cancel().await;
+    cancelling_party.cancel().await;
 
     assert_eq!(fixture.get_entry(&later).await["waitlistPos"], 1);
 }

@@ -28,7 +28,7 @@ impl TestApp {
         }
     }
 
-    /// Signs in with an emailed code, as on another phone.
+    /// Signs in with an emailed code, which gives a new auth token.
     pub async fn sign_in(&self, email: &str) -> TestClient {
         let body =
             self.verify_code(email, &self.receive_code(email).await).await.assert_status(200);
@@ -55,10 +55,5 @@ impl TestApp {
         notifications::create_notifications(&mut connection, &items, self.get_time())
             .await
             .unwrap();
-    }
-
-    pub async fn count_table_rows(&self, table: &str) -> i64 {
-        let sql = sqlx::AssertSqlSafe(format!("SELECT count(*) FROM {table}"));
-        sqlx::query_scalar(sql).fetch_one(&self.state.pool).await.unwrap()
     }
 }

@@ -111,6 +111,11 @@ impl TestApp {
         jobs::run_all_jobs(&self.state).await.unwrap();
     }
 
+    pub async fn count_table_rows(&self, table: &str) -> i64 {
+        let sql = sqlx::AssertSqlSafe(format!("SELECT count(*) FROM {table}"));
+        sqlx::query_scalar(sql).fetch_one(&self.state.pool).await.unwrap()
+    }
+
     /// Creates a signed-in user with skill 3.5, without the cost of hashing a sign-in code.
     pub async fn create_user(&self, display_name: &str) -> TestClient {
         let email = format!("{}@example.com", Uuid::new_v4().simple());

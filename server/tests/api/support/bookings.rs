@@ -68,15 +68,3 @@ impl TestApp {
         .await
     }
 }
-
-impl TestClub {
-    /// Sends `changes` to `PATCH /clubs/{id}` as staff.
-    pub async fn change_settings(&self, changes: Value) {
-        self.patch_settings(changes).await.assert_status(200);
-    }
-}
-
-/// Returns the value of `field` in each element of the JSON array `items`.
-pub fn pluck_field(items: &Value, field: &str) -> Vec<Value> {
-    items.as_array().unwrap().iter().map(|item| item[field].clone()).collect()
-}

@@ -96,6 +96,13 @@ impl TestResponse {
     }
 }
 
+/// Returns the JSON object `fields` with each field of `overrides` added or replaced.
+#[track_caller]
+pub fn merge_fields(mut fields: Value, overrides: Value) -> Value {
+    fields.as_object_mut().unwrap().extend(overrides.as_object().unwrap().clone());
+    fields
+}
+
 #[track_caller]
 pub fn get_id(resource: &Value) -> Uuid {
     resource["id"].as_str().unwrap().parse().unwrap()

@@ -14,18 +14,16 @@ impl TestClient {
     pub async fn leave_club(&self, club: &TestClub) -> TestResponse {
         self.post(&format!("/clubs/{}/leave", club.id), json!({})).await
     }
-
-    /// Returns `field` of each item in the page at `path`.
-    pub async fn list_field(&self, path: &str, field: &str) -> Vec<Value> {
-        let page = self.get(path).await.assert_status(200);
-        page["items"].as_array().unwrap().iter().map(|item| item[field].clone()).collect()
-    }
 }
 
 /// Requests sent as the club's staff member.
 impl TestClub {
     pub async fn patch_settings(&self, body: Value) -> TestResponse {
         self.staff.patch(&format!("/clubs/{}", self.id), body).await
+    }
+
+    pub async fn change_settings(&self, changes: Value) {
+        self.patch_settings(changes).await.assert_status(200);
     }
 
     pub fn get_member_path(&self, member: &TestClient) -> String {

@@ -47,6 +47,13 @@ impl TestApp {
         }
     }
 
+    /// Creates the default club and its member "Maya".
+    pub async fn create_club_with_member(&self) -> (TestClub, TestClient) {
+        let club = self.create_club().await;
+        let member = self.create_member(&club, "Maya").await;
+        (club, member)
+    }
+
     pub async fn create_member(&self, club: &TestClub, display_name: &str) -> TestClient {
         let member = self.create_user(display_name).await;
         let mut connection = self.state.pool.acquire().await.unwrap();

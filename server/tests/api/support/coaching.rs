@@ -17,7 +17,7 @@ impl TestApp {
 
 impl TestClub {
     pub async fn publish_coach(&self, user: TestClient) -> TestCoach {
-        user.post(&format!("/clubs/{}/join", self.id), json!({})).await.assert_status(204);
+        user.join_club(self).await.assert_status(204);
         let body = json!({ "email": user.email, "ratePerHour": 6000 });
         let id = get_id(
             &self.staff.post(&format!("/clubs/{}/coaches", self.id), body).await.assert_status(201),

@@ -1,6 +1,5 @@
-use jiff::Timestamp;
+use dinkline_dev::payment_gateway::GatewayCalls;
 use jiff_sqlx::ToSqlx;
-use sqlx::PgPool;
 
 use super::TestApp;
 
@@ -46,16 +45,31 @@ const INVARIANTS: [(&str, &str); 6] = [
     ),
 ];
 
-pub async fn assert_invariants(pool: &PgPool, now: Timestamp) {
-    for (invariant, sql) in INVARIANTS {
-        let violation_count: i64 =
-            sqlx::query_scalar(sql).bind(now.to_sqlx()).fetch_one(pool).await.unwrap();
-        assert_eq!(violation_count, 0, "violated: {invariant}");
-    }
-}
+/// Counts the gateway's charges (`$1`) that have no payment, or whose payment is `refunded` although
+/// the refund is neither among the gateway's refunds (`$2`) nor in the outbox.
+const UNACCOUNTED_CHARGES: &str = "SELECT count(*) FROM unnest($1::uuid[]) AS charges (id)
+    LEFT JOIN payments USING (id)
+    WHERE status IS NULL OR (status = 'refunded' AND NOT coalesce(provider_ref = ANY($2), false)
+        AND NOT EXISTS (SELECT FROM refund_outbox WHERE payment_id = payments.id))";
 
 impl TestApp {
     pub async fn assert_invariants(&self) {
-        assert_invariants(&self.state.pool, self.get_time()).await;
+        for (invariant, sql) in INVARIANTS {
+            let query = sqlx::query_scalar(sql).bind(self.get_time().to_sqlx());
+            let violation_count: i64 = query.fetch_one(&self.state.pool).await.unwrap();
+            assert_eq!(violation_count, 0, "violated: {invariant}");
+        }
+        let unaccounted_count = self.count_unaccounted_charges().await;
+        assert_eq!(unaccounted_count, 0, "violated: the payments match the gateway's calls");
+    }
+
+    async fn count_unaccounted_charges(&self) -> i64 {
+        let GatewayCalls { charges, refunds } = self.fakes.payment_gateway.get_calls();
+        sqlx::query_scalar(UNACCOUNTED_CHARGES)
+            .bind(charges.iter().map(|charge| charge.payment_id).collect::<Vec<_>>())
+            .bind(refunds.into_iter().map(|refund| refund.provider_ref).collect::<Vec<_>>())
+            .fetch_one(&self.state.pool)
+            .await
+            .unwrap()
     }
 }

@@ -28,7 +28,25 @@ pub fn list_operations(document: &Value) -> Vec<Operation<'_>> {
     operations
 }
 
+/// Returns the GET operations that need only a `PopulatedClub` to send a complete 200 response.
+pub fn list_read_operations(document: &Value) -> Vec<Operation<'_>> {
+    let mut operations = list_operations(document);
+    operations.retain(|operation| {
+        operation.method == Method::GET && !["/events", "/checkout/quote"].contains(&operation.path)
+    });
+    operations
+}
+
 impl Operation<'_> {
+    pub fn get_id(&self) -> &str {
+        self.definition["operationId"].as_str().unwrap()
+    }
+
+    pub fn has_parameter(&self, name: &str) -> bool {
+        let mut parameters = self.definition["parameters"].as_array().into_iter().flatten();
+        parameters.any(|parameter| parameter["name"] == name)
+    }
+
     pub fn is_for_staff(&self) -> bool {
         self.definition["tags"].as_array().unwrap().contains(&json!("staff"))
     }

@@ -2,7 +2,16 @@ use dinkline_dev::payment_gateway::GatewayBehaviour;
 use serde_json::json;
 use uuid::Uuid;
 
-use super::{BOOKING_START, Operation, TestApp, TestClient, TestClub, TestCoach, get_id};
+use super::{BOOKING_START, Operation, TestApp, TestClient, TestClub, TestCoach, TestCrew, get_id};
+
+const COACH_OPERATION_IDS: [&str; 6] = [
+    "get_coach",
+    "update_coach",
+    "list_coach_inbox",
+    "accept_coach_request",
+    "decline_coach_request",
+    "propose_lesson_time",
+];
 
 /// A club with rows in every table, for tests that cover every route.
 pub struct PopulatedClub {
@@ -11,6 +20,7 @@ pub struct PopulatedClub {
     /// In the player's crew.
     pub opponent: TestClient,
     pub coach: TestCoach,
+    pub crew: TestCrew,
     /// The first path segment and the ID that follows it.
     resource_ids: Vec<(&'static str, Uuid)>,
 }
@@ -46,7 +56,7 @@ impl TestApp {
             json!({ "weekdays": [6], "startTime": "17:00", "endTime": "20:00", "price": 1500 });
         club.change_settings(json!({ "priceRules": [price_rule] })).await;
         self.create_pending_work(&club, &opponent).await;
-        PopulatedClub { club, player, opponent, coach, resource_ids }
+        PopulatedClub { club, player, opponent, coach, crew, resource_ids }
     }
 
     /// Leaves a slot alert, an unsent refund, an unsent email and an unused sign-in code.
@@ -84,7 +94,7 @@ impl PopulatedClub {
     pub fn get_caller(&self, operation: &Operation) -> &TestClient {
         if operation.is_for_staff() {
             &self.club.staff
-        } else if operation.path.starts_with("/coaches") || operation.path.ends_with("/propose") {
+        } else if COACH_OPERATION_IDS.contains(&operation.get_id()) {
             &self.coach.user
         } else {
             &self.player

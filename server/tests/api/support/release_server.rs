@@ -4,8 +4,7 @@ use std::process::ExitStatus;
 use dinkline_dev::server_process::ServerProcess;
 use dinkline_dev::smtp_server::LoopbackSmtpServer;
 use jiff::SignedDuration;
-use serde_json::{Value, json};
-use sqlx::{Postgres, Transaction};
+use serde_json::json;
 use tokio::process::Command;
 
 use super::waiting::WAIT_TIMEOUT;
@@ -80,39 +79,5 @@ impl TestApp {
     /// Returns a start about three days ahead, within the default test club's opening hours.
     pub fn get_future_start(&self) -> String {
         (self.get_time() + SignedDuration::from_hours(72)).strftime("%FT17:00:00Z").to_string()
-    }
-
-    /// Until the transaction ends, a checkout stops after its charge and before its record.
-    pub async fn lock_receipts(&self) -> Transaction<'static, Postgres> {
-        let mut transaction = self.state.pool.begin().await.unwrap();
-        sqlx::query("LOCK receipts IN EXCLUSIVE MODE").execute(&mut *transaction).await.unwrap();
-        transaction
-    }
-
-    pub async fn wait_for_blocked_checkout(&self) {
-        let sql = "SELECT EXISTS (
-            SELECT FROM pg_stat_activity
-            WHERE datname = current_database() AND wait_event = 'relation'
-        )";
-        wait_until("a checkout waits for the lock on receipts", async || {
-            sqlx::query_scalar(sql).fetch_one(&self.state.pool).await.unwrap()
-        })
-        .await;
-    }
-
-    /// Backdates the `started` payments, so that the release server's job treats them as abandoned.
-    pub async fn wait_for_started_payments(&self) {
-        let sql = "UPDATE payments SET created_at = now() - interval '1 minute'
-            WHERE status = 'started'";
-        wait_until("no payment is started", async || {
-            sqlx::query(sql).execute(&self.state.pool).await.unwrap().rows_affected() == 0
-        })
-        .await;
-    }
-
-    /// Returns the `status` of every payment, oldest first.
-    pub async fn list_payment_statuses(&self) -> Value {
-        let sql = "SELECT jsonb_agg(status ORDER BY id) FROM payments";
-        sqlx::query_scalar(sql).fetch_one(&self.state.pool).await.unwrap()
     }
 }

@@ -1,7 +1,7 @@
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use super::{TestClub, TestResponse};
+use super::{TestClub, TestResponse, merge_fields};
 
 impl TestClub {
     /// Requests a closure for rain on Thursday 2027-06-03.
@@ -25,13 +25,12 @@ impl TestClub {
 
     /// Books court 1 from 10:00 to 11:00 on 2027-06-03, with `fields` added to the body.
     pub async fn request_desk_booking(&self, fields: Value) -> TestResponse {
-        let mut body = json!({
+        let body = json!({
             "courtId": self.court_ids[0],
             "start": "2027-06-03T10:00:00-05:00",
             "end": "2027-06-03T11:00:00-05:00",
         });
-        body.as_object_mut().unwrap().extend(fields.as_object().unwrap().clone());
-        self.staff.post(&format!("/clubs/{}/bookings", self.id), body).await
+        self.staff.post(&format!("/clubs/{}/bookings", self.id), merge_fields(body, fields)).await
     }
 
     pub async fn list_reservations(&self, date: &str) -> Vec<Value> {

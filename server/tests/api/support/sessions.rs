@@ -1,11 +1,11 @@
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use super::{TestApp, TestClient, TestClub, TestResponse, get_id};
+use super::{TestApp, TestClient, TestClub, TestResponse, get_id, merge_fields};
 
 /// Saturday 2027-06-05 from 09:00 to 11:00 on courts 1 and 2, for 8 players at 8.00 each.
 pub fn create_session_body(club: &TestClub, overrides: Value) -> Value {
-    let mut body = json!({
+    let body = json!({
         "title": "Saturday Social",
         "format": "Doubles",
         "date": "2027-06-05",
@@ -17,8 +17,7 @@ pub fn create_session_body(club: &TestClub, overrides: Value) -> Value {
         "price": 800,
         "courtIds": club.court_ids.iter().take(2).collect::<Vec<_>>(),
     });
-    body.as_object_mut().unwrap().extend(overrides.as_object().unwrap().clone());
-    body
+    merge_fields(body, overrides)
 }
 
 impl TestClub {

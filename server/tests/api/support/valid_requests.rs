@@ -1,13 +1,20 @@
 use serde_json::{Value, json};
 
-use super::{BOOKING_START, Operation, PopulatedClub, create_daily_hours};
+use super::{BOOKING_START, Operation, PopulatedClub, TestApp, TestResponse, create_daily_hours};
 
 impl PopulatedClub {
+    /// Sends one of `list_read_operations` to the instance `app`.
+    pub async fn read_resource(&self, app: &TestApp, operation: &Operation<'_>) -> TestResponse {
+        let request = (app.connect_user(self.get_caller(operation)))
+            .create_request(operation.method.clone(), &self.resolve_path(operation.path))
+            .query(&self.create_valid_query(operation));
+        TestResponse::receive(request).await
+    }
+
     /// Returns the required query parameters, with values that pass validation.
     pub fn create_valid_query(&self, operation: &Operation) -> Value {
         let mut query = self.replace_samples(operation.create_sample_query().into());
-        let mut parameters = operation.definition["parameters"].as_array().into_iter().flatten();
-        if parameters.any(|parameter| parameter["name"] == "lat") {
+        if operation.has_parameter("lat") {
             (query["lat"], query["lng"]) = (json!(30.26), json!(-97.75));
         }
         query

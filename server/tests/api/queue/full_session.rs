@@ -34,7 +34,7 @@ async fn run_interruption(queue: &TestQueue, game_index: usize) {
 }
 
 #[tokio::test]
-async fn one_tap_a_game_runs_32_players_on_4_courts() {
+async fn one_advance_a_game_runs_32_players_on_4_courts() {
     let app = TestApp::start().await;
     let party_sizes = [2, 1, 1, 3, 1, 1, 2, 1, 1, 1, 2, 1, 1, 1, 2, 1, 1, 1, 2, 1, 1, 1, 2, 1];
     let queue = app.create_queue(4, &party_sizes).await;
