@@ -34,8 +34,20 @@ export function buildSchedule(reservations: Reservation[] = []): Schedule {
     courts: buildClub().courts,
     maxSlotsPerBooking: 4,
     slots: [
-      { start: toClubTime('10:00'), end: toClubTime('10:30'), price: 1000, ended: false },
-      { start: toClubTime('10:30'), end: toClubTime('11:00'), price: 1400, ended: false },
+      {
+        start: toClubTime('10:00'),
+        end: toClubTime('10:30'),
+        price: 1000,
+        ended: false,
+        closed: false,
+      },
+      {
+        start: toClubTime('10:30'),
+        end: toClubTime('11:00'),
+        price: 1400,
+        ended: false,
+        closed: false,
+      },
     ],
     reservations,
   };

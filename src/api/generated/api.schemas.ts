@@ -1935,8 +1935,8 @@ export interface RewardRuleChanges {
 }
 
 export interface ScheduleSlot {
-  /** True outside the opening hours, and otherwise absent. */
-  closed?: boolean;
+  /** True outside the opening hours. */
+  closed: boolean;
   end: ClubTime;
   /** Staff can book a slot until it ends. Always true for a closed slot. */
   ended: boolean;

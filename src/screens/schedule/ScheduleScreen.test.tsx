@@ -56,7 +56,7 @@ test('offers no no-show before the booking starts', async () => {
 
 test('offers no move once the booking has ended', async () => {
   const period = { start: '2020-06-03T10:00:00-05:00', end: '2020-06-03T10:30:00-05:00' };
-  const slots = [{ ...period, price: 1000, ended: true }];
+  const slots = [{ ...period, price: 1000, ended: true, closed: false }];
   await openBooking([buildReservation(period)], { slots });
 
   await screen.findByRole('button', { name: /Mark as no-show/ });

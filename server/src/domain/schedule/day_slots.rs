@@ -19,9 +19,7 @@ pub struct ScheduleSlot {
     pub price: i64,
     /// Staff can book a slot until it ends. Always true for a closed slot.
     pub ended: bool,
-    /// True outside the opening hours, and otherwise absent.
-    #[serde(skip_serializing_if = "std::ops::Not::not")]
-    #[schema(required = false)]
+    /// True outside the opening hours.
     pub closed: bool,
 }
 
