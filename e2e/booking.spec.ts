@@ -13,13 +13,13 @@ import { createUser } from './support/users';
 const getGridPath = (club: Club) => `/clubs/${club.id}/courts?date=2027-06-03`;
 const getCell = (page: Page, name: string) => page.getByRole('checkbox', { name });
 
-async function arrangeClub(courtCount = 4) {
+async function createClubWithPlayers(courtCount = 4) {
   const [otherPlayer, player] = await Promise.all([createUser('Sam Kim'), createUser()]);
   return { otherPlayer, player, club: await createTestClub(otherPlayer, { courtCount }) };
 }
 
 test('a player books a range of slots and finds it in Bookings', async ({ page, openApp }) => {
-  const { club, player } = await arrangeClub();
+  const { club, player } = await createClubWithPlayers();
   await openApp(player, `/clubs/${club.id}/courts`);
 
   await page.getByRole('radio', { name: 'Thursday, June 3' }).click();
@@ -38,7 +38,7 @@ test('a player books a range of slots and finds it in Bookings', async ({ page, 
 });
 
 test('acceptance check 3: a booked cell is taken for another user', async ({ page, openApp }) => {
-  const { club, player, otherPlayer } = await arrangeClub();
+  const { club, player, otherPlayer } = await createClubWithPlayers();
   await bookCourt(otherPlayer, club);
   await openApp(player, getGridPath(club));
 
@@ -52,7 +52,7 @@ test('acceptance check 3: a booked cell is taken for another user', async ({ pag
 });
 
 test('acceptance check 4: an unpaid hold is free after 10 minutes', async ({ page, openApp }) => {
-  const { club, player, otherPlayer } = await arrangeClub();
+  const { club, player, otherPlayer } = await createClubWithPlayers();
   await holdCourt(otherPlayer, club);
   await openApp(player, getGridPath(club));
   await expect(getButton(page, 'Court 1, 10:00–11:00 AM, Taken')).toBeVisible();
@@ -67,7 +67,7 @@ test('acceptance check 12: offline shows cached bookings and disables Book', asy
   context,
   openApp,
 }) => {
-  const { club, player } = await arrangeClub();
+  const { club, player } = await createClubWithPlayers();
   await bookCourt(player, club);
   await openApp(player, '/activity/bookings');
   await page.waitForFunction(() => JSON.stringify(localStorage).includes('cancelDeadline'));
@@ -84,7 +84,7 @@ test('acceptance check 12: offline shows cached bookings and disables Book', asy
 });
 
 test('the last of 24 courts scrolls into view under its header', async ({ page, openApp }) => {
-  const { club, player } = await arrangeClub(24);
+  const { club, player } = await createClubWithPlayers(24);
   await openApp(player, getGridPath(club));
   await getCell(page, 'Court 1, 8:00 AM').hover();
 

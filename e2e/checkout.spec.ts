@@ -1,12 +1,12 @@
 import { bookCourt, holdCourt, NEXT_DAY_PERIOD } from './support/bookings';
 import { pressButtons } from './support/buttons';
+import { createClubWithMember, getRewardBalance } from './support/clubs';
 import {
   configurePaymentGateway,
   getPaymentGatewayCalls,
   setServerTime,
 } from './support/devServer';
 import { expect, test } from './support/fixtures';
-import { createClubWithMember, getRewardBalance } from './support/payments';
 
 const getCheckoutPath = (bookingId: string) => `/checkout/booking/${bookingId}`;
 

@@ -12,7 +12,7 @@ function getClubResults(page: Page) {
   return page.getByTestId('club-results').getByRole('button');
 }
 
-test('acceptance 1: a new player who grants location sees clubs by distance', async ({
+test('acceptance check 1: a new player who grants location sees clubs by distance', async ({
   page,
   context,
 }) => {
@@ -35,7 +35,7 @@ test('acceptance 1: a new player who grants location sees clubs by distance', as
   await expect(getClubResults(page).nth(2)).toContainText('Far Club5.5 mi');
 });
 
-test('acceptance 2: with location refused, a city search lists its clubs', async ({
+test('acceptance check 2: with location refused, a city search lists its clubs', async ({
   context,
   openApp,
 }) => {
@@ -52,7 +52,7 @@ test('acceptance 2: with location refused, a city search lists its clubs', async
   await expect(getClubResults(page)).toHaveText([/Plateau Pickleball/]);
 });
 
-test('acceptance 11: a club with coaching off has no Coaches entry', async ({ openApp }) => {
+test('acceptance check 11: a club with coaching off has no Coaches entry', async ({ openApp }) => {
   const staff = await createUser();
   const club = await createTestClub(staff);
   await updateClub(club.id, { features: { coaching: false } }, staff.auth);
@@ -63,7 +63,7 @@ test('acceptance 11: a club with coaching off has no Coaches entry', async ({ op
   await expect(page.getByRole('button', { name: /^Coaches/ })).toBeHidden();
 });
 
-test('acceptance 11: a club with coaching on has a Coaches entry', async ({ openApp }) => {
+test('acceptance check 11: a club with coaching on has a Coaches entry', async ({ openApp }) => {
   const club = await createTestClub(await createUser());
 
   const page = await openApp(await createUser(), `/clubs/${club.id}`);

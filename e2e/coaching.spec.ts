@@ -6,14 +6,13 @@ import {
 import { listCoaches } from '@/api/generated/coaches';
 
 import { pressButtons } from './support/buttons';
-import { createTestClub } from './support/clubs';
+import { createClubWithStaff } from './support/clubs';
 import { createTestCoach } from './support/coaching';
 import { expect, test } from './support/fixtures';
 import { createUser } from './support/users';
 
 async function createClubWithCoach(published = true) {
-  const staff = await createUser('Owen Hart');
-  const club = await createTestClub(staff);
+  const { staff, club } = await createClubWithStaff();
   return { club, coach: await createTestCoach(staff, club, published), player: await createUser() };
 }
 

@@ -17,7 +17,7 @@ async function createRivalsWithResult() {
   return { player, rival, crew };
 }
 
-test('check 10: 11–10 is rejected, and 11–9 is saved and updates the win table', async ({
+test('acceptance check 10: 11–10 is rejected, and 11–9 is saved and updates the win table', async ({
   openApp,
 }) => {
   const { player, crew } = await createRivals();

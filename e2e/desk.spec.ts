@@ -3,8 +3,8 @@ import { createDeskBooking } from '@/api/generated/schedule';
 
 import { bookCourt, buildCourtRequest } from './support/bookings';
 import { pressButtons } from './support/buttons';
+import { createClubWithMember, getRewardBalance } from './support/clubs';
 import { expect, test } from './support/fixtures';
-import { createClubWithMember, getRewardBalance } from './support/payments';
 
 test("collecting at the desk marks the player's receipt paid and credits the points", async ({
   page,

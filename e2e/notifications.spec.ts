@@ -3,14 +3,12 @@ import type { Page } from '@playwright/test';
 import { cancelBookingAsStaff } from '@/api/generated/schedule';
 
 import { bookCourt } from './support/bookings';
-import { createTestClub } from './support/clubs';
+import { createClubWithMember } from './support/clubs';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
-import { createUser } from './support/users';
 
-async function arrangePaidBooking() {
-  const [staff, player] = [await createUser('Owen Reyes'), await createUser()];
-  const club = await createTestClub(staff);
+async function createPaidBooking() {
+  const { club, staff, player } = await createClubWithMember();
   const period = { start: '2027-06-04T17:30:00-05:00', end: '2027-06-04T18:30:00-05:00' };
   const booking = await bookCourt(player, club, period);
   const cancelAsStaff = () => cancelBookingAsStaff(booking.id, { reason: 'Rain' }, staff.auth);
@@ -26,7 +24,7 @@ const listReminderTitles = (page: Page) =>
   );
 
 test('a staff cancellation arrives as a push and on the badge', async ({ page, openApp }) => {
-  const { player, booking, cancelAsStaff } = await arrangePaidBooking();
+  const { player, booking, cancelAsStaff } = await createPaidBooking();
   await Promise.all([page.waitForResponse(`${API_URL}/events`), openApp(player)]);
 
   await cancelAsStaff();
@@ -43,7 +41,7 @@ test('a staff cancellation arrives as a push and on the badge', async ({ page, o
 });
 
 test('a cancellation removes the reminder', async ({ page, openApp }) => {
-  const { player, cancelAsStaff } = await arrangePaidBooking();
+  const { player, cancelAsStaff } = await createPaidBooking();
   await Promise.all([page.waitForResponse(`${API_URL}/events`), openApp(player)]);
   await expect.poll(() => listReminderTitles(page)).toEqual(['In an hour: Court 1']);
 
@@ -57,7 +55,7 @@ test('a notification sent while offline shows after reconnecting', async ({
   context,
   openApp,
 }) => {
-  const { player, cancelAsStaff } = await arrangePaidBooking();
+  const { player, cancelAsStaff } = await createPaidBooking();
   await openApp(player);
   await expect(getBell(page, 1)).toBeVisible();
   await context.setOffline(true);
@@ -70,7 +68,7 @@ test('a notification sent while offline shows after reconnecting', async ({
 });
 
 test('a notification opens its subject and becomes read', async ({ page, openApp }) => {
-  const { player, booking } = await arrangePaidBooking();
+  const { player, booking } = await createPaidBooking();
   await openApp(player);
   await getBell(page, 1).click();
 

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { createCrew, joinCrew } from '@/api/generated/crews';
 import { startQueue } from '@/api/generated/queue';
 
+import { createTestCrew } from './support/crews';
 import { expect, test } from './support/fixtures';
 import { createQueueSession } from './support/queue';
 import { createUser } from './support/users';
@@ -86,8 +86,7 @@ test('a crew goes on court as one unit and is offered the match form', async ({
     [await createUser('Cal Dempsey'), 2],
     [crewMate, 1],
   ]);
-  const crew = await createCrew({ name: 'Net Gains' }, player.auth);
-  await joinCrew({ inviteCode: crew.inviteCode }, crewMate.auth);
+  const crew = await createTestCrew(player, [crewMate]);
   await startQueue(sessionId, { checkInAll: true }, staff.auth);
   const playerPage = await openApp(player, `/crews/${crew.id}`);
   const staffPage = await openSecondApp(staff, `/queue/${sessionId}/run`);

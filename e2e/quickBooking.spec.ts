@@ -10,13 +10,13 @@ import { runJobs, setServerTime } from './support/devServer';
 import { expect, test } from './support/fixtures';
 import { createUser } from './support/users';
 
-/** The held time on Checkout's summary. */
+/** Asserts that Checkout is open with a hold at `timeText`. */
 async function expectCheckout(page: Page, timeText: string) {
   await expect(page.getByText(/^Held for/).filter({ visible: true })).toBeVisible();
   await expect(page.getByText(timeText).filter({ visible: true }).first()).toBeVisible();
 }
 
-async function arrangeSingleCourtClub() {
+async function createSingleCourtClub() {
   const [otherPlayer, player] = await Promise.all([createUser('Sam Kim'), createUser()]);
   const club = await createTestClub(otherPlayer, { courtCount: 1 });
   return { otherPlayer, player, club, gridPath: `/clubs/${club.id}/courts?date=2027-06-03` };
@@ -26,7 +26,7 @@ test('Home to a confirmed booking takes 4 taps with the rewards step', async ({
   page,
   openApp,
 }) => {
-  const { club, player } = await arrangeSingleCourtClub();
+  const { club, player } = await createSingleCourtClub();
   // An earlier booking joins the club and earns the points that the rewards step offers.
   await bookCourt(player, club);
   await openApp(player);
@@ -63,7 +63,7 @@ test('Find a court lists the clubs that are free and books one', async ({ page, 
 });
 
 test('Book again holds the same court and time next week', async ({ page, openApp }) => {
-  const { club, player } = await arrangeSingleCourtClub();
+  const { club, player } = await createSingleCourtClub();
   await bookCourt(player, club);
   await setServerTime('2027-06-04T09:00:00-05:00');
   await openApp(player, '/activity/bookings');
@@ -76,7 +76,7 @@ test('Book again holds the same court and time next week', async ({ page, openAp
 });
 
 test('a lost slot offers the nearest free times', async ({ page, openApp }) => {
-  const { club, player, otherPlayer, gridPath } = await arrangeSingleCourtClub();
+  const { club, player, otherPlayer, gridPath } = await createSingleCourtClub();
   await openApp(player, gridPath);
   await page.getByRole('checkbox', { name: 'Court 1, 10:00 AM' }).click();
   await bookCourt(otherPlayer, club);
@@ -89,7 +89,7 @@ test('a lost slot offers the nearest free times', async ({ page, openApp }) => {
 });
 
 test('a slot alert notifies when the time frees and opens its grid', async ({ page, openApp }) => {
-  const { club, player, otherPlayer, gridPath } = await arrangeSingleCourtClub();
+  const { club, player, otherPlayer, gridPath } = await createSingleCourtClub();
   const booking = await bookCourt(otherPlayer, club);
   await openApp(player, gridPath);
   await getButton(page, 'Court 1, 10:00–11:00 AM, Taken').click();

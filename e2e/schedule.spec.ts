@@ -3,8 +3,8 @@ import { getSchedule } from '@/api/generated/schedule';
 
 import { bookCourt, NEXT_DAY_PERIOD } from './support/bookings';
 import { pressButtons } from './support/buttons';
+import { createClubWithMember } from './support/clubs';
 import { expect, test } from './support/fixtures';
-import { createClubWithMember } from './support/payments';
 
 const DATE = '2027-06-02';
 

@@ -8,7 +8,7 @@ import {
 } from '@/api/generated/sessions';
 
 import { pressButtons } from './support/buttons';
-import { createTestClub } from './support/clubs';
+import { createClubWithStaff } from './support/clubs';
 import { setServerTime } from './support/devServer';
 import { expect, test } from './support/fixtures';
 import { createTestSession, joinAndPay } from './support/sessions';
@@ -19,16 +19,11 @@ async function completeCheckout(page: Page, payLabel: string) {
   await pressButtons(page, 'Continue', payLabel, 'Done');
 }
 
-async function createStaffAndClub() {
-  const staff = await createUser('Owen Hart');
-  return { staff, club: await createTestClub(staff) };
-}
-
 test('acceptance check 5: a party of 3 is waitlisted when 2 spots are left', async ({
   openApp,
   openSecondApp,
 }) => {
-  const { staff, club } = await createStaffAndClub();
+  const { staff, club } = await createClubWithStaff();
   const session = await createTestSession(staff, club, { capacity: 4 });
   const firstPage = await openApp(await createUser('Sam Kim'), `/sessions/${session.id}`);
   await firstPage.getByRole('radio', { name: 'Party of 2' }).click();
@@ -47,7 +42,7 @@ test('acceptance check 5: a party of 3 is waitlisted when 2 spots are left', asy
 });
 
 test('a waitlisted player is offered a freed spot and takes it', async ({ openApp }) => {
-  const { staff, club } = await createStaffAndClub();
+  const { staff, club } = await createClubWithStaff();
   const session = await createTestSession(staff, club, { capacity: 1 });
   const joinedEntry = await joinAndPay(staff, session.id);
   const player = await createUser();
@@ -65,7 +60,7 @@ test('a waitlisted player is offered a freed spot and takes it', async ({ openAp
 });
 
 test('staff create a weekly session around a conflict', async ({ openApp }) => {
-  const { staff, club } = await createStaffAndClub();
+  const { staff, club } = await createClubWithStaff();
   await createTestSession(staff, club, { title: 'League Day', date: '2027-06-09' });
   const page = await openApp(staff, `/console/${club.id}/sessions`);
 
@@ -93,8 +88,7 @@ test.describe('on a phone in São Paulo', () => {
 
   test("a Sydney session shows the club's day and time", async ({ openApp }) => {
     await setServerTime('2027-02-01T12:00:00Z');
-    const staff = await createUser();
-    const club = await createTestClub(staff, { timezone: 'Australia/Sydney' });
+    const { staff, club } = await createClubWithStaff({ timezone: 'Australia/Sydney' });
     const session = await createTestSession(staff, club, { date: '2027-02-08' });
     expect(Date.parse(session.start)).toBe(Date.parse('2027-02-07T22:00:00Z'));
 

@@ -22,7 +22,7 @@ export type ScreenName = Exclude<
 /** The accessible name of a control to press, or any other action. */
 export type Step = string | RegExp | ((page: Page) => Promise<unknown>);
 
-export interface ScreenView {
+interface ScreenView {
   /** Null opens the app signed out. */
   user: keyof DemoUsers | null;
   /** A deep link. Each `:name` is replaced with that field of `DemoIds`. */

@@ -16,7 +16,7 @@ const LONGEST_NAMES = {
   'After-Work Rally': 'After-Work Rally for Improvers, Returning Players and Guests',
 };
 
-export interface GalleryState {
+interface GalleryState {
   name: string;
   viewport: { width: number; height: number };
   colorSchemes: ('light' | 'dark')[];

@@ -1,7 +1,8 @@
 import type { Club, CreateClubBody } from '@/api/generated/api.schemas';
-import { createClub } from '@/api/generated/clubs';
+import { createClub, getClub, joinClub } from '@/api/generated/clubs';
+import { adjustMemberPoints } from '@/api/generated/members';
 
-import type { TestUser } from './users';
+import { createUser, type TestUser } from './users';
 
 /** Creates a Chicago-time club with 4 courts, open daily 06:00–22:00, at $10.00 a slot. */
 export function createTestClub(
@@ -26,4 +27,23 @@ export function createTestClub(
     ...overrides,
   };
   return createClub(body, staff.auth);
+}
+
+export async function createClubWithStaff(overrides: Partial<CreateClubBody> = {}) {
+  const staff = await createUser('Owen Hart');
+  return { staff, club: await createTestClub(staff, overrides) };
+}
+
+export async function createClubWithMember(points = 0) {
+  const { staff, club } = await createClubWithStaff();
+  const player = await createUser('Maya Ortiz');
+  await joinClub(club.id, player.auth);
+  if (points > 0) {
+    await adjustMemberPoints(club.id, player.id, { points, reason: 'Welcome' }, staff.auth);
+  }
+  return { club, staff, player };
+}
+
+export async function getRewardBalance(player: TestUser, club: Club) {
+  return (await getClub(club.id, undefined, player.auth)).rewardBalance;
 }

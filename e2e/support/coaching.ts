@@ -4,7 +4,7 @@ import { appointCoach, updateCoach } from '@/api/generated/coaches';
 
 import { createUser, type TestUser } from './users';
 
-export type TestCoach = { profile: Coach; user: TestUser };
+type TestCoach = { profile: Coach; user: TestUser };
 
 /** Rosa Castillo, at $60 an hour. */
 export async function createTestCoach(

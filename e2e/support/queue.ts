@@ -1,11 +1,10 @@
-import { createTestClub } from './clubs';
+import { createClubWithStaff } from './clubs';
 import { createTestSession, joinAndPay } from './sessions';
-import { createUser, type TestUser } from './users';
+import type { TestUser } from './users';
 
 /** Creates a free session that starts at `START_TIME`, which `parties` join in order. */
 export async function createQueueSession(parties: [TestUser, number][], courtCount = 1) {
-  const staff = await createUser('Owen Hart');
-  const club = await createTestClub(staff);
+  const { staff, club } = await createClubWithStaff();
   const session = await createTestSession(staff, club, {
     title: 'Morning Open Play',
     date: '2027-06-01',
