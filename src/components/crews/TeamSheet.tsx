@@ -1,4 +1,4 @@
-import { Avatar, BottomSheet, Button, OptionRow, Stack } from '@/shared/components';
+import { Avatar, BottomSheet, Button, OptionRow, SheetList } from '@/shared/components';
 
 import {
   OPPOSING_TEAM,
@@ -26,12 +26,14 @@ export function TeamSheet({ team, teams, candidateIds, names, ...props }: TeamSh
       title={TEAM_LABELS[team]}
       subtitle={teams.teamSize === 1 ? 'Choose one player' : 'Choose two players'}
       footer={<Button label="Done" onPress={props.onClose} />}
+      scroll={false}
       onClose={props.onClose}
     >
-      <Stack gap="none">
-        {candidateIds.map((id) => (
+      <SheetList
+        data={candidateIds}
+        keyExtractor={(id) => id}
+        renderItem={({ item: id }) => (
           <OptionRow
-            key={id}
             role="checkbox"
             title={names.getFullName(id)}
             subtitle={
@@ -41,8 +43,8 @@ export function TeamSheet({ team, teams, candidateIds, names, ...props }: TeamSh
             selected={teams[team].includes(id)}
             onPress={() => props.onChange(togglePlayer(teams, team, id, candidateIds))}
           />
-        ))}
-      </Stack>
+        )}
+      />
     </BottomSheet>
   );
 }

@@ -1,8 +1,14 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import type { Queue, QueueEntry } from '@/api/generated/api.schemas';
-import { BottomSheet, Button, Caption, ErrorNotice, OptionRow } from '@/shared/components';
+import {
+  BottomSheet,
+  Button,
+  Caption,
+  ErrorNotice,
+  OptionRow,
+  SheetList,
+} from '@/shared/components';
 import { formatOrdinal } from '@/shared/helpers/numbers';
 import { formatCount, joinDetails } from '@/shared/helpers/text';
 import { toggleItem } from '@/shared/helpers/toggleItem';
@@ -59,16 +65,18 @@ export function EntryPickerSheet(props: EntryPickerSheetProps) {
       title={props.title}
       subtitle={props.subtitle}
       footer={footer}
+      scroll={false}
       onClose={props.onClose}
     >
-      <View>
-        {entries.map((entry) => {
+      <SheetList
+        data={entries}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item: entry }) => {
           const isSelected = selection.includes(entry);
           const isAvailable =
             entry.state !== 'onCourt' && playerCount + entry.playerCount <= GROUP_SIZE;
           return (
             <OptionRow
-              key={entry.id}
               role="checkbox"
               leading={<EntryAvatars players={entry.players} />}
               title={getEntryName(queue, entry)}
@@ -78,8 +86,8 @@ export function EntryPickerSheet(props: EntryPickerSheetProps) {
               onPress={() => setPickedIds(toggleItem(pickedIds, entry.id))}
             />
           );
-        })}
-      </View>
+        }}
+      />
     </BottomSheet>
   );
 }

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import type { SessionDetail, SessionParty } from '@/api/generated/api.schemas';
 import { useRemoveSessionEntry } from '@/hooks/apis/sessions/useRemoveSessionEntry';
@@ -11,6 +10,7 @@ import {
   IconButton,
   ListRow,
   SectionLabel,
+  SheetList,
   Tag,
 } from '@/shared/components';
 import { getPlayerName } from '@/shared/helpers/playerName';
@@ -33,23 +33,32 @@ export function PlayersSheet({ session, onClose }: PlayersSheetProps) {
   }
 
   const canRemove = session.isStaff && isSessionOpen(session);
+  const rows = SECTIONS.flatMap(({ status, title }) =>
+    session.parties
+      .filter((party) => party.status === status)
+      .map((party, index) => ({ party, sectionTitle: index === 0 ? title : null })),
+  );
   return (
-    <BottomSheet visible title="Players" subtitle={formatAttendance(session)} onClose={onClose}>
-      {SECTIONS.map(({ status, title }) => {
-        const parties = session.parties.filter((party) => party.status === status);
-        return parties.length === 0 ? null : (
-          <View key={status}>
-            {title && <SectionLabel title={title} />}
-            {parties.map((party) => (
-              <PartyRow
-                key={party.entryId}
-                party={party}
-                onRemove={canRemove ? () => setPartyToRemove(party) : undefined}
-              />
-            ))}
-          </View>
-        );
-      })}
+    <BottomSheet
+      visible
+      title="Players"
+      subtitle={formatAttendance(session)}
+      scroll={false}
+      onClose={onClose}
+    >
+      <SheetList
+        data={rows}
+        keyExtractor={({ party }) => party.entryId}
+        renderItem={({ item: { party, sectionTitle } }) => (
+          <>
+            {sectionTitle && <SectionLabel title={sectionTitle} />}
+            <PartyRow
+              party={party}
+              onRemove={canRemove ? () => setPartyToRemove(party) : undefined}
+            />
+          </>
+        )}
+      />
     </BottomSheet>
   );
 }

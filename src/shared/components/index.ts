@@ -66,5 +66,6 @@ export { BottomSheet } from './sheets/BottomSheet';
 export { ConfirmSheet } from './sheets/ConfirmSheet';
 export { DateSheet } from './sheets/DateSheet';
 export { type SelectOption, SelectSheet } from './sheets/SelectSheet';
+export { SheetList } from './sheets/SheetList';
 export { TimeSheet } from './sheets/TimeSheet';
 export { ThemeProvider } from './ThemeProvider';

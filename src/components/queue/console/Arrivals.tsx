@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import type { AbsentParty, Queue } from '@/api/generated/api.schemas';
 import { checkInToQueue } from '@/api/generated/queue';
@@ -13,6 +12,7 @@ import {
   ListRow,
   Row,
   SearchField,
+  SheetList,
 } from '@/shared/components';
 import { joinDetails } from '@/shared/helpers/text';
 import { useDisclosure } from '@/shared/hooks/useDisclosure';
@@ -65,24 +65,26 @@ function CheckInSheet({ queue, parties, onClose }: ArrivalsProps & { onClose: ()
       visible
       title="Check players in"
       subtitle="They join the back of the stack."
+      scroll={false}
       onClose={onClose}
     >
       {listedParties.length > SEARCH_THRESHOLD && (
         <SearchField label="Search by name" value={searchText} onChangeText={setSearchText} />
       )}
-      <View>
-        {matches.map((party) => (
+      <SheetList
+        data={matches}
+        keyExtractor={(party) => party.sessionEntryId}
+        renderItem={({ item: party }) => (
           <PartyRow
-            key={party.sessionEntryId}
             sessionId={queue.sessionId}
             party={party}
             isAbsent={absentIds.includes(party.sessionEntryId)}
           />
-        ))}
-      </View>
-      {matches.length === 0 && (
-        <Caption align="center">Nobody by that name is still to arrive.</Caption>
-      )}
+        )}
+        ListEmptyComponent={
+          <Caption align="center">Nobody by that name is still to arrive.</Caption>
+        }
+      />
     </BottomSheet>
   );
 }
