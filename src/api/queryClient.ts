@@ -24,9 +24,17 @@ declare module '@tanstack/react-query' {
 
 const STALE_TIME_MS = 5_000;
 
-/** Refetches every mounted server query, and marks the others stale. */
-export function invalidateServerQueries(queryClient: QueryClient): Promise<void> {
-  return queryClient.invalidateQueries({ predicate: (query: Query) => !query.meta?.deviceData });
+/**
+ * Refetches every mounted server query, and marks the others stale. It skips those whose key starts
+ * with `excludedKey`.
+ */
+export function invalidateServerQueries(
+  queryClient: QueryClient,
+  excludedKey?: string,
+): Promise<void> {
+  return queryClient.invalidateQueries({
+    predicate: ({ meta, queryKey }: Query) => !meta?.deviceData && queryKey[0] !== excludedKey,
+  });
 }
 
 /**

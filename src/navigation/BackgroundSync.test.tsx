@@ -62,6 +62,19 @@ describe('server events', () => {
     expect(await findBell(2)).toBeOnTheScreen();
   });
 
+  test('refetches the queue once for a queue notification and its event', async () => {
+    const { stream } = await renderConnected();
+    const countQueueRequests = () => mockApi.getRequests('GET', '/me/active-queue').length;
+    const initialCount = countQueueRequests();
+    mockUnreadCount(2);
+
+    stream.sendEvent('notification', buildNotification({ kind: 'queue' }));
+    stream.sendEvent('queue', { sessionId: 'session-1', version: 8 });
+
+    await findBell(2);
+    expect(countQueueRequests()).toBe(initialCount + 1);
+  });
+
   test('refetches after the stream reconnects', async () => {
     const { stream } = await renderConnected();
     mockUnreadCount(3);

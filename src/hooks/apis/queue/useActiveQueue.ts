@@ -9,7 +9,7 @@ const POLL_INTERVAL_MS = 60_000;
 export function useActiveQueue() {
   return useQuery({
     queryKey: ['queue', 'active'],
-    queryFn: async () => (await getActiveQueue()).queue,
+    queryFn: async ({ signal }) => (await getActiveQueue({ signal })).queue,
     refetchInterval: POLL_INTERVAL_MS,
     meta: { persist: true },
   });

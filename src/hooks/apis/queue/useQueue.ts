@@ -14,7 +14,7 @@ export function useQueue(sessionId: string) {
   const isFocused = useIsFocused();
   return useQuery({
     queryKey: getQueueKey(sessionId),
-    queryFn: () => getQueue(sessionId),
+    queryFn: ({ signal }) => getQueue(sessionId, { signal }),
     staleTime: 0,
     refetchInterval: isFocused && POLL_INTERVAL_MS,
     meta: { persist: true },
