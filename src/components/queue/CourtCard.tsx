@@ -86,15 +86,6 @@ export function CourtCard({ queue, court, now, onPress, children }: CourtCardPro
   );
 }
 
-/** Lays `CourtCard`s out two to a row. */
-export function CourtCardGrid({ children }: { children: ReactNode }) {
-  return (
-    <Row wrap align="stretch">
-      {children}
-    </Row>
-  );
-}
-
 const styles = StyleSheet.create({
   card: { flexBasis: '45%', flexGrow: 1, padding: spacing.md, gap: spacing.sm },
   content: { gap: spacing.sm },

@@ -61,6 +61,7 @@ export function PlayerStack({ queue, now }: { queue: Queue; now: number }) {
     <StackList
       header={hasOnDeckEntries && <OnDeckRow queue={queue} />}
       entries={waiting}
+      ownEntryId={queue.myEntry?.id}
       renderEntry={(entry) => <WaitingRow queue={queue} entry={entry} now={now} />}
     />
   );

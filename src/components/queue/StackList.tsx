@@ -9,17 +9,21 @@ import { getEntryKey } from './queueSelectors';
 import { formatWait, getStatusLabel } from './queueText';
 
 /** Rows animate to new positions, which a virtualised list cannot do, so a long stack is collapsed. */
-const COLLAPSED_ROW_COUNT = 30;
+const COLLAPSED_ROW_COUNT = 16;
 
 type StackListProps = {
   entries: QueueEntry[];
   renderEntry: (entry: QueueEntry) => ReactNode;
   header?: ReactNode;
+  /** This entry's row is never collapsed. */
+  ownEntryId?: string;
 };
 
-export function StackList({ entries, renderEntry, header }: StackListProps) {
+export function StackList({ entries, renderEntry, header, ownEntryId }: StackListProps) {
   const expansion = useDisclosure();
-  const visibleEntries = expansion.isOpen ? entries : entries.slice(0, COLLAPSED_ROW_COUNT);
+  const visibleEntries = entries.filter(
+    ({ id }, index) => expansion.isOpen || index < COLLAPSED_ROW_COUNT || id === ownEntryId,
+  );
   return (
     <ListCard>
       {header}

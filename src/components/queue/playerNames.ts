@@ -15,13 +15,27 @@ function isHostOf(player: QueuePlayer, guest: QueuePlayer): boolean {
   return player.kind === 'member' && isSameParty(player, guest);
 }
 
+/** A screen names dozens of players from one queue, which can hold hundreds. */
+const sharedFirstNamesCache = new WeakMap<Queue, Set<string>>();
+
+/** The first names that belong to more than one full name in `queue`. */
+function findSharedFirstNames(queue: Queue): Set<string> {
+  const fullNames = new Set(listPlayers(queue.entries).map(({ name }) => name));
+  const seenNames = new Set<string>();
+  const sharedNames = new Set<string>();
+  for (const firstName of [...fullNames].map(getFirstName)) {
+    if (seenNames.has(firstName)) sharedNames.add(firstName);
+    seenNames.add(firstName);
+  }
+  return sharedNames;
+}
+
 /** The first name, with the last initial when another player in the queue shares it. */
 function getUniqueName(queue: Queue, player: QueuePlayer): string {
+  const sharedNames = sharedFirstNamesCache.get(queue) ?? findSharedFirstNames(queue);
+  sharedFirstNamesCache.set(queue, sharedNames);
   const firstName = getFirstName(player.name);
-  const isShared = listPlayers(queue.entries).some(
-    (other) => other.name !== player.name && getFirstName(other.name) === firstName,
-  );
-  return isShared ? formatShortName(player.name) : firstName;
+  return sharedNames.has(firstName) ? formatShortName(player.name) : firstName;
 }
 
 /** The name of one player shown beside the rest of `group`, such as a court's players. */

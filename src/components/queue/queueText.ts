@@ -13,6 +13,9 @@ import {
   listPlayers,
 } from './queueSelectors';
 
+/** How often a queue screen reads the clock. Its waits and game times are in whole minutes. */
+export const CLOCK_INTERVAL_MS = 10_000;
+
 /** Exact up to 10 minutes and to the nearest 5 beyond, because later turns are less certain. */
 export function getWaitMinutes(entry: QueueEntry, now: number): number | null {
   if (entry.estimatedStart === null) return null;

@@ -103,3 +103,47 @@ test("opens the match form with the crew's players filled in", async () => {
     },
   ]);
 });
+
+describe('a large session', () => {
+  const courts = Array.from({ length: 25 }, (_, index) => ({
+    id: `court-${index + 1}`,
+    label: `Court ${index + 1}`,
+    gameStartedAt: null,
+  }));
+  const longStack = Array.from({ length: 40 }, (_, index) =>
+    buildQueueEntry([index === 39 ? OWN_NAME : `Player${index + 1}`], { position: index + 1 }),
+  );
+
+  test('shows the courts of the selected page', async () => {
+    await renderQueue(buildQueue({ courts }));
+
+    await fireEvent.press(screen.getByRole('radio', { name: 'Court 25' }));
+
+    expect(screen.getAllByTestId(/^court-/)).toEqual([screen.getByTestId('court-Court 25')]);
+  });
+
+  test("opens on the page of the player's court", async () => {
+    const entries = [{ ...buildCourtEntry([OWN_NAME]), courtId: 'court-14' }];
+
+    await renderQueue(buildQueue({ courts, entries }));
+
+    expect(screen.getByRole('radio', { name: 'Courts 13–24' })).toBeChecked();
+    expect(screen.getByTestId('court-Court 14')).toHaveTextContent(/You/);
+  });
+
+  test("keeps the player's row in a collapsed stack", async () => {
+    await renderQueue(buildQueue({ entries: longStack }));
+
+    const stack = within(screen.getByTestId('stack'));
+    expect(stack.getByText('You')).toBeOnTheScreen();
+    expect(stack.queryByText('Player39')).not.toBeOnTheScreen();
+  });
+
+  test('shows the rest of the stack on request', async () => {
+    await renderQueue(buildQueue({ entries: longStack }));
+
+    await fireEvent.press(screen.getByRole('button', { name: 'Show all 40' }));
+
+    expect(screen.getByText('Player39')).toBeOnTheScreen();
+  });
+});

@@ -1,10 +1,13 @@
+import { memo } from 'react';
+
 import type { Queue, QueueConsole as ConsoleData } from '@/api/generated/api.schemas';
 import { ActionBar, Caption, Notice, SectionHeader } from '@/shared/components';
 import { formatClubDateTimeRange } from '@/shared/helpers/clubTime';
 import { formatCount, joinDetails } from '@/shared/helpers/text';
 import { useNow } from '@/shared/hooks/useNow';
 
-import { CourtCardGrid } from '../CourtCard';
+import { CourtPages } from '../CourtPages';
+import { CLOCK_INTERVAL_MS } from '../queueText';
 import { AlertCard } from './AlertCard';
 import { Arrivals } from './Arrivals';
 import { ConsoleCourt } from './ConsoleCourt';
@@ -15,17 +18,19 @@ import { UndoBar } from './UndoBar';
 
 type ConsoleProps = { queue: Queue; data: ConsoleData };
 
-export function ConsoleBody({ queue, data }: ConsoleProps) {
-  const now = useNow(3_000);
+/** Memoised, because the screen renders after every poll, and most polls change nothing. */
+export const ConsoleBody = memo(function ConsoleBody({ queue, data }: ConsoleProps) {
+  const now = useNow(CLOCK_INTERVAL_MS);
   const isLive = queue.status === 'live';
   return (
     <>
       {isLive ? (
-        <CourtCardGrid>
-          {queue.courts.map((court) => (
+        <CourtPages
+          courts={queue.courts}
+          renderCourt={(court) => (
             <ConsoleCourt key={court.id} queue={queue} court={court} now={now} />
-          ))}
-        </CourtCardGrid>
+          )}
+        />
       ) : (
         <Notice
           icon="clock-outline"
@@ -44,7 +49,7 @@ export function ConsoleBody({ queue, data }: ConsoleProps) {
       {isLive && <EndSessionButton sessionId={queue.sessionId} />}
     </>
   );
-}
+});
 
 export function ConsoleFooter({ queue, data }: ConsoleProps) {
   if (queue.status === 'scheduled') return <StartBar queue={queue} parties={data.absentParties} />;
