@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import type { Booking } from '@/api/generated/api.schemas';
 import { BookingRow } from '@/components/booking/BookingRow';
 import { SlotAlertsSection } from '@/components/booking/SlotAlertsSection';
 import { UpcomingBookingCard } from '@/components/booking/UpcomingBookingCard';
@@ -9,6 +10,8 @@ import { useUpcomingBookings } from '@/hooks/apis/booking/useUpcomingBookings';
 import { useMySessions } from '@/hooks/apis/sessions/useMySessions';
 import { Button, EmptyState, UpcomingAndPastList } from '@/shared/components';
 import { MySessionsSection } from '@/shared/sessions/MySessionsSection';
+
+const renderPastBooking = (booking: Booking) => <BookingRow booking={booking} />;
 
 export function BookingsScreen() {
   const navigation = useNavigation();
@@ -30,7 +33,7 @@ export function BookingsScreen() {
       upcoming={upcoming}
       past={past}
       renderUpcoming={(booking) => <UpcomingBookingCard booking={booking} />}
-      renderPast={(booking) => <BookingRow booking={booking} />}
+      renderPast={renderPastBooking}
       onRefresh={refetchQueries}
       hasOtherItems={Boolean(alerts.data?.length || sessions.data?.length)}
       empty={

@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 
+import type { Receipt } from '@/api/generated/api.schemas';
 import { ReceiptRow } from '@/components/checkout/ReceiptRow';
 import { useMyReceipts } from '@/hooks/apis/receipts/useMyReceipts';
 import { EmptyState, PagedList } from '@/shared/components';
 import { formatDate } from '@/shared/helpers/dates';
+
+const renderReceipt = (receipt: Receipt) => <ReceiptRow receipt={receipt} />;
 
 export function ReceiptsScreen() {
   const navigation = useNavigation();
@@ -16,7 +19,7 @@ export function ReceiptsScreen() {
       query={receiptsQuery}
       getKey={(receipt) => receipt.id}
       getSectionLabel={(receipt) => formatDate(receipt.issuedAt, 'MMMM yyyy')}
-      renderItem={(receipt) => <ReceiptRow receipt={receipt} />}
+      renderItem={renderReceipt}
       empty={
         <EmptyState
           title="No receipts yet"

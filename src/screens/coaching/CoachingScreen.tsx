@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import type { CoachRequest } from '@/api/generated/api.schemas';
 import { RequestCard } from '@/components/coaching/RequestCard';
 import { RequestRow } from '@/components/coaching/RequestRow';
 import { useMyClubs } from '@/hooks/apis/clubs/useMyClubs';
@@ -7,6 +8,8 @@ import { usePastCoachRequests } from '@/hooks/apis/coaching/usePastCoachRequests
 import { useUpcomingCoachRequests } from '@/hooks/apis/coaching/useUpcomingCoachRequests';
 import { Button, EmptyState, SelectSheet, UpcomingAndPastList } from '@/shared/components';
 import { useDisclosure } from '@/shared/hooks/useDisclosure';
+
+const renderPastRequest = (request: CoachRequest) => <RequestRow request={request} />;
 
 export function CoachingScreen() {
   const navigation = useNavigation();
@@ -46,7 +49,7 @@ function PlayerRequestList({ onFindCoach }: { onFindCoach: () => void }) {
       upcoming={upcoming}
       past={past}
       renderUpcoming={(request) => <RequestCard request={request} />}
-      renderPast={(request) => <RequestRow request={request} />}
+      renderPast={renderPastRequest}
       onRefresh={refetchQueries}
       empty={
         <EmptyState

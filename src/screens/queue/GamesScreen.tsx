@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 
+import type { Game } from '@/api/generated/api.schemas';
 import { GameRow, getGameDate } from '@/components/queue/GameRow';
 import { useGames } from '@/hooks/apis/queue/useGames';
 import { EmptyState, PagedList } from '@/shared/components';
 import { formatDate } from '@/shared/helpers/dates';
+
+const renderGame = (game: Game) => <GameRow game={game} />;
 
 export function GamesScreen() {
   const navigation = useNavigation();
@@ -13,7 +16,7 @@ export function GamesScreen() {
       query={query}
       getKey={(game) => game.id}
       getSectionLabel={(game) => formatDate(getGameDate(game), 'MMMM yyyy')}
-      renderItem={(game) => <GameRow game={game} />}
+      renderItem={renderGame}
       empty={
         <EmptyState
           title="No games yet"

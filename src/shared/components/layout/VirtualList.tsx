@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
@@ -12,7 +12,8 @@ import { useRefreshControl } from './useRefreshControl';
 export type VirtualListProps<Item> = {
   items: readonly Item[];
   getKey: (item: Item) => string;
-  renderItem: (item: Item, index: number) => ReactNode;
+  /** While this function keeps its identity, a row renders again only if its item changes. */
+  renderItem: (item: Item) => ReactNode;
   /** Consecutive items with the same label form one section. */
   getSectionLabel?: (item: Item) => string;
   /** True for an item that draws its own `Card`. Other items share a card with their neighbours. */
@@ -36,23 +37,14 @@ export function VirtualList<Item>(props: VirtualListProps<Item>) {
     other !== undefined && isSameSection(item, other) && !isStandalone?.(other);
 
   const renderRow = ({ item, index }: { item: Item; index: number }) => (
-    <View>
-      {getSectionLabel && !isSameSection(item, items[index - 1]) && (
-        <View style={styles.spaced}>
-          <SectionLabel title={getSectionLabel(item)} />
-        </View>
-      )}
-      {isStandalone?.(item) ? (
-        <View style={styles.spaced}>{renderItem(item, index)}</View>
-      ) : (
-        <CardSegment
-          isFirst={!isSameCard(item, items[index - 1])}
-          isLast={!isSameCard(item, items[index + 1])}
-        >
-          {renderItem(item, index)}
-        </CardSegment>
-      )}
-    </View>
+    <ListItem
+      item={item}
+      renderItem={renderItem}
+      sectionLabel={isSameSection(item, items[index - 1]) ? undefined : getSectionLabel?.(item)}
+      isStandalone={isStandalone?.(item)}
+      isFirst={!isSameCard(item, items[index - 1])}
+      isLast={!isSameCard(item, items[index + 1])}
+    />
   );
 
   return (
@@ -74,7 +66,40 @@ export function VirtualList<Item>(props: VirtualListProps<Item>) {
   );
 }
 
-type CardSegmentProps = { isFirst: boolean; isLast: boolean; children: ReactNode };
+type SegmentPosition = { isFirst: boolean; isLast: boolean };
+
+type ListItemProps<Item> = SegmentPosition & {
+  item: Item;
+  renderItem: (item: Item) => ReactNode;
+  /** Set on the first item of a section. */
+  sectionLabel: string | undefined;
+  isStandalone: boolean | undefined;
+};
+
+function ListItemView<Item>(props: ListItemProps<Item>) {
+  const { item, renderItem, sectionLabel, isStandalone, isFirst, isLast } = props;
+  return (
+    <View>
+      {sectionLabel !== undefined && (
+        <View style={styles.spaced}>
+          <SectionLabel title={sectionLabel} />
+        </View>
+      )}
+      {isStandalone ? (
+        <View style={styles.spaced}>{renderItem(item)}</View>
+      ) : (
+        <CardSegment isFirst={isFirst} isLast={isLast}>
+          {renderItem(item)}
+        </CardSegment>
+      )}
+    </View>
+  );
+}
+
+// memo() erases the type parameter.
+const ListItem = memo(ListItemView) as typeof ListItemView;
+
+type CardSegmentProps = SegmentPosition & { children: ReactNode };
 
 // Segments have a border instead of a shadow, which would show between rows.
 function CardSegment({ isFirst, isLast, children }: CardSegmentProps) {
