@@ -7,6 +7,7 @@ import { SlotConflictSheet } from '@/shared/booking/AlternativesSheet';
 import { useHoldCourt } from '@/shared/booking/useHoldCourt';
 import { CourtGrid } from '@/shared/courtGrid/CourtGrid';
 import { getTimePart } from '@/shared/helpers/clubTime';
+import { useStructuralSharing } from '@/shared/hooks/useStructuralSharing';
 
 import { createAvailabilityGrid, type TakenBlock } from './availabilityGrid';
 import { SelectionBar } from './SelectionBar';
@@ -27,10 +28,12 @@ export function AvailabilityDay(props: AvailabilityDayProps) {
   const { clubId, availability, initialTime, stale, onRefresh } = props;
   const navigation = useNavigation();
   const { data: ownBookings } = useUpcomingBookings();
-  const grid = useMemo(
+  const latestGrid = useMemo(
     () => createAvailabilityGrid(availability, ownBookings ?? []),
     [availability, ownBookings],
   );
+  // Most refetches leave most cells as they were, and those do not render again.
+  const grid = useStructuralSharing(latestGrid);
   const { handleCellPress, ...currentSelection } = useSlotSelection(
     grid,
     availability.maxSlotsPerBooking,

@@ -28,15 +28,17 @@ function resolveSelection(
 /** `conflictingRange` is a selection that another player has taken since it was made. */
 export function useSlotSelection(grid: AvailabilityGrid, maxSlotCount: number) {
   const [selectionState, setSelectionState] = useState<SelectionState>();
+  const { slots, blocks } = grid;
+  // Null after the first press, so that a new hold does not change `handleCellPress` in every cell.
+  const ownHold = selectionState === undefined ? grid.ownHold : null;
 
   const handleCellPress = useCallback(
-    (cell: CourtRange) => {
-      const limits = { blocks: grid.blocks, maxSlotCount };
-      setSelectionState((current) =>
-        updateSelection(resolveSelection(current, grid).selection, cell, limits),
-      );
-    },
-    [grid, maxSlotCount],
+    (cell: CourtRange) =>
+      setSelectionState((current) => {
+        const { selection } = resolveSelection(current, { slots, blocks, ownHold });
+        return updateSelection(selection, cell, { blocks, maxSlotCount });
+      }),
+    [slots, blocks, ownHold, maxSlotCount],
   );
 
   return { ...resolveSelection(selectionState, grid), handleCellPress };

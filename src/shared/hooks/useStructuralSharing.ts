@@ -1,0 +1,10 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { useState } from 'react';
+
+/** Returns `value`, in which each part that equals the previous value's keeps its identity. */
+export function useStructuralSharing<Value>(value: Value): Value {
+  const [previousValue, setPreviousValue] = useState(value);
+  const sharedValue = replaceEqualDeep(previousValue, value);
+  if (sharedValue !== previousValue) setPreviousValue(sharedValue);
+  return sharedValue;
+}
