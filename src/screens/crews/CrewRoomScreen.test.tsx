@@ -142,3 +142,30 @@ test('tells a non-member how to join', async () => {
 
   expect(await screen.findByText("You're not in this crew")).toBeOnTheScreen();
 });
+
+describe('a large crew', () => {
+  const otherMembers = Array.from({ length: 20 }, (_, index) => ({
+    id: `member-${index + 1}`,
+    displayName: `Player${index + 1}`,
+    skill: 3,
+  }));
+  const members = [...otherMembers, { id: TEST_USER_ID, displayName: 'Maya Ortiz', skill: 3.5 }];
+
+  test("keeps the user's row in a collapsed win table", async () => {
+    mockCrew({ members });
+
+    await renderRoom();
+
+    expect(await screen.findByRole('button', { name: 'You, no games' })).toBeOnTheScreen();
+    expect(screen.queryByText('Player20')).not.toBeOnTheScreen();
+  });
+
+  test('shows the rest of the win table on request', async () => {
+    mockCrew({ members });
+    await renderRoom();
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Show all 21' }));
+
+    expect(screen.getByText('Player20')).toBeOnTheScreen();
+  });
+});
