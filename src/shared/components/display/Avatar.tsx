@@ -45,11 +45,11 @@ type AvatarStackProps = { names: string[]; maxCount?: number };
 export function AvatarStack({ names, maxCount = 5 }: AvatarStackProps) {
   const visibleNames = names.length > maxCount ? names.slice(0, maxCount - 1) : names;
   const hiddenCount = names.length - visibleNames.length;
-
+  const label = formatNameList(hiddenCount > 0 ? [...visibleNames, `${hiddenCount} more`] : names);
   if (names.length === 0) return null;
 
   return (
-    <View accessible role="img" aria-label={formatNameList(names)} style={styles.stack}>
+    <View accessible role="img" aria-label={label} style={styles.stack}>
       {visibleNames.map((name, index) => (
         <View key={index} style={index > 0 && styles.overlapping}>
           <Avatar name={name} />
