@@ -164,7 +164,7 @@ describe('a large crew', () => {
     mockCrew({ members });
     await renderRoom();
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Show all 21' }));
+    await pressButton('Show all 21');
 
     expect(screen.getByText('Player20')).toBeOnTheScreen();
   });

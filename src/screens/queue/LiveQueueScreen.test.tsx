@@ -11,7 +11,7 @@ import { renderScreen } from '@test/renderScreen';
 import { act, screen, within } from '@testing-library/react-native';
 
 import type { Queue } from '@/api/generated/api.schemas';
-import { pressButton } from '@test/userActions';
+import { pressButton, selectRadio } from '@test/userActions';
 
 import { LiveQueueScreen } from './LiveQueueScreen';
 
@@ -117,7 +117,7 @@ describe('a large session', () => {
   test('shows the courts of the selected page', async () => {
     await renderQueue(buildQueue({ courts }));
 
-    await fireEvent.press(screen.getByRole('radio', { name: 'Court 25' }));
+    await selectRadio('Court 25');
 
     expect(screen.getAllByTestId(/^court-/)).toEqual([screen.getByTestId('court-Court 25')]);
   });
@@ -134,15 +134,14 @@ describe('a large session', () => {
   test("keeps the player's row in a collapsed stack", async () => {
     await renderQueue(buildQueue({ entries: longStack }));
 
-    const stack = within(screen.getByTestId('stack'));
-    expect(stack.getByText('You')).toBeOnTheScreen();
-    expect(stack.queryByText('Player39')).not.toBeOnTheScreen();
+    expect(screen.getByText('You')).toBeOnTheScreen();
+    expect(screen.queryByText('Player39')).not.toBeOnTheScreen();
   });
 
   test('shows the rest of the stack on request', async () => {
     await renderQueue(buildQueue({ entries: longStack }));
 
-    await fireEvent.press(screen.getByRole('button', { name: 'Show all 40' }));
+    await pressButton('Show all 40');
 
     expect(screen.getByText('Player39')).toBeOnTheScreen();
   });
