@@ -1,9 +1,8 @@
 use serde_json::{Value, json};
 
-use crate::support::{TestApp, TestClient};
+use crate::support::{BOOKING_START, TestApp, TestClient};
 
-/// Two days after the clock's start, so within the cancellation deadline.
-const REFUNDABLE_START: &str = "2027-06-03T10:00:00-05:00";
+/// Three hours after the clock's start, so past the cancellation deadline.
 const NON_REFUNDABLE_START: &str = "2027-06-01T10:00:00-05:00";
 
 async fn get_preview(user: &TestClient) -> Value {
@@ -22,7 +21,7 @@ async fn preview_lists_each_upcoming_item_with_its_outcome() {
     let app = TestApp::start().await;
     let (club, player) = app.create_club_with_member().await;
     player.book_court(club.court_ids[0], NON_REFUNDABLE_START, 30).await;
-    player.book_court(club.court_ids[0], REFUNDABLE_START, 60).await;
+    player.book_court(club.court_ids[0], BOOKING_START, 60).await;
     player.request_lesson(&app.create_coach(&club).await, "15:00").await;
     player.join_and_pay(app.create_session(&club).await, 2).await;
 
@@ -67,14 +66,14 @@ async fn same_email_then_creates_a_new_account() {
 async fn deletion_refunds_and_frees_only_the_refundable_booking() {
     let app = TestApp::start().await;
     let (club, player) = app.create_club_with_member().await;
-    for start in [NON_REFUNDABLE_START, REFUNDABLE_START] {
+    for start in [NON_REFUNDABLE_START, BOOKING_START] {
         player.book_court(club.court_ids[0], start, 60).await;
     }
 
     player.delete("/me").await.assert_status(204);
 
     let other = app.create_user("Alex").await;
-    other.request_hold(club.court_ids[0], REFUNDABLE_START, 60).await.assert_status(201);
+    other.request_hold(club.court_ids[0], BOOKING_START, 60).await.assert_status(201);
     other.request_hold(club.court_ids[0], NON_REFUNDABLE_START, 60).await.assert_status(409);
     assert_eq!(app.count_refunds(), 1);
     app.assert_invariants().await;
@@ -132,7 +131,7 @@ async fn deletion_passes_an_owned_crew_on() {
 async fn money_due_refuses_deletion_and_changes_nothing() {
     let app = TestApp::start_with_pay_at_club().await;
     let (club, player) = app.create_club_with_member().await;
-    let booking = player.book_court(club.court_ids[0], REFUNDABLE_START, 60).await;
+    let booking = player.book_court(club.court_ids[0], BOOKING_START, 60).await;
 
     player.delete("/me").await.assert_error(409, "balance_unsettled");
 
@@ -144,7 +143,7 @@ async fn money_due_refuses_deletion_and_changes_nothing() {
 async fn refundable_payment_made_at_the_club_refuses_deletion() {
     let app = TestApp::start_with_pay_at_club().await;
     let (club, player) = app.create_club_with_member().await;
-    player.book_court(club.court_ids[0], REFUNDABLE_START, 60).await;
+    player.book_court(club.court_ids[0], BOOKING_START, 60).await;
     club.settle_latest_payment(&player, "collect").await;
 
     player.delete("/me").await.assert_error(409, "balance_unsettled");
@@ -156,7 +155,7 @@ async fn refundable_payment_made_at_the_club_refuses_deletion() {
 async fn refund_owed_refuses_deletion_until_it_is_returned() {
     let app = TestApp::start_with_pay_at_club().await;
     let (club, player) = app.create_club_with_member().await;
-    let booking = player.book_court(club.court_ids[0], REFUNDABLE_START, 60).await;
+    let booking = player.book_court(club.court_ids[0], BOOKING_START, 60).await;
     club.settle_latest_payment(&player, "collect").await;
     player.cancel_booking(&booking).await.assert_status(200);
     assert_eq!(list_blockers(&player).await, json!([["refundOwed", 2000]]));
@@ -194,7 +193,7 @@ async fn two_staff_members_deleting_at_once_leave_one() {
 async fn start_with_hold() -> (TestApp, TestClient, Value) {
     let app = TestApp::start_with_pay_at_club().await;
     let (club, player) = (app.create_club().await, app.create_user("Maya").await);
-    let booking = player.hold_court(club.court_ids[0], REFUNDABLE_START, 60).await;
+    let booking = player.hold_court(club.court_ids[0], BOOKING_START, 60).await;
     (app, player, booking)
 }
 

@@ -96,8 +96,7 @@ async fn deleting_the_photo_removes_its_url_and_file() {
 #[tokio::test]
 async fn upload_by_staff_who_are_removed_meanwhile_leaves_no_file() {
     let app = TestApp::start().await;
-    let club = app.create_club().await;
-    let other_staff = app.create_member(&club, "Maya").await;
+    let (club, other_staff) = app.create_club_with_member().await;
     club.patch_member(&other_staff, json!({ "role": "staff" })).await.assert_status(200);
     let staff_path = club.get_member_path(&club.staff);
     let removal = other_staff.patch(&staff_path, json!({ "role": "member" }));

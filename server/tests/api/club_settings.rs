@@ -65,8 +65,7 @@ async fn update_names_the_invalid_field_and_changes_nothing() {
 #[tokio::test]
 async fn member_cannot_update_the_club() {
     let app = TestApp::start().await;
-    let club = app.create_club().await;
-    let member = app.create_member(&club, "Maya").await;
+    let (club, member) = app.create_club_with_member().await;
 
     let response = member.patch(&format!("/clubs/{}", club.id), json!({ "slotPrice": 0 })).await;
 

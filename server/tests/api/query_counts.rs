@@ -13,7 +13,7 @@ struct Measurement {
     item_count: usize,
 }
 
-/// Adds a row to every list. Each `index` below 4 has its own court and hour.
+/// Adds a row to every list. `index` selects a court and an hour, and must be below 4.
 async fn add_rows(app: &TestApp, fixture: &PopulatedClub, index: usize) {
     let member = app.create_member(&fixture.club, &format!("Member {index}")).await;
     add_reservations(app, fixture, &member, index).await;

@@ -48,14 +48,14 @@ async fn concurrent_identical_requests_return_one_hold() {
 #[tokio::test(flavor = "multi_thread")]
 async fn players_who_request_each_others_hold_both_get_409() {
     let app = TestApp::start().await;
-    let (courts, players) = (app.create_club().await.court_ids, app.create_users(2).await);
-    players[0].hold_court(courts[0], BOOKING_START, 60).await;
-    players[1].hold_court(courts[1], BOOKING_START, 60).await;
+    let (court_ids, players) = (app.create_club().await.court_ids, app.create_users(2).await);
+    players[0].hold_court(court_ids[0], BOOKING_START, 60).await;
+    players[1].hold_court(court_ids[1], BOOKING_START, 60).await;
 
     for _ in 0..ROUND_COUNT {
         let (first, second) = tokio::join!(
-            players[0].request_hold(courts[1], BOOKING_START, 60),
-            players[1].request_hold(courts[0], BOOKING_START, 60),
+            players[0].request_hold(court_ids[1], BOOKING_START, 60),
+            players[1].request_hold(court_ids[0], BOOKING_START, 60),
         );
         assert_eq!((first.status, second.status), (409, 409));
     }

@@ -5,7 +5,7 @@ use futures_util::future::join_all;
 use jiff::SignedDuration;
 use serde_json::json;
 
-use crate::support::{BOOKING_START, TestApp, wait_until};
+use crate::support::{BOOKING_START, FAILING_REFUNDS, TestApp, wait_until};
 
 async fn run_jobs_on_two_instances(app: &TestApp) {
     let second_instance = app.start_second_instance().await;
@@ -20,7 +20,7 @@ async fn closure_refunds_and_emails_each_player_once() {
         player.book_court(*court_id, BOOKING_START, 60).await;
     }
     let gateway = &app.fakes.payment_gateway;
-    gateway.set_behaviour(GatewayBehaviour { refunds_fail: true, ..Default::default() });
+    gateway.set_behaviour(FAILING_REFUNDS);
     club.request_closure(&club.court_ids, "10:00", "11:00", true).await.assert_status(201);
     // The delay keeps one instance's refunds in progress while the other instance looks for work.
     gateway.set_behaviour(GatewayBehaviour { delay_ms: Some(500), ..Default::default() });
@@ -45,7 +45,7 @@ async fn refund_after_a_slow_batch_is_sent_once() {
         player.join_and_pay(session_id, 1).await;
     }
     let gateway = &app.fakes.payment_gateway;
-    gateway.set_behaviour(GatewayBehaviour { refunds_fail: true, ..Default::default() });
+    gateway.set_behaviour(FAILING_REFUNDS);
     club.staff.post(&format!("/sessions/{session_id}/cancel"), json!({})).await.assert_status(200);
     wait_until("the first attempts fail", async || app.state.tasks.is_empty()).await;
     gateway.set_behaviour(GatewayBehaviour { delay_ms: Some(2000), ..Default::default() });

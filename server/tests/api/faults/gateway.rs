@@ -4,13 +4,11 @@ use dinkline_dev::payment_gateway::GatewayBehaviour;
 use jiff::SignedDuration;
 use serde_json::json;
 
-use crate::support::{BOOKING_START, TestApp, wait_until};
+use crate::support::{BOOKING_START, FAILING_REFUNDS, TestApp, wait_until};
 
 /// Longer than a checkout waits for its outcome, and shorter than the gateway timeout.
 const SLOW_GATEWAY: GatewayBehaviour =
     GatewayBehaviour { delay_ms: Some(12_000), refused_amount: None, refunds_fail: false };
-const FAILING_REFUNDS: GatewayBehaviour =
-    GatewayBehaviour { delay_ms: None, refused_amount: None, refunds_fail: true };
 
 #[tokio::test]
 async fn slow_charge_reports_progress_and_a_retry_returns_its_receipt() {

@@ -144,7 +144,7 @@ impl Simulation {
     async fn assert_points_match_receipts(&self, receipts: &[Value]) {
         for player in &self.players {
             let own_receipts = (self.purchases.iter().zip(receipts))
-                .filter_map(|((buyer, _), receipt)| (buyer.id == player.id).then_some(receipt));
+                .filter_map(|((owner, _), receipt)| (owner.id == player.id).then_some(receipt));
             let earned = sum_field(own_receipts.clone(), &["collected"], "earnedPoints");
             let redeemed =
                 sum_field(own_receipts, &["due", "collected", "writtenOff"], "redeemedPoints");

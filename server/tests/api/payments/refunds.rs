@@ -3,7 +3,7 @@ use jiff::SignedDuration;
 use serde_json::{Value, json};
 
 use super::fixture::PaymentFixture;
-use crate::support::TestApp;
+use crate::support::{FAILING_REFUNDS, TestApp};
 
 /// The deadline is 2027-06-11T15:00:00Z.
 async fn book_june_12(fixture: &PaymentFixture) -> Value {
@@ -101,7 +101,7 @@ async fn failed_refund_is_retried_until_the_gateway_accepts_it() {
     let fixture = PaymentFixture::start().await;
     let gateway = &fixture.app.fakes.payment_gateway;
     let receipt = fixture.purchase_one_hour_booking(&fixture.player, 0, 0).await;
-    gateway.set_behaviour(GatewayBehaviour { refunds_fail: true, ..Default::default() });
+    gateway.set_behaviour(FAILING_REFUNDS);
     fixture.cancel_purchase(&receipt).await.assert_status(200);
     let mut refund_counts = Vec::new();
 

@@ -43,7 +43,7 @@ impl PausedFixture {
         })
     }
 
-    /// Returns the checkout's response and the booking of the other_player who took the slot meanwhile.
+    /// Returns the checkout's response and the booking of the player who took the slot meanwhile.
     async fn check_out_across_the_expiry(&self) -> (TestResponse, Value) {
         let PaymentFixture { app, club, .. } = &self.fixture;
         let other_player = app.create_user("Leo").await;

@@ -15,7 +15,7 @@ fn list_players<'a>(queue: &'a Value, states: &[&str]) -> Vec<&'a Value> {
         .collect()
 }
 
-/// Two late arrivals, a break and a wrong tap, each before the given game ends.
+/// Two late arrivals, a break and an undone advance, each before the given game ends.
 async fn run_interruption(queue: &TestQueue, game_index: usize) {
     let players = &queue.players;
     let response = match game_index {

@@ -40,6 +40,7 @@ pub use database_owner::OWNER_ROLE;
 pub use database_proxy::DatabaseProxy;
 pub use lists::{pluck_field, pluck_items};
 pub use operations::{Operation, list_operations, list_read_operations, load_document};
+pub use payments::FAILING_REFUNDS;
 pub use photos::create_png;
 pub use populated_club::PopulatedClub;
 pub use query_counter::count_queries;

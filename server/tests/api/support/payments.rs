@@ -1,7 +1,11 @@
+use dinkline_dev::payment_gateway::GatewayBehaviour;
 use serde_json::{Value, json};
 use sqlx::{Postgres, Transaction};
 
 use super::{TestApp, TestClient, TestClub, TestResponse, wait_until};
+
+pub const FAILING_REFUNDS: GatewayBehaviour =
+    GatewayBehaviour { delay_ms: None, refused_amount: None, refunds_fail: true };
 
 impl TestClub {
     /// `action` is `collect`, `writeOff` or `return`.

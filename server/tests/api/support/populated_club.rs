@@ -2,7 +2,10 @@ use dinkline_dev::payment_gateway::GatewayBehaviour;
 use serde_json::json;
 use uuid::Uuid;
 
-use super::{BOOKING_START, Operation, TestApp, TestClient, TestClub, TestCoach, TestCrew, get_id};
+use super::{
+    BOOKING_START, FAILING_REFUNDS, Operation, TestApp, TestClient, TestClub, TestCoach, TestCrew,
+    get_id,
+};
 
 const COACH_OPERATION_IDS: [&str; 6] = [
     "get_coach",
@@ -70,7 +73,7 @@ impl TestApp {
         user.post("/slot-alerts", alert).await.assert_status(201);
         let booking = user.book_court(club.court_ids[2], BOOKING_START, 30).await;
         let gateway = &self.fakes.payment_gateway;
-        gateway.set_behaviour(GatewayBehaviour { refunds_fail: true, ..Default::default() });
+        gateway.set_behaviour(FAILING_REFUNDS);
         user.cancel_booking(&booking).await.assert_status(200);
         gateway.set_behaviour(GatewayBehaviour::default());
         self.create_notifications(user, &["A court is free"]).await;
