@@ -12,9 +12,8 @@ import { DEVELOPMENT_SERVER_ARGUMENTS } from './scripts/environment';
 
 const BUILD_TIMEOUT_MS = 15 * 60 * 1000;
 
-const serverArguments = [
-  ...DEVELOPMENT_SERVER_ARGUMENTS,
-  '--',
+const serverCommand = [
+  process.env.DEV_SERVER_PATH ?? `cargo ${DEVELOPMENT_SERVER_ARGUMENTS.join(' ')} --`,
   `--database-url "${E2E_DATABASE_URL}"`,
   `--port ${E2E_API_PORT}`,
   '--reset-database',
@@ -26,6 +25,13 @@ const CHROMIUM_PATHS = [
   '/usr/bin/chromium-browser',
   '/Applications/Chromium.app/Contents/MacOS/Chromium',
 ];
+
+export const apiServer = {
+  name: 'server',
+  command: serverCommand.join(' '),
+  url: `${API_URL}/health`,
+  timeout: BUILD_TIMEOUT_MS,
+};
 
 export const previewServer = {
   name: 'preview',
@@ -55,13 +61,5 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? CHROMIUM_PATHS.find(existsSync) },
   },
-  webServer: [
-    {
-      name: 'server',
-      command: `cargo ${serverArguments.join(' ')}`,
-      url: `${API_URL}/health`,
-      timeout: BUILD_TIMEOUT_MS,
-    },
-    previewServer,
-  ],
+  webServer: [apiServer, previewServer],
 });
