@@ -35,10 +35,10 @@ export function createScheduleGrid({ slots, reservations, currency }: Schedule):
     slots.some((slot) => overlapsRange(slot, item)),
   );
   return {
-    slots: slots.map(({ start, end, price, ended }) => ({
+    slots: slots.map(({ start, end, price, ended, closed }) => ({
       start,
       end,
-      text: formatPrice(price, currency),
+      text: closed ? 'Closed' : formatPrice(price, currency),
       disabled: ended,
     })),
     blocks: visibleReservations.map((reservation) => {

@@ -63,3 +63,14 @@ test('offers no move once the booking has ended', async () => {
 
   expect(screen.queryByRole('button', { name: /Move to another court/ })).toBeNull();
 });
+
+test('labels a slot outside the opening hours as closed', async () => {
+  const schedule = buildSchedule();
+  const slots = schedule.slots.map((slot) => ({ ...slot, price: 0, ended: true, closed: true }));
+  mockStaffClub({ today: SCHEDULE_DATE });
+  mockApi.get('/clubs/club-1/schedule', { ...schedule, slots });
+
+  await renderScreen(ScheduleScreen, { params: { clubId: 'club-1' } });
+
+  expect(await screen.findByLabelText(/Court 1, 10:00.AM, Closed/)).toBeDisabled();
+});
