@@ -13,6 +13,8 @@ const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(4);
 const PING_AFTER_IDLE: Duration = Duration::from_secs(2);
 /// Leaves time within `ACQUIRE_TIMEOUT` to replace a connection that does not answer.
 const PING_TIMEOUT: Duration = Duration::from_secs(1);
+/// Above the number of distinct queries, so that a connection prepares and plans each one once.
+const STATEMENT_CACHE_CAPACITY: usize = 500;
 
 /// Every timeout is below the app's 10 s. Generic plans avoid replanning on each execution, so
 /// a query must reach its index whatever its parameter values are. A plan made while a table was
@@ -41,7 +43,9 @@ pub fn create_pool(options: PgConnectOptions, max_connections: u32) -> PgPool {
                 Ok(true)
             })
         })
-        .connect_lazy_with(options.options(SESSION_SETTINGS))
+        .connect_lazy_with(
+            options.options(SESSION_SETTINGS).statement_cache_capacity(STATEMENT_CACHE_CAPACITY),
+        )
 }
 
 /// Runs on a connection of its own, because a migration may exceed the pool's statement timeout.
