@@ -12,7 +12,7 @@ use crate::domain::clubs::{
     self, ADDRESS_LENGTH, AreaQuery, COURT_COUNT_RANGE, ClubChanges, ClubLock, ClubMatch,
     Coordinates, Currency, NewClub, OpeningHours,
 };
-use crate::domain::{coaching, users};
+use crate::domain::{coaching, sessions, users};
 use crate::error::Result;
 use crate::pagination::{Page, PageQuery};
 use crate::state::AppState;
@@ -146,8 +146,11 @@ async fn update_club(
     Json(changes): Json<ClubChanges>,
 ) -> Result<Json<ClubResponse>> {
     let mut transaction = caller.connection.begin().await?;
-    clubs::lock_club_as_staff(&mut transaction, id, caller.user_id).await?;
+    let previous = clubs::lock_club_as_staff(&mut transaction, id, caller.user_id).await?;
     clubs::update_club(&mut transaction, id, changes).await?;
+    if !previous.features.open_play {
+        sessions::refresh_club_waitlists(&mut transaction, id, caller.now).await?;
+    }
     transaction.commit().await?;
     load_club_response(&mut caller, id, None).await.map(Json)
 }

@@ -53,11 +53,10 @@ async fn list_desk_balances(
     Query(query): Query<BalancesQuery>,
     Query(page_query): Query<PageQuery>,
 ) -> Result<Json<Page<DeskBalance>>> {
-    clubs::require_staff(&mut caller.connection, club_id, caller.user_id).await?;
+    let club = clubs::get_club_as_staff(&mut caller.connection, club_id, caller.user_id).await?;
     let search =
         validate_line("search", &query.search.unwrap_or_default(), 0..=*NAME_LENGTH.end())?;
     let page = page_query.to_offset_page()?;
-    let club = clubs::get_club(&mut caller.connection, club_id).await?;
     payments::list_desk_balances(&mut caller.connection, &club, query.settlement, &search, page)
         .await
         .map(Json)
@@ -70,9 +69,8 @@ async fn list_desk_events(
     Path(club_id): Path<Uuid>,
     Query(query): Query<PageQuery>,
 ) -> Result<Json<Page<DeskEvent>>> {
-    clubs::require_staff(&mut caller.connection, club_id, caller.user_id).await?;
+    let club = clubs::get_club_as_staff(&mut caller.connection, club_id, caller.user_id).await?;
     let page = query.to_offset_page()?;
-    let club = clubs::get_club(&mut caller.connection, club_id).await?;
     payments::list_desk_events(&mut caller.connection, &club, page).await.map(Json)
 }
 

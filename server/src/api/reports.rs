@@ -42,9 +42,8 @@ async fn get_report(
     Query(query): Query<ReportQuery>,
 ) -> Result<Json<Report>> {
     let connection = &mut caller.connection;
-    clubs::require_staff(connection, club_id, caller.user_id).await?;
+    let club = clubs::get_club_as_staff(connection, club_id, caller.user_id).await?;
     let range = DateRange::new(query.from.0, query.to.0)?;
-    let club = clubs::get_club(connection, club_id).await?;
     Ok(Json(Report {
         currency: club.currency,
         revenue: reports::calculate_revenue(connection, &club, range).await?,
@@ -59,9 +58,8 @@ async fn export_report(
     Path(club_id): Path<Uuid>,
     Query(query): Query<ReportQuery>,
 ) -> Result<impl IntoResponse> {
-    clubs::require_staff(&mut caller.connection, club_id, caller.user_id).await?;
+    let club = clubs::get_club_as_staff(&mut caller.connection, club_id, caller.user_id).await?;
     let range = DateRange::new(query.from.0, query.to.0)?;
-    let club = clubs::get_club(&mut caller.connection, club_id).await?;
     let content = reports::export_payment_events(&mut caller.connection, &club, range).await?;
     Ok(([(header::CONTENT_TYPE, "text/csv; charset=utf-8")], content))
 }

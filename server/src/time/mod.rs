@@ -4,6 +4,6 @@ mod period;
 mod wire;
 mod zone;
 
-pub use period::Period;
+pub use period::{MAX_RESERVATION_DURATION, Period};
 pub use wire::{ClubTime, LocalDate, LocalTime, RequestTime};
 pub use zone::ClubTimeZone;

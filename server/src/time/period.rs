@@ -1,5 +1,9 @@
 use jiff::{SignedDuration, Timestamp};
 
+/// The longest use of a court: a session on a 25-hour day that overruns by an hour. A query
+/// subtracts it from a period's start to bound its index range. `court_allocations` checks it.
+pub const MAX_RESERVATION_DURATION: SignedDuration = SignedDuration::from_hours(26);
+
 /// A half-open interval: `start` is included and `end` is not.
 #[derive(Clone, Copy, Debug, PartialEq, Eq)]
 pub struct Period {

@@ -13,16 +13,24 @@ pub async fn get_club(connection: &mut PgConnection, club_id: Uuid) -> Result<Cl
 }
 
 pub async fn get_club_by_court(connection: &mut PgConnection, court_id: Uuid) -> Result<Club> {
-    let club_id = sqlx::query_scalar!("SELECT club_id FROM courts WHERE id = $1", court_id)
-        .fetch_optional(&mut *connection)
-        .await?
-        .ok_or_else(|| Error::not_found("court", court_id))?;
-    get_club(connection, club_id).await
+    let club = select_clubs(connection, &[], Some(court_id)).await?.pop();
+    club.ok_or_else(|| Error::not_found("court", court_id))
 }
 
 /// Returns the clubs in the order of `club_ids`.
 pub async fn list_clubs(connection: &mut PgConnection, club_ids: &[Uuid]) -> Result<Vec<Club>> {
-    let mut clubs = sqlx::query!(
+    let mut clubs = select_clubs(connection, club_ids, None).await?;
+    clubs.sort_by_cached_key(|club| club_ids.iter().position(|id| *id == club.id));
+    Ok(clubs)
+}
+
+/// Returns the clubs of `club_ids` and the club of `court_id`.
+async fn select_clubs(
+    connection: &mut PgConnection,
+    club_ids: &[Uuid],
+    court_id: Option<Uuid>,
+) -> Result<Vec<Club>> {
+    Ok(sqlx::query!(
         r#"SELECT id, name, city, address, lat, lng, timezone AS "timezone: ClubTimeZone",
                currency AS "currency: Currency", slot_price, cancel_hours, booking_window_days,
                max_active_bookings, booking_enabled, open_play_enabled, coaching_enabled,
@@ -33,8 +41,9 @@ pub async fn list_clubs(connection: &mut PgConnection, club_ids: &[Uuid]) -> Res
                      WHERE club_id = clubs.id ORDER BY weekday) AS "hours!: Vec<HoursRow>",
                ARRAY(SELECT (weekdays, start_time, end_time, price) FROM price_rules
                      WHERE club_id = clubs.id ORDER BY sort_index) AS "rules!: Vec<RuleRow>"
-           FROM clubs WHERE id = ANY($1)"#,
+           FROM clubs WHERE id = ANY($1::uuid[] || ARRAY(SELECT club_id FROM courts WHERE id = $2))"#,
         club_ids,
+        court_id,
     )
     .map(|row| Club {
         id: row.id,
@@ -66,9 +75,7 @@ pub async fn list_clubs(connection: &mut PgConnection, club_ids: &[Uuid]) -> Res
         price_rules: row.rules.into_iter().map(to_price_rule).collect(),
     })
     .fetch_all(connection)
-    .await?;
-    clubs.sort_by_cached_key(|club| club_ids.iter().position(|id| *id == club.id));
-    Ok(clubs)
+    .await?)
 }
 
 type CourtRow = (Uuid, String, bool, bool);

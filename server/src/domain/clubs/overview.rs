@@ -11,6 +11,7 @@ use uuid::Uuid;
 
 use super::{Club, MembershipRole};
 use crate::error::Result;
+use crate::time::MAX_RESERVATION_DURATION;
 
 /// One user's relation to one club.
 #[derive(Clone, Copy, Debug, Default)]
@@ -67,11 +68,12 @@ pub async fn get_club_activity(
         r#"SELECT count(*) AS "coach_count!", min(rate_per_hour) AS lowest_coach_rate,
                (SELECT count(*) FROM sessions
                 WHERE club_id = $1 AND status IN ('scheduled', 'live') AND end_at > $2
-                  AND start_at > $2 - interval '26 hours' AND start_at < $3) AS "week_session_count!"
+                  AND start_at > $4 AND start_at < $3) AS "week_session_count!"
            FROM coaches WHERE club_id = $1 AND published AND removed_at IS NULL"#,
         club.id,
         now.to_sqlx(),
         club.timezone.to_day_period(last_date)?.end.to_sqlx(),
+        (now - MAX_RESERVATION_DURATION).to_sqlx(),
     )
     .fetch_one(connection)
     .await?)

@@ -1,12 +1,14 @@
 //! Rows of `court_allocations`, whose exclusion constraint keeps a court from being sold twice.
 
+use std::iter::zip;
+
 use jiff::Timestamp;
 use jiff_sqlx::ToSqlx;
 use sqlx::PgConnection;
 use uuid::Uuid;
 
 use crate::error::Result;
-use crate::time::Period;
+use crate::time::{MAX_RESERVATION_DURATION, Period};
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq)]
 pub enum AllocationOwner {
@@ -51,19 +53,26 @@ pub async fn list_allocations(
     period: Period,
     now: Timestamp,
 ) -> Result<Vec<Allocation>> {
-    Ok(sqlx::query!(
-        "SELECT court_id, start_at, end_at
-         FROM unnest($1::uuid[]) AS club (id) JOIN court_allocations ON club_id = club.id
-         WHERE start_at > $2::timestamptz - interval '26 hours' AND start_at < $3 AND end_at > $2
-           AND (expires_at IS NULL OR expires_at > $4)",
+    // One row of arrays is cheaper to send and to decode than a row for each allocation.
+    let row = sqlx::query!(
+        r#"SELECT coalesce(array_agg(court_id), '{}') AS "court_ids!",
+               coalesce(array_agg(start_at), '{}') AS "starts!: Vec<jiff_sqlx::Timestamp>",
+               coalesce(array_agg(end_at), '{}') AS "ends!: Vec<jiff_sqlx::Timestamp>"
+           FROM unnest($1::uuid[]) AS club (id) JOIN court_allocations ON club_id = club.id
+           WHERE start_at > $5 AND start_at < $3 AND end_at > $2
+             AND (expires_at IS NULL OR expires_at > $4)"#,
         club_ids,
         period.start.to_sqlx(),
         period.end.to_sqlx(),
         now.to_sqlx(),
+        (period.start - MAX_RESERVATION_DURATION).to_sqlx(),
     )
-    .map(|row| Allocation { court_id: row.court_id, period: Period::new(row.start_at, row.end_at) })
-    .fetch_all(connection)
-    .await?)
+    .fetch_one(connection)
+    .await?;
+    let periods = zip(row.starts, row.ends).map(|(start, end)| Period::new(start, end));
+    Ok(zip(row.court_ids, periods)
+        .map(|(court_id, period)| Allocation { court_id, period })
+        .collect())
 }
 
 /// Under a shared club lock, call this before the transaction that inserts: deleting and

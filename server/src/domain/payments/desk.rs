@@ -83,10 +83,11 @@ pub async fn list_desk_balances(
     // The literal IN list lets the generic plan use the partial index.
     let rows = sqlx::query!(
         r#"WITH open AS (
-               SELECT *, coalesce(user_id::text, to_search_key(player_name)) AS player_key
+               SELECT id, user_id, player_name, target_type, title, start_at, amount,
+                   coalesce(user_id::text, to_search_key(player_name)) AS player_key
                FROM payment_details
                WHERE club_id = $1 AND settlement IN ('due', 'owed') AND settlement = $2
-                 AND strpos(to_search_key(coalesce(player_name, '')), to_search_key($3)) > 0
+                 AND ($3 = '' OR strpos(to_search_key(coalesce(player_name, '')), to_search_key($3)) > 0)
            ), players AS (
                SELECT player_key, min(start_at) AS first_start_at FROM open
                GROUP BY 1 ORDER BY 2, 1 OFFSET $4 LIMIT $5

@@ -32,14 +32,12 @@ pub async fn list_desk_events(
     page: OffsetPage,
 ) -> Result<Page<DeskEvent>> {
     let events = sqlx::query!(
-        r#"SELECT events.id, kind AS "kind: PaymentEventKind", events.created_at, player_name,
-               amount AS "amount!", title AS "title!", actors.display_name AS actor_name
-           FROM payment_events AS events
-           JOIN payment_details ON payment_details.id = payment_id
-           JOIN users AS actors ON actors.id = actor_id
-           WHERE events.club_id = $1 AND kind IN ('collected', 'written_off', 'returned')
+        r#"SELECT id AS "id!", kind AS "kind!: PaymentEventKind", created_at AS "created_at!",
+               amount AS "amount!", title AS "title!", player_name, actor_name
+           FROM payment_event_details
+           WHERE club_id = $1 AND kind IN ('collected', 'written_off', 'returned')
              AND actor_id IS NOT NULL AND settlement_mode = 'at_club'
-           ORDER BY events.created_at DESC, events.id DESC OFFSET $2 LIMIT $3"#,
+           ORDER BY created_at DESC, id DESC OFFSET $2 LIMIT $3"#,
         club.id,
         page.offset,
         page.fetch_count,

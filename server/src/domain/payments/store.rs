@@ -114,10 +114,13 @@ pub(super) async fn update_payment(
     sqlx::query!(
         "WITH payment AS (
              UPDATE payments SET status = $2, settlement = $3, provider_ref = $4, earned_points = $8
-             WHERE id = $1 RETURNING id, club_id
+             WHERE id = $1 RETURNING *
          )
-         INSERT INTO payment_events (payment_id, club_id, kind, actor_id, created_at)
-         SELECT id, club_id, unnest($5::payment_event_kind[]), $6, $7 FROM payment",
+         INSERT INTO payment_events (payment_id, club_id, user_id, target_type, amount, discount,
+             settlement_mode, kind, actor_id, created_at)
+         SELECT id, club_id, user_id, target_type, amount, discount, settlement_mode,
+             unnest($5::payment_event_kind[]), $6, $7
+         FROM payment",
         payment.id,
         payment.status as PaymentStatus,
         payment.settlement as Option<Settlement>,

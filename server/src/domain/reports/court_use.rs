@@ -10,7 +10,7 @@ use super::DateRange;
 use crate::domain::clubs::Club;
 use crate::domain::courts;
 use crate::error::Result;
-use crate::time::Period;
+use crate::time::{MAX_RESERVATION_DURATION, Period};
 
 const HOUR: SignedDuration = SignedDuration::from_hours(1);
 
@@ -54,11 +54,11 @@ pub async fn calculate_court_use(
     let reservations = sqlx::query!(
         r#"SELECT start_at, end_at, closure_id IS NOT NULL AS "is_closure!", count(*) AS "court_count!"
            FROM court_allocations
-           WHERE club_id = $1 AND start_at > $2::timestamptz - interval '26 hours' AND start_at < $3
+           WHERE club_id = $1 AND start_at > $2 AND start_at < $3
              AND expires_at IS NULL AND (closure_id IS NULL OR court_id = ANY($4))
            GROUP BY 1, 2, 3"#,
         club.id,
-        period.start.to_sqlx(),
+        (period.start - MAX_RESERVATION_DURATION).to_sqlx(),
         period.end.to_sqlx(),
         &active_court_ids,
     )

@@ -41,15 +41,12 @@ pub async fn export_payment_events(
     let period = range.to_period(&club.timezone)?;
     let rows = sqlx::query_as!(
         ExportRow,
-        r#"SELECT payment_id, events.created_at, kind AS "kind: PaymentEventKind", title, player_name,
-               target_type AS "target_type!: TargetType", amount AS "amount!", discount AS "discount!",
-               actors.display_name AS "actor_name?",
+        r#"SELECT payment_id AS "payment_id!", created_at AS "created_at!", title, player_name,
+               actor_name, kind AS "kind!: PaymentEventKind", amount AS "amount!",
+               target_type AS "target_type!: TargetType", discount AS "discount!",
                kind = 'refunded' AND is_written_off(payment_id) AS "is_written_off!"
-           FROM payment_events AS events
-           JOIN payment_details ON payment_details.id = payment_id
-           LEFT JOIN users AS actors ON actors.id = actor_id
-           WHERE events.club_id = $1 AND events.created_at >= $2 AND events.created_at < $3
-           ORDER BY events.created_at, events.id LIMIT $4"#,
+           FROM payment_event_details WHERE club_id = $1 AND created_at >= $2 AND created_at < $3
+           ORDER BY created_at, id LIMIT $4"#,
         club.id,
         period.start.to_sqlx(),
         period.end.to_sqlx(),

@@ -89,12 +89,11 @@ pub async fn calculate_revenue(
         .map(|date| Ok(club.timezone.to_day_period(date)?.start.to_sqlx()))
         .collect::<Result<Vec<_>>>()?;
     let rows = sqlx::query!(
-        r#"SELECT width_bucket(events.created_at, $4::timestamptz[]) - 1 AS "day_index!",
+        r#"SELECT width_bucket(created_at, $4::timestamptz[]) - 1 AS "day_index!",
                target_type AS "target_type: TargetType", kind AS "kind: PaymentEventKind",
                kind = 'refunded' AND is_written_off(payment_id) AS "is_written_off!",
                sum(amount)::bigint AS "amount!", sum(discount)::bigint AS "discount!"
-           FROM payment_events AS events JOIN payments ON payments.id = payment_id
-           WHERE events.club_id = $1 AND events.created_at >= $2 AND events.created_at < $3
+           FROM payment_events WHERE club_id = $1 AND created_at >= $2 AND created_at < $3
            GROUP BY 1, 2, 3, 4"#,
         club.id,
         period.start.to_sqlx(),

@@ -8,7 +8,7 @@ use uuid::Uuid;
 use crate::domain::clubs::Club;
 use crate::domain::payments::Settlement;
 use crate::error::Result;
-use crate::time::{ClubTime, Period};
+use crate::time::{ClubTime, MAX_RESERVATION_DURATION, Period};
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "camelCase")]
@@ -90,8 +90,7 @@ pub async fn list_reservations(
            LEFT JOIN users coach ON coach.id = coach_user_id
            LEFT JOIN payments ON target_id = coalesce(booking_id, coach_request_id)
                AND payments.status = 'authorised'
-           WHERE allocation.club_id = $1
-             AND allocation.start_at > $2::timestamptz - interval '26 hours'
+           WHERE allocation.club_id = $1 AND allocation.start_at > $5
              AND allocation.start_at < $3 AND allocation.end_at > $2
              AND (allocation.expires_at IS NULL OR allocation.expires_at > $4)
            ORDER BY allocation.start_at, sort_index"#,
@@ -99,6 +98,7 @@ pub async fn list_reservations(
         period.start.to_sqlx(),
         period.end.to_sqlx(),
         now.to_sqlx(),
+        (period.start - MAX_RESERVATION_DURATION).to_sqlx(),
     )
     .map(|row| Reservation {
         kind: row.kind,

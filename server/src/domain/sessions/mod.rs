@@ -25,4 +25,4 @@ pub use schedule::{NewSessions, create_sessions, update_session};
 pub use search::{SessionFilter, list_entered_sessions, search_sessions};
 pub use store::{get_session, list_following_session_ids, lock_session, mark_session_cancelled};
 pub use summary::{SessionEntry, SessionState, SessionSummary, load_session_state, summarise_page};
-pub use waitlist::expire_held_entries;
+pub use waitlist::{expire_held_entries, refresh_club_waitlists};

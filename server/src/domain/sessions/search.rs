@@ -1,7 +1,6 @@
 //! Lists of sessions that are scheduled or live, in order of start.
 //!
-//! The SQL status conditions mirror `Session::is_open`. A session lasts at most 25 hours and may
-//! overrun by one, which bounds the index range.
+//! The SQL status conditions mirror `Session::is_open`.
 
 use jiff::Timestamp;
 use jiff::civil::Date;
@@ -14,7 +13,7 @@ use super::store::list_sessions;
 use crate::domain::clubs::Club;
 use crate::error::Result;
 use crate::pagination::{KeysetPage, Page};
-use crate::time::Period;
+use crate::time::{MAX_RESERVATION_DURATION, Period};
 
 #[derive(Clone, Copy, Debug, Default)]
 pub struct SessionFilter {
@@ -38,7 +37,7 @@ pub async fn search_sessions(
             None => Period::new(Timestamp::UNIX_EPOCH, Timestamp::MAX),
         };
         club_ids.push(club.id);
-        starts.push(period.start.to_sqlx());
+        starts.push(period.start.max(now - MAX_RESERVATION_DURATION).to_sqlx());
         ends.push(period.end.to_sqlx());
     }
     let session_ids = sqlx::query_scalar!(
@@ -47,7 +46,7 @@ pub async fn search_sessions(
            LATERAL (
                SELECT id, start_at FROM sessions
                WHERE club_id = club.id AND start_at < to_at
-                 AND start_at >= greatest(from_at, $5, $4::timestamptz - interval '26 hours')
+                 AND start_at >= greatest(from_at, $5)
                  AND (start_at, id) > ($5, $6)
                  AND ((status = 'scheduled' AND end_at > $4)
                       OR (status = 'live' AND end_at > $4 - interval '1 hour'))

@@ -4,6 +4,7 @@
 use jiff::{SignedDuration, Timestamp};
 use jiff_sqlx::ToSqlx;
 use sqlx::{PgConnection, PgPool};
+use uuid::Uuid;
 
 use super::entries::update_entry;
 use super::messages::create_offer_notification;
@@ -12,6 +13,7 @@ use super::{CancelReason, Entry, Session, SessionEntryStatus, list_entries, lock
 use crate::domain::clubs::{self, Club, ClubLock};
 use crate::domain::notifications::create_notifications;
 use crate::error::Result;
+use crate::time::MAX_RESERVATION_DURATION;
 
 const OFFER_DURATION: SignedDuration = SignedDuration::from_mins(15);
 
@@ -65,6 +67,30 @@ pub(super) async fn refresh_entries(
     create_notifications(connection, &notifications, now).await?;
     entries.retain(|entry| entry.status != SessionEntryStatus::Cancelled);
     Ok(entries)
+}
+
+/// Stores the promotions that waited while open play was off. Requires `ClubLock::Exclusive`.
+pub async fn refresh_club_waitlists(
+    connection: &mut PgConnection,
+    club_id: Uuid,
+    now: Timestamp,
+) -> Result<()> {
+    let club = clubs::get_club(connection, club_id).await?;
+    let session_ids = sqlx::query_scalar!(
+        "SELECT id FROM sessions
+         WHERE club_id = $1 AND start_at > $2 AND EXISTS (
+             SELECT FROM session_entries WHERE session_id = sessions.id AND status = 'waitlisted'
+         )",
+        club_id,
+        (now - MAX_RESERVATION_DURATION).to_sqlx(),
+    )
+    .fetch_all(&mut *connection)
+    .await?;
+    for session_id in session_ids {
+        let session = lock_session(connection, session_id).await?;
+        refresh_entries(connection, &club, &session, now).await?;
+    }
+    Ok(())
 }
 
 pub async fn expire_held_entries(pool: &PgPool, now: Timestamp) -> Result<()> {

@@ -74,6 +74,25 @@ async fn upgraded_data_is_served() {
 }
 
 #[tokio::test]
+async fn upgraded_payment_events_carry_the_columns_of_their_payments() {
+    let database = TestDatabase::create().await;
+    load_fixture(&database).await;
+    let mut connection = database.connect().await;
+    let columns = "(events.id, user_id, target_type, amount, discount, settlement_mode)::text";
+    let sql = AssertSqlSafe(format!(
+        "SELECT {columns} FROM payment_events AS events JOIN payments ON payments.id = payment_id
+         ORDER BY events.id"
+    ));
+    let expected: Vec<String> = sqlx::query_scalar(sql).fetch_all(&mut connection).await.unwrap();
+
+    run_migrations(&database.get_options()).await.unwrap();
+
+    let sql = AssertSqlSafe(format!("SELECT {columns} FROM payment_events AS events ORDER BY id"));
+    let actual: Vec<String> = sqlx::query_scalar(sql).fetch_all(&mut connection).await.unwrap();
+    assert_eq!(actual, expected);
+}
+
+#[tokio::test]
 async fn outboxes_are_sent_after_the_upgrade() {
     let original = TestApp::start().await;
     let (app, _) = upgrade_fixture(&original).await;

@@ -127,6 +127,21 @@ async fn offer_has_the_price_at_the_time_of_promotion() {
 }
 
 #[tokio::test]
+async fn spot_freed_while_open_play_is_off_is_offered_when_it_is_switched_on() {
+    let fixture = SessionFixture::create_with(json!({ "capacity": 1 })).await;
+    let joined = fixture.add_joined_party(1).await;
+    let waiting = fixture.add_party(1).await;
+    let (staff, path) = (&fixture.club.staff, format!("/clubs/{}", fixture.club.id));
+    let body = json!({ "features": { "openPlay": false, "queue": false } });
+    staff.patch(&path, body).await.assert_status(200);
+    joined.cancel().await;
+
+    staff.patch(&path, json!({ "features": { "openPlay": true } })).await.assert_status(200);
+
+    assert_eq!(waiting.list_notifications("title").await, ["A spot opened up"]);
+}
+
+#[tokio::test]
 async fn no_offer_is_made_after_the_session_ends() {
     let (fixture, _, second) = create_offer().await;
     fixture.app.set_time("2027-06-05T11:00:00-05:00");
