@@ -76,8 +76,10 @@ def before_call(context: HookContext, case: Case, kwargs: dict[str, Any]) -> Non
     valid = VALID_REQUESTS[get_operation_id(case.operation)]
     case.headers["Authorization"] = f"Bearer {valid['token']}"
 
-    # The generated values are the seed, so that a replayed case is changed in the same way.
-    rng = random.Random(ascii((case.path, case.path_parameters, case.query, case.body)))
+    # The generated values are the seed, so that a replayed case is changed in the same way. The
+    # marker for an absent body is left out, because its repr holds a memory address.
+    body = case.body if case.media_type else None
+    rng = random.Random(ascii((case.path, case.path_parameters, case.query, body)))
     sample = rng.random()
     if sample < REAL_ID_PROBABILITY:
         case.path_parameters = dict(valid["path_parameters"])
