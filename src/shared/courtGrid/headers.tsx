@@ -69,5 +69,10 @@ const styles = StyleSheet.create({
   courtViewport: { flex: 1, overflow: 'hidden', paddingVertical: spacing.sm },
   courtRow: { flexDirection: 'row', alignItems: 'flex-end' },
   court: { paddingRight: CELL_GAP },
-  time: { height: ROW_HEIGHT, paddingBottom: CELL_GAP, justifyContent: 'center' },
+  time: {
+    height: ROW_HEIGHT,
+    paddingBottom: CELL_GAP,
+    paddingRight: spacing.xxs,
+    justifyContent: 'center',
+  },
 });
