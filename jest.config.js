@@ -15,6 +15,8 @@ const ES_MODULE_PACKAGES = [
 /** @type {import('jest').Config} */
 module.exports = {
   testTimeout: 30_000,
+  // The offline cache throttles its writes with a one-second timer, which outlives the last test.
+  workerGracefulExitTimeout: 3_000,
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,

@@ -16,6 +16,7 @@ type Handler = (request: RecordedRequest) => unknown;
 
 const handlers = new Map<string, Handler>();
 const requests = new Map<string, RecordedRequest[]>();
+let resetController = new AbortController();
 
 function createRouteSetter(method: Method) {
   return (path: string, reply?: Handler | object): void => {
@@ -43,6 +44,8 @@ export const mockApi = {
   reset() {
     handlers.clear();
     requests.clear();
+    resetController.abort();
+    resetController = new AbortController();
   },
 };
 
@@ -58,7 +61,8 @@ export const dropConnection: Handler = () => {
   throw new TypeError('fetch failed');
 };
 
-export const neverReply: Handler = () => new Promise(() => {});
+/** The request fails after the test, so that its timeout does not keep the process running. */
+export const neverReply: Handler = () => rejectOnAbort(resetController.signal);
 
 async function recordRequest(route: string, request: Request): Promise<RecordedRequest> {
   const text = await request.text();
