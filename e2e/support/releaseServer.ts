@@ -91,8 +91,6 @@ export const test = baseTest.extend<object, WorkerFixtures>({
           ...(launchOptions.args ?? []),
           // The preview is built with the development server's port.
           `--host-resolver-rules=MAP localhost:${E2E_API_PORT} ${serverAddress}`,
-          // The release server sends no CORS headers, because a phone needs none.
-          '--disable-web-security',
         ],
       }),
     { scope: 'worker' },
