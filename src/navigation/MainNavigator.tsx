@@ -9,6 +9,7 @@ import { useAppTheme } from '@/shared/hooks/useAppTheme';
 import { linkingConfig } from './linkingConfig';
 import { MainTabs } from './MainTabs';
 import { stackRoutes } from './routes';
+import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 import { stackOptions } from './stackOptions';
 
 // StackRoutes has already checked each screen against its parameters.
@@ -26,7 +27,10 @@ export function MainNavigator() {
       theme={theme.navigation}
       linking={{ prefixes, config: linkingConfig, ...deepLinks }}
     >
-      <Stack.Navigator screenOptions={stackOptions}>
+      <Stack.Navigator
+        screenOptions={stackOptions}
+        screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
+      >
         <Stack.Screen name="Tabs" component={MainTabs} />
         {Object.entries(stackRoutes).map(([name, { component, options }]) => (
           <Stack.Screen
