@@ -61,7 +61,7 @@ export function CourtCard({ queue, court, now, onPress, children }: CourtCardPro
   const content = (
     <>
       <Row gap="xs">
-        <Text variant="bodyStrong" numberOfLines={1} style={styles.label}>
+        <Text variant="bodyStrong" numberOfLines={2} style={styles.label}>
           {court.label}
         </Text>
         {court.gameStartedAt && <Caption>{formatElapsed(court.gameStartedAt, now)}</Caption>}

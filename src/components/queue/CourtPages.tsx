@@ -12,10 +12,12 @@ function splitIntoPages(courts: QueueCourt[]): QueueCourt[][] {
   );
 }
 
-/** "Courts 1–12", or "North–South" for courts that have other names. */
-function formatPageLabel([first, ...others]: QueueCourt[]): string {
-  const range = [first?.label, others.at(-1)?.label].filter(Boolean).join('–');
-  return range.replace(/^Court (\d+)–Court (\d+)$/, 'Courts $1–$2');
+/** Labels a page "1–12", or "North–South" for courts that have other names. */
+function createPageOption([first, ...others]: QueueCourt[], pageIndex: number) {
+  const label = [first, others.at(-1)]
+    .flatMap((court) => court?.label.replace(/^Court (?=\d+$)/, '') ?? [])
+    .join('–');
+  return { value: pageIndex, label, 'aria-label': `Courts ${label}` };
 }
 
 type CourtPagesProps = {
@@ -39,7 +41,7 @@ export function CourtPages({ courts, ownCourtId, renderCourt }: CourtPagesProps)
         <ChipGroup
           label="Courts to show"
           layout="wrap"
-          options={pages.map((page, index) => ({ value: index, label: formatPageLabel(page) }))}
+          options={pages.map(createPageOption)}
           value={pageIndex}
           onChange={setSelectedIndex}
         />

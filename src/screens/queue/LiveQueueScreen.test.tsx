@@ -105,7 +105,7 @@ test("opens the match form with the crew's players filled in", async () => {
 });
 
 describe('a large session', () => {
-  const courts = Array.from({ length: 25 }, (_, index) => ({
+  const courts = Array.from({ length: 26 }, (_, index) => ({
     id: `court-${index + 1}`,
     label: `Court ${index + 1}`,
     gameStartedAt: null,
@@ -117,9 +117,12 @@ describe('a large session', () => {
   test('shows the courts of the selected page', async () => {
     await renderQueue(buildQueue({ courts }));
 
-    await selectRadio('Court 25');
+    await selectRadio('Courts 25–26');
 
-    expect(screen.getAllByTestId(/^court-/)).toEqual([screen.getByTestId('court-Court 25')]);
+    expect(screen.getAllByTestId(/^court-/)).toEqual([
+      screen.getByTestId('court-Court 25'),
+      screen.getByTestId('court-Court 26'),
+    ]);
   });
 
   test("opens on the page of the player's court", async () => {
