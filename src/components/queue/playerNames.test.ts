@@ -26,3 +26,9 @@ test('adds the last initial to a first name that two players share', () => {
     'Sam K., Sam B. and Ana',
   );
 });
+
+test('adds the last initial to a removed player whose first name is still in the queue', () => {
+  const queue = buildQueue({ entries: [buildCourtEntry(['Sam Barros', 'Ana Ruiz'])] });
+
+  expect(formatCallNames(queue, [buildQueuePlayer('Sam Kowalski')])).toBe('Sam K.');
+});

@@ -16,26 +16,28 @@ function isHostOf(player: QueuePlayer, guest: QueuePlayer): boolean {
 }
 
 /** A screen names dozens of players from one queue, which can hold hundreds. */
-const sharedFirstNamesCache = new WeakMap<Queue, Set<string>>();
+const fullNamesCache = new WeakMap<Queue, Map<string, string[]>>();
 
-/** The first names that belong to more than one full name in `queue`. */
-function findSharedFirstNames(queue: Queue): Set<string> {
-  const fullNames = new Set(listPlayers(queue.entries).map(({ name }) => name));
-  const seenNames = new Set<string>();
-  const sharedNames = new Set<string>();
-  for (const firstName of [...fullNames].map(getFirstName)) {
-    if (seenNames.has(firstName)) sharedNames.add(firstName);
-    seenNames.add(firstName);
+/** Maps each first name in `queue` to the full names that have it. */
+function groupFullNames(queue: Queue): Map<string, string[]> {
+  const groups = new Map<string, string[]>();
+  for (const { name } of listPlayers(queue.entries)) {
+    const firstName = getFirstName(name);
+    groups.set(firstName, [...(groups.get(firstName) ?? []), name]);
   }
-  return sharedNames;
+  return groups;
 }
 
-/** The first name, with the last initial when another player in the queue shares it. */
+/**
+ * The first name, with the last initial when another player in the queue shares it. `player` may
+ * have left the queue.
+ */
 function getUniqueName(queue: Queue, player: QueuePlayer): string {
-  const sharedNames = sharedFirstNamesCache.get(queue) ?? findSharedFirstNames(queue);
-  sharedFirstNamesCache.set(queue, sharedNames);
+  const groups = fullNamesCache.get(queue) ?? groupFullNames(queue);
+  fullNamesCache.set(queue, groups);
   const firstName = getFirstName(player.name);
-  return sharedNames.has(firstName) ? formatShortName(player.name) : firstName;
+  const isShared = groups.get(firstName)?.some((name) => name !== player.name);
+  return isShared ? formatShortName(player.name) : firstName;
 }
 
 /** The name of one player shown beside the rest of `group`, such as a court's players. */
