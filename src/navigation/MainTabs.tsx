@@ -11,6 +11,7 @@ import { PlayScreen } from '@/screens/sessions/PlayScreen';
 import { Icon, TabBar, type IconName } from '@/shared/components';
 
 import { ActivityTabs } from './ActivityTabs';
+import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 import type { MainTabParamList } from './types';
 
 const Tab = createBottomTabNavigator<MainTabParamList>();
@@ -32,6 +33,7 @@ export function MainTabs() {
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} hiddenRouteName={hiddenRouteName} />}
       screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
     >
       <Tab.Screen name="Home" component={HomeScreen} options={createTabOptions('home')} />
       <Tab.Screen name="Play" component={PlayScreen} options={createTabOptions('tennis-ball')} />

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildMe } from '@test/builders/account';
 import { createPage, mockApi } from '@test/mockApi';
@@ -37,4 +37,16 @@ test('Back leaves a screen that failed to render', async () => {
   await pressButton('Back');
 
   expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+});
+
+test('the other tabs stay reachable from a tab that failed to render', async () => {
+  mockApi.get('/me', buildMe());
+  mockApi.get('/me/crews', createPage([null]));
+  await renderSignedInApp(createTestServices());
+  await userEvent.press(await screen.findByRole('tab', { name: 'Crews' }));
+  await screen.findByText('Something went wrong');
+
+  await userEvent.press(screen.getByRole('tab', { name: 'Activity' }));
+
+  expect(await screen.findByText('My activity')).toBeOnTheScreen();
 });
