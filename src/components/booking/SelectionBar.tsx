@@ -23,7 +23,6 @@ function describeRange({ start, end }: CourtRange): string {
 
 function describeSelection(selection: CourtRange, availability: ClubAvailability) {
   const { courts, slots, currency, maxSlotsPerBooking } = availability;
-
   const isLongest = countSlots(selection) === maxSlotsPerBooking;
   return {
     title: joinDetails(

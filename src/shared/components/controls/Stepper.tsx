@@ -13,7 +13,6 @@ export type StepperProps = {
   onChange: (value: number) => void;
   min: number;
   max: number;
-
   /** `large` fills the width and shows the value at display size. */
   size?: 'large' | 'small';
 };

@@ -24,7 +24,6 @@ type FormScreenProps = HeaderProps & {
   mutation?: { isPending: boolean; isSuccess: boolean };
   /** An `ActionBar`. */
   footer?: ReactNode;
-
   children: ReactNode;
 };
 
