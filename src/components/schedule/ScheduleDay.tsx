@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 
 import type { Reservation, Schedule } from '@/api/generated/api.schemas';
+import { getServerNow } from '@/api/serverClock';
 import { ActionBar } from '@/shared/components';
 import { CourtGrid } from '@/shared/courtGrid/CourtGrid';
 import { type CourtRange, overlapsCourtRange } from '@/shared/courtGrid/model';
@@ -10,7 +11,12 @@ import { formatClubTimeRange } from '@/shared/helpers/clubTime';
 
 import { ReopenCourtsSheet } from './ReopenCourtsSheet';
 import { ReservationSheet } from './ReservationSheet';
-import { createScheduleGrid, getReservationTitle, type ScheduleBlock } from './scheduleGrid';
+import {
+  createScheduleGrid,
+  findInitialTime,
+  getReservationTitle,
+  type ScheduleBlock,
+} from './scheduleGrid';
 
 type ScheduleDayProps = { clubId: string; schedule: Schedule; onRefresh: () => Promise<unknown> };
 
@@ -21,6 +27,7 @@ export function ScheduleDay({ clubId, schedule, onRefresh }: ScheduleDayProps) {
   const [selection, setSelection] = useState<CourtRange | null>(null);
   const [selectedReservation, setSelectedReservation] = useState<Reservation | null>(null);
   const { courts, date, maxSlotsPerBooking: maxSlotCount } = schedule;
+  const isClosedDay = schedule.slots.every(({ closed }) => closed);
   if (selection && blocks.some((block) => overlapsCourtRange(block, selection))) setSelection(null);
 
   const handleCellPress = useCallback(
@@ -42,7 +49,7 @@ export function ScheduleDay({ clubId, schedule, onRefresh }: ScheduleDayProps) {
     <>
       <CourtGrid
         {...{ courts, slots, blocks, selection, onRefresh }}
-        initialTime={slots.find(({ disabled }) => !disabled)?.start}
+        initialTime={findInitialTime(schedule, getServerNow())}
         onCellPress={handleCellPress}
         onBlockPress={handleBlockPress}
       />
@@ -58,8 +65,8 @@ export function ScheduleDay({ clubId, schedule, onRefresh }: ScheduleDayProps) {
         />
       ) : (
         <ActionBar
-          title="Book for someone"
-          subtitle="Tap free slots to start"
+          title={isClosedDay ? 'Closed on this day' : 'Book for someone'}
+          subtitle={isClosedDay ? 'No slots to book' : 'Tap free slots to start'}
           action={{
             label: 'Close courts',
             variant: 'tonal',

@@ -57,3 +57,13 @@ export function createScheduleGrid({ slots, reservations, currency }: Schedule):
     }),
   };
 }
+
+/** The start of the first slot that is bookable, or that is closed and has an unfinished session. */
+export function findInitialTime({ slots, reservations }: Schedule, now: number) {
+  const sessions = reservations.filter(
+    ({ kind, end }) => kind === 'session' && Date.parse(end) > now,
+  );
+  return slots.find((slot) =>
+    slot.closed ? sessions.some((session) => overlapsRange(slot, session)) : !slot.ended,
+  )?.start;
+}

@@ -64,13 +64,23 @@ test('offers no move once the booking has ended', async () => {
   expect(screen.queryByRole('button', { name: /Move to another court/ })).toBeNull();
 });
 
-test('labels a slot outside the opening hours as closed', async () => {
+async function openClosedDay() {
   const schedule = buildSchedule();
   const slots = schedule.slots.map((slot) => ({ ...slot, price: 0, ended: true, closed: true }));
   mockStaffClub({ today: SCHEDULE_DATE });
   mockApi.get('/clubs/club-1/schedule', { ...schedule, slots });
-
   await renderScreen(ScheduleScreen, { params: { clubId: 'club-1' } });
+}
+
+test('labels a slot outside the opening hours as closed', async () => {
+  await openClosedDay();
 
   expect(await screen.findByLabelText(/Court 1, 10:00.AM, Closed/)).toBeDisabled();
+});
+
+test('does not prompt for a booking on a closed day', async () => {
+  await openClosedDay();
+
+  expect(await screen.findByText('Closed on this day')).toBeOnTheScreen();
+  expect(screen.queryByText('Tap free slots to start')).toBeNull();
 });
