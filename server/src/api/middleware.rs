@@ -1,4 +1,4 @@
-//! Layers around the routes: limits, request IDs, logging, CORS and caching.
+//! Layers around the routes: limits, request IDs, logging, CORS, caching and compression.
 
 use std::time::Duration;
 
@@ -8,6 +8,9 @@ use axum::extract::Request;
 use axum::http::{HeaderName, HeaderValue, header};
 use axum::middleware::Next;
 use axum::response::Response;
+use tower_http::CompressionLevel;
+use tower_http::compression::predicate::SizeAbove;
+use tower_http::compression::{CompressionLayer, DefaultPredicate, Predicate};
 use tower_http::cors::{AllowHeaders, CorsLayer};
 use tower_http::request_id::{MakeRequestUuid, PropagateRequestIdLayer, SetRequestIdLayer};
 use tower_http::set_header::SetResponseHeaderLayer;
@@ -20,6 +23,8 @@ use crate::state::AppState;
 const MAX_JSON_BODY_BYTES: usize = 64 * 1024;
 /// Below the app's 10 s, so that the app receives an error instead of timing out.
 const REQUEST_TIMEOUT: Duration = Duration::from_secs(9);
+/// A smaller response arrives in about one round trip, so compression would only cost CPU time.
+const MIN_COMPRESSED_BYTES: u64 = 16 * 1024;
 const PREFLIGHT_MAX_AGE: Duration = Duration::from_secs(3600);
 const REQUEST_ID_HEADER: HeaderName = HeaderName::from_static("x-request-id");
 
@@ -53,11 +58,16 @@ pub fn add_common_layers(router: Router<AppState>) -> Router<AppState> {
         .make_span_with(create_request_span)
         .on_response(DefaultOnResponse::new().level(Level::INFO))
         .on_failure(());
+    // The default predicate leaves out images and event streams.
+    let compression = CompressionLayer::new()
+        .quality(CompressionLevel::Fastest)
+        .compress_when(DefaultPredicate::new().and(SizeAbove::new(MIN_COMPRESSED_BYTES)));
     router.layer((
         SetRequestIdLayer::new(REQUEST_ID_HEADER, MakeRequestUuid),
         PropagateRequestIdLayer::new(REQUEST_ID_HEADER),
         trace,
         cors,
+        compression,
         // A phone's HTTP cache would otherwise keep private responses after sign-out.
         SetResponseHeaderLayer::if_not_present(
             header::CACHE_CONTROL,

@@ -54,6 +54,30 @@ async fn private_response_is_not_cacheable() {
 }
 
 #[tokio::test]
+async fn large_response_is_compressed() {
+    let app = TestApp::start().await;
+    let player = app.create_user("Maya").await;
+    app.create_notifications(&player, &["A court is free"; 100]).await;
+    let request = player.create_request(Method::GET, "/me/notifications?limit=100");
+
+    let response = TestResponse::receive(request.header("accept-encoding", "gzip")).await;
+
+    assert_eq!(response.headers["content-encoding"], "gzip");
+}
+
+#[tokio::test]
+async fn event_stream_is_not_compressed() {
+    let app = TestApp::start().await;
+    let player = app.create_user("Maya").await;
+    let request = player.create_request(Method::GET, "/events").header("accept-encoding", "gzip");
+
+    let response = request.send().await.unwrap();
+
+    assert_eq!(response.headers()["content-type"], "text/event-stream");
+    assert_eq!(response.headers().get("content-encoding"), None);
+}
+
+#[tokio::test]
 async fn unknown_path_returns_a_json_404() {
     let app = TestApp::start().await;
 
