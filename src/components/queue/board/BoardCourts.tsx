@@ -8,11 +8,7 @@ import { getCallName } from '../playerNames';
 import { listCourtPlayers } from '../queueSelectors';
 import { formatElapsed } from '../queueText';
 import { BoardText } from './BoardText';
-import { selectPage } from './selectPage';
-
-const COURTS_PER_PAGE = 4;
-/** How long a court stays highlighted after its players are called. */
-const CALL_DURATION_MS = 60_000;
+import { isCourtCalled, selectCourts } from './selectCourts';
 
 type BoardProps = { queue: Queue; now: number; sizeUnit: number };
 
@@ -20,7 +16,7 @@ function BoardCourt({ queue, court, now, sizeUnit }: BoardProps & { court: Queue
   const { colors } = useAppTheme();
   const players = listCourtPlayers(queue, court.id);
   const startedAt = court.gameStartedAt;
-  const isCalled = startedAt !== null && now - Date.parse(startedAt) < CALL_DURATION_MS;
+  const isCalled = isCourtCalled(court, now);
   const color = isCalled ? 'onAccent' : 'onCourt';
   const frame = {
     backgroundColor: colors[isCalled ? 'accent' : 'court'],
@@ -59,7 +55,7 @@ export function BoardCourts(props: BoardProps) {
   const { queue, now, sizeUnit } = props;
   return (
     <View style={[styles.column, { gap: sizeUnit }]}>
-      {selectPage(queue.courts, COURTS_PER_PAGE, now).map((court) => (
+      {selectCourts(queue.courts, now).map((court) => (
         <BoardCourt key={court.id} court={court} {...props} />
       ))}
     </View>
