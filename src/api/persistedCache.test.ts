@@ -72,3 +72,15 @@ test('keeps the first three pages of a paged list', async () => {
 
   expect(await restoreData()).toEqual({ pages: [1, 2, 3], pageParams: [null, 'b', 'c'] });
 });
+
+test('omits the older of two queries that do not both fit in the cache', async () => {
+  const queryClient = await createClientWithData(['booking-1']);
+  queryClient.setQueryDefaults(['queue'], { meta });
+  queryClient.setQueryData(['queue', 'old'], 'a'.repeat(600_000), { updatedAt: Date.now() + 1 });
+  queryClient.setQueryData(['queue', 'new'], 'b'.repeat(600_000), { updatedAt: Date.now() + 2 });
+
+  await saveCache(queryClient);
+
+  const { clientState } = JSON.parse((await AsyncStorage.getItem('query-cache:user-1')) ?? '');
+  expect(clientState.queries).toMatchObject([{ queryKey: ['queue', 'new'] }, { queryKey }]);
+});

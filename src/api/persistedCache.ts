@@ -8,8 +8,9 @@ import type {
 import Constants from 'expo-constants';
 
 const MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
-/** Android cannot read an AsyncStorage value larger than 2 MB. */
 const MAX_PAGE_COUNT = 3;
+/** In characters. Android cannot read an AsyncStorage value larger than 2 MB of UTF-8. */
+const MAX_CACHE_LENGTH = 1_000_000;
 
 function getStorageKey(userId: string): string {
   return `query-cache:${userId}`;
@@ -35,6 +36,21 @@ function limitPages(data: unknown): unknown {
   };
 }
 
+/** Keeps the most recently updated queries that fit in `MAX_CACHE_LENGTH`. */
+function limitLength<Item extends { state: { dataUpdatedAt: number } }>(queries: Item[]): Item[] {
+  const newestFirst = [...queries].sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
+  const keptQueries: Item[] = [];
+  let totalLength = 0;
+  for (const query of newestFirst) {
+    const { length } = JSON.stringify(query);
+    if (totalLength + length <= MAX_CACHE_LENGTH) {
+      keptQueries.push(query);
+      totalLength += length;
+    }
+  }
+  return keptQueries;
+}
+
 /** Omits errors, because an axios error holds the request's auth token and coordinates. */
 function serializeClient(client: PersistedClient): string {
   const queries = client.clientState.queries.map((query) => ({
@@ -49,7 +65,10 @@ function serializeClient(client: PersistedClient): string {
       fetchFailureReason: null,
     },
   }));
-  return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
+  return JSON.stringify({
+    ...client,
+    clientState: { queries: limitLength(queries), mutations: [] },
+  });
 }
 
 /** Returns the options that keep one account's `meta.persist` queries in AsyncStorage. */
