@@ -33,7 +33,7 @@ export function StackList({ entries, renderEntry, header, ownEntryId }: StackLis
         </Animated.View>
       ))}
       {visibleEntries.length < entries.length && (
-        <Button variant="text" label={`Show all ${entries.length}`} onPress={expansion.open} />
+        <Button variant="text" label="Show all" onPress={expansion.open} />
       )}
     </ListCard>
   );

@@ -144,7 +144,7 @@ describe('a large session', () => {
   test('shows the rest of the stack on request', async () => {
     await renderQueue(buildQueue({ entries: longStack }));
 
-    await pressButton('Show all 40');
+    await pressButton('Show all');
 
     expect(screen.getByText('Player39')).toBeOnTheScreen();
   });
