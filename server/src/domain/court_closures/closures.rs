@@ -15,7 +15,7 @@ use crate::domain::courts::{self, AllocationOwner};
 use crate::domain::schedule::Reservation;
 use crate::error::{Error, ErrorCode, Result};
 use crate::pagination::{KeysetPage, Page};
-use crate::time::{ClubTime, Period};
+use crate::time::{ClubTime, MAX_RESERVATION_DURATION, Period};
 
 #[derive(Clone, Debug)]
 pub struct NewClosure {
@@ -178,10 +178,13 @@ async fn allocate_closures(
     club_id: Uuid,
     now: Timestamp,
 ) -> Result<()> {
+    // An unfinished closure started within one such duration, and a hold under it within another.
+    let earliest_start = now - 2 * MAX_RESERVATION_DURATION;
     sqlx::query!(
-        "DELETE FROM court_allocations WHERE club_id = $1 AND expires_at <= $2",
+        "DELETE FROM court_allocations WHERE club_id = $1 AND start_at > $2 AND expires_at <= $3",
         club_id,
-        now.to_sqlx()
+        earliest_start.to_sqlx(),
+        now.to_sqlx(),
     )
     .execute(&mut *connection)
     .await?;
